@@ -1,0 +1,152 @@
+// The app imports this module, so it must not import the vocabulary.
+import { z } from 'zod';
+
+import { REQUEST_CATEGORIES, type RequestCategory } from '@/domain/requests/categories';
+
+export const SYMPTOM_IDS = [
+  'noise',
+  'squeal',
+  'grinding',
+  'clunk',
+  'rattle',
+  'hum',
+  'clicking',
+  'vibration',
+  'pulling',
+  'bouncing',
+  'leak',
+  'smoke',
+  'steam',
+  'smell',
+  'burning_smell',
+  'fuel_smell',
+  'overheating',
+  'no_start',
+  'slow_crank',
+  'dead_battery',
+  'stalling',
+  'rough_running',
+  'power_loss',
+  'check_engine',
+  'warning_light',
+  'shift_trouble',
+  'weak_brakes',
+  'stiff_steering',
+  'loose',
+  'flat',
+  'air_loss',
+  'puncture',
+  'bulge',
+  'worn',
+  'cracked',
+  'dent',
+  'rust',
+  'weak_climate',
+  'not_working',
+] as const;
+export type SymptomId = (typeof SYMPTOM_IDS)[number];
+
+export const POSITION_IDS = [
+  'front_left',
+  'front_right',
+  'rear_left',
+  'rear_right',
+  'front',
+  'rear',
+  'left',
+  'right',
+  'under_hood',
+  'underneath',
+  'cabin',
+] as const;
+export type PositionId = (typeof POSITION_IDS)[number];
+
+/** Each follow-up question with its answer ids, in display order. */
+export const QUESTION_ANSWERS = {
+  noise_type: ['squeal', 'grinding', 'clunk', 'rattle', 'hum', 'clicking', 'not_sure'],
+  occurs_when: ['braking', 'turning', 'bumps', 'highway', 'accelerating', 'idle', 'not_sure'],
+  location: ['front', 'rear', 'under_hood', 'underneath', 'cabin', 'not_sure'],
+  leak_color: ['brown_black', 'red', 'green_orange', 'clear', 'not_sure'],
+  smoke_source: ['under_hood', 'tailpipe', 'wheel', 'cabin', 'not_sure'],
+  smoke_color: ['white', 'blue', 'black', 'not_sure'],
+  smell_type: ['burning', 'fuel', 'sweet', 'sulfur', 'musty', 'not_sure'],
+  which_light: [
+    'check_engine',
+    'oil_pressure',
+    'battery',
+    'brake',
+    'temperature',
+    'tire_pressure',
+    'not_sure',
+  ],
+  light_flashing: ['steady', 'flashing', 'not_sure'],
+  start_behavior: ['clicking', 'slow_crank', 'cranks', 'silent', 'not_sure'],
+  battery_age: ['under_three_years', 'over_three_years', 'not_sure'],
+  pedal_feel: ['as_usual', 'soft', 'pulsing', 'not_sure'],
+  steering_feel: ['as_usual', 'stiff', 'loose', 'not_sure'],
+  running_hot: ['yes', 'no', 'not_sure'],
+  gearbox_type: ['automatic', 'manual', 'not_sure'],
+  climate_fault: ['no_cold_air', 'no_heat', 'no_airflow', 'not_sure'],
+  tire_state: ['flat', 'air_loss', 'holding_air', 'not_sure'],
+  which_tire: ['front_left', 'front_right', 'rear_left', 'rear_right', 'not_sure'],
+  has_spare: ['yes', 'no', 'not_sure'],
+  tire_quantity: ['one', 'two', 'three', 'four', 'not_sure'],
+  which_axle: ['front', 'rear', 'both_axles', 'not_sure'],
+  oil_type: ['synthetic', 'conventional', 'not_sure'],
+  inspection_type: ['state_inspection', 'emissions_test', 'pre_purchase', 'general_check'],
+  glass_damage: ['chip', 'crack', 'view_blocked'],
+  onset: ['today', 'days_ago', 'weeks_ago', 'not_sure'],
+} as const;
+export type QuestionId = keyof typeof QUESTION_ANSWERS;
+export type AnswerId<Question extends QuestionId = QuestionId> =
+  (typeof QUESTION_ANSWERS)[Question][number];
+
+export const QUESTION_IDS = Object.keys(QUESTION_ANSWERS) as QuestionId[];
+export const ANSWER_IDS: AnswerId[] = [...new Set(Object.values(QUESTION_ANSWERS).flat())];
+
+export const MAX_FOLLOW_UPS = 3;
+export const MAX_FAULT_CODES = 10;
+
+export function isAnswerTo(questionId: QuestionId, answerId: AnswerId): boolean {
+  const answerIds: readonly AnswerId[] = QUESTION_ANSWERS[questionId];
+  return answerIds.includes(answerId);
+}
+
+export const assistantAnswersSchema = z
+  .partialRecord(z.enum(QUESTION_IDS), z.enum(ANSWER_IDS))
+  .refine(
+    (answers) =>
+      QUESTION_IDS.every((questionId) => {
+        const answerId = answers[questionId];
+        return answerId === undefined || isAnswerTo(questionId, answerId);
+      }),
+    'answers holds an answer id that its question does not offer',
+  );
+export type AssistantAnswers = z.infer<typeof assistantAnswersSchema>;
+
+/** An OBD-II diagnostic trouble code, such as P0301. */
+export const faultCodeSchema = z.string().regex(/^[PBCU][0-3][0-9A-F]{3}$/);
+
+export const assistantSummarySchema = z.object({
+  category: z.enum(REQUEST_CATEGORIES),
+  symptoms: z.array(z.enum(SYMPTOM_IDS)).max(SYMPTOM_IDS.length),
+  positions: z.array(z.enum(POSITION_IDS)).max(POSITION_IDS.length),
+  faultCodes: z.array(faultCodeSchema).max(MAX_FAULT_CODES),
+  answers: assistantAnswersSchema,
+  /** True when driving on sounds unsafe. False means "not flagged", never "safe". */
+  urgent: z.boolean(),
+});
+export type AssistantSummary = z.infer<typeof assistantSummarySchema>;
+
+export type AssistantStep =
+  | { type: 'question'; questionId: QuestionId; answerIds: readonly AnswerId[] }
+  | { type: 'choose_category'; categories: RequestCategory[] }
+  | { type: 'confirm' };
+
+export interface AssistantTurn {
+  summary: AssistantSummary;
+  /** The three best categories, best first. */
+  candidates: RequestCategory[];
+  tireQuantity: number | null;
+  nextStep: AssistantStep;
+}
