@@ -37,12 +37,12 @@ const METRIC_SIZE = new RegExp(
   [
     String.raw`(?:(?<![a-z\d/])(?<prefix>lt|st|hl|[ptр])[ -]?)?`,
     String.raw`(?<!\d)(?<width>\d{3})(?:${SEPARATOR}|r)?`,
-    String.raw`(?<aspect>\d{2})${SEPARATOR}?(?:(?:${CONSTRUCTION})[ /-]?)?`,
+    String.raw`(?<aspect>\d{2})(?<innerSuffix>[cс](?= ?[rр]))?${SEPARATOR}?(?:(?:${CONSTRUCTION})[ /-]?)?`,
     String.raw`(?<rim>\d{2})(?<halfInch>[.,]5|(?<=\d{7})5)?`,
     // A digit may follow only as a load index typed without its space: 225/45R1794W.
     String.raw`(?=\D|$|\d{2,3}[h-z]\b)`,
-    // A lone C before a word is a load range or the start of a model name.
-    String.raw`(?<suffix>[ /-]?(?:lt|st)(?![a-z])|[cс]p?(?![a-zа-я])| [cс](?=$| \d))?`,
+    // A lone C is no suffix in the load range "C load", nor in the Russian for "with a tube".
+    String.raw`(?<suffix>[ /-]?(?:lt|st)(?![a-z])|[cс]p?(?![a-zа-я])| [cс](?=$|[ ,)])(?! load| ply| камер))?`,
   ].join(''),
   'gi',
 );
@@ -89,7 +89,7 @@ function toParts(groups: Record<string, string | undefined>): TireSizeParts {
     aspect: Number(groups.aspect),
     rim: Number(groups.rim) + (groups.halfInch ? 0.5 : 0),
     // After an LT or ST size, C is the load range.
-    suffix: groups.suffix && !prefix ? 'C' : '',
+    suffix: (groups.suffix ?? groups.innerSuffix) && !prefix ? 'C' : '',
   };
 }
 
