@@ -1,0 +1,78 @@
+import { test as isLink } from 'linkifyjs';
+
+import type { TextSpan } from './text-span';
+
+/** How far to look on each side of an at sign. The bound keeps the search linear. */
+const CONTEXT_LENGTH = 96;
+
+const AT_WORDS = 'at|arroba|arobase|chiocciola|małpa|malpa|ät|собака|собачка|a còng|a móc|آت';
+const DOT_WORDS = 'dot|period|punto|ponto|point|punkt|kropka|точка|chấm|نقطة|دوت';
+const MAIL_PROVIDERS =
+  'gmail|googlemail|yahoo|ymail|hotmail|outlook|icloud|aol|proton|protonmail|comcast|qq|naver|yandex|gmx';
+
+function buildBracketedPattern(alternatives: string): string {
+  return String.raw` ?[([{<] ?(?:${alternatives}) ?[)\]}>] ?`;
+}
+
+const AT_SIGN = new RegExp(
+  `${buildBracketedPattern(`@|${AT_WORDS}`)}| {0,3}(?:@|艾特|골뱅이) {0,3}| -?(?:${AT_WORDS})-? |_at_`,
+  'g',
+);
+const SPELLED_DOT = new RegExp(
+  `${buildBracketedPattern(`[.]|${DOT_WORDS}`)}| -?(?:${DOT_WORDS})-? | ?[点점닷] ?`,
+);
+// A period with a space only after it ends a sentence, unless a common top-level domain follows.
+const DOT = new RegExp(
+  String.raw`${SPELLED_DOT.source}| \. ?|(?:\. |,)(?=(?:com|net|org|edu)\b)|\.`,
+);
+
+// Chinese and Korean characters are left out, as those scripts adjoin an address with no space.
+const CHARACTER = String.raw`[a-z\dà-öø-ɏḀ-ỿа-яё_+%-]`;
+const WORD = `(?:(?<!${CHARACTER})(?:${CHARACTER} ){2,}${CHARACTER}(?!${CHARACTER})|${CHARACTER}+)`;
+const LOCAL_PART = new RegExp(`${WORD}(?:(?:${DOT.source}|'| underscore | dash )${WORD})*$`);
+const DOMAIN = new RegExp(`^${WORD}(?:(?:${DOT.source})${WORD})*`);
+
+const MAIL_PROVIDER = new RegExp(String.raw`^(?:${MAIL_PROVIDERS})(?:\.|$)`);
+const ANY_TOP_LEVEL_DOMAIN = /[a-z].*\.[a-z]{2,}/;
+const USER_NAME = /^[a-z]{3,}\d|^[a-z]+[._][a-z]/;
+const EMAIL_LABEL =
+  /(?:mail|correo|courriel|почта|邮箱|메일|(?:reach|write|contact) me)[^.!?]{0,24}$/;
+
+interface Candidate {
+  textBefore: string;
+  localPart: string;
+  atSign: string;
+  domain: string;
+}
+
+function isEmail({ textBefore, localPart, atSign, domain }: Candidate): boolean {
+  const hostname = domain.split(DOT).join('.').replace(/ /g, '');
+  if (MAIL_PROVIDER.test(hostname)) return true;
+  // A mistyped top-level domain still gives the address away.
+  if (atSign === '@' && ANY_TOP_LEVEL_DOMAIN.test(hostname)) return true;
+  if (!isLink(`user@${hostname}`, 'email')) return false;
+  // "Cheaper at example.com" names a website, so the plain word needs a second sign of an address.
+  return (
+    atSign !== ' at ' ||
+    SPELLED_DOT.test(localPart + domain) ||
+    USER_NAME.test(localPart) ||
+    EMAIL_LABEL.test(textBefore)
+  );
+}
+
+/** Finds email addresses, plain or spelled out, in a normalized, lower-case text. */
+export function findEmails(text: string): TextSpan[] {
+  return [...text.matchAll(AT_SIGN)].flatMap((match) => {
+    const atSign = match[0];
+    const domainStart = match.index + atSign.length;
+    const leftText = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
+    const localPart = LOCAL_PART.exec(leftText)?.[0];
+    const domain = DOMAIN.exec(text.slice(domainStart, domainStart + CONTEXT_LENGTH))?.[0];
+    if (!localPart || !domain) return [];
+
+    const textBefore = leftText.slice(0, -localPart.length);
+    return isEmail({ textBefore, localPart, atSign, domain })
+      ? { start: match.index - localPart.length, end: domainStart + domain.length }
+      : [];
+  });
+}

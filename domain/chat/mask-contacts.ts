@@ -1,0 +1,50 @@
+import { normalizeDigits } from '@/domain/common/normalize-digits';
+
+import { findEmails } from './find-emails';
+import { findPhones } from './find-phones';
+import type { TextSpan } from './text-span';
+
+export const CONTACT_MASK = '•••';
+
+interface NormalizedText {
+  text: string;
+  /** For each offset in `text`, the span of the original character that produced it. */
+  sourceSpans: TextSpan[];
+}
+
+const CHARACTER_WITH_MARKS = /[^][\u0300-\u036f\ufe0f\u20e3]*/gu;
+const KEYCAP_MARK = /[\ufe0f\u20e3]/g;
+
+/** Normalizes one character at a time, as NFKC and lower-casing can change a text's length. */
+function normalizeWithOffsets(original: string): NormalizedText {
+  let text = '';
+  const sourceSpans: TextSpan[] = [];
+  for (const match of original.matchAll(CHARACTER_WITH_MARKS)) {
+    text += normalizeDigits(match[0]).replace(KEYCAP_MARK, '').toLowerCase();
+    const span = { start: match.index, end: match.index + match[0].length };
+    while (sourceSpans.length < text.length) sourceSpans.push(span);
+  }
+  return { text, sourceSpans };
+}
+
+/** Finds phones and emails as spans of the original text, in order. Spans may overlap. */
+function findContacts(original: string): TextSpan[] {
+  const { text, sourceSpans } = normalizeWithOffsets(original);
+  return [...findEmails(text), ...findPhones(text)]
+    .map(({ start, end }) => ({
+      start: sourceSpans[start]?.start ?? 0,
+      end: sourceSpans[end - 1]?.end ?? original.length,
+    }))
+    .sort((a, b) => a.start - b.start);
+}
+
+/** Replaces each phone number and email address with `CONTACT_MASK` and changes nothing else. */
+export function maskContacts(text: string): string {
+  let masked = '';
+  let offset = 0;
+  for (const { start, end } of findContacts(text)) {
+    if (start >= offset) masked += text.slice(offset, start) + CONTACT_MASK;
+    offset = Math.max(offset, end);
+  }
+  return masked + text.slice(offset);
+}
