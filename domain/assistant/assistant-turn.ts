@@ -1,0 +1,45 @@
+import type { Language } from '@/domain/common/languages';
+import type { RequestCategory } from '@/domain/requests/categories';
+
+import { collectEvidence } from './evidence';
+import { selectFollowUp } from './follow-ups';
+import {
+  QUESTION_ANSWERS,
+  type AssistantAnswers,
+  type AssistantStep,
+  type AssistantSummary,
+  type AssistantTurn,
+} from './summary';
+import { triageEvidence } from './triage-text';
+
+export interface AssistantTurnInput {
+  /** Everything that the driver has typed or dictated, oldest first. */
+  messages: readonly string[];
+  answers: AssistantAnswers;
+  chosenCategory?: RequestCategory | null;
+  language: Language;
+}
+
+/** Computes the summary and next step from the whole conversation; it keeps no state. */
+export function runAssistantTurn({
+  messages,
+  answers,
+  chosenCategory,
+  language,
+}: AssistantTurnInput): AssistantTurn {
+  const evidence = collectEvidence(messages.join('\n'), language, answers);
+  const { categories, isConfident, tireQuantity, ...findings } = triageEvidence(evidence);
+  const summary: AssistantSummary = {
+    category: chosenCategory ?? categories[0] ?? 'other',
+    ...findings,
+    answers,
+  };
+  const isCategorySettled = Boolean(chosenCategory) || isConfident;
+  const questionId = selectFollowUp(evidence, summary, isCategorySettled);
+
+  let nextStep: AssistantStep = { type: 'confirm' };
+  if (questionId)
+    nextStep = { type: 'question', questionId, answerIds: QUESTION_ANSWERS[questionId] };
+  else if (!isCategorySettled) nextStep = { type: 'choose_category', categories };
+  return { summary, candidates: categories, tireQuantity, nextStep };
+}
