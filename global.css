@@ -1,0 +1,18 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+html {
+  background-color: theme('colors.page');
+  color-scheme: dark;
+}
+
+html :focus-visible {
+  outline: 2px solid theme('colors.text');
+  outline-offset: 2px;
+}
+
+/* Browsers align Latin text left inside a right-to-left page; phones follow the layout. */
+html[dir='rtl'] [dir='auto']:not([class*='text-center'], [class*='r-textAlign']) {
+  text-align: right;
+}
