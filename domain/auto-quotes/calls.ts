@@ -1,0 +1,3 @@
+import type { CallDefinitions } from '../common/call-definition';
+
+export const autoQuoteCalls = {} as const satisfies CallDefinitions;

@@ -1,0 +1,20 @@
+/** A Firestore collection path that carries the type of its documents. */
+export type CollectionPath<T> = string & { readonly documentType?: T };
+
+type FilterOperator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains';
+type FieldName<T> = Extract<keyof T, string>;
+
+/**
+ * A query as data, run by both the app and the functions. Declare each in its subject's
+ * `queries.ts`, from which firestore.indexes.json is derived.
+ */
+export interface QuerySpec<T> {
+  /** The collection's path or, with `isCollectionGroup`, its ID. */
+  path: CollectionPath<T>;
+  isCollectionGroup?: boolean;
+  where?: [field: FieldName<T>, operator: FilterOperator, value: unknown][];
+  orderBy?: [field: FieldName<T>, direction: 'asc' | 'desc'][];
+  /** One value for each `orderBy` field. */
+  startAfter?: unknown[];
+  limit: number;
+}

@@ -1,0 +1,61 @@
+import { convertKmToMiles } from '../geo/distance';
+import type { Language } from './languages';
+import type { LocalDate } from './local-date';
+import type { Instant } from './time';
+
+const DATE_STYLES = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  weekday: { weekday: 'short' },
+  longWeekday: { weekday: 'long' },
+  monthDay: { month: 'short', day: 'numeric' },
+  day: { weekday: 'short', month: 'short', day: 'numeric' },
+  dayTime: { weekday: 'short', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DateStyle = keyof typeof DATE_STYLES;
+
+export interface Formatter {
+  formatMoney: (cents: number) => string;
+  formatNumber: (value: number) => string;
+  /** Returns the number of miles alone; the unit belongs to the translated string. */
+  formatMiles: (km: number) => string;
+  /** Omit `timeZone` only for times that belong to the reader, such as a chat message's. */
+  formatInstant: (instant: Instant, style: DateStyle, timeZone?: string) => string;
+  formatLocalDate: (date: LocalDate, style: DateStyle) => string;
+}
+
+function createFormatter(language: Language): Formatter {
+  // Latin digits match what is printed on tires, plates and US receipts.
+  const locale = `${language}-US-u-nu-latn`;
+  const moneyFormat = new Intl.NumberFormat(locale, { style: 'currency', currency: 'USD' });
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+  function formatInstant(instant: Instant, style: DateStyle, timeZone?: string): string {
+    const key = `${style} ${timeZone}`;
+    const dateFormat =
+      dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone });
+    dateFormats.set(key, dateFormat);
+    return dateFormat.format(instant);
+  }
+
+  return {
+    formatMoney: (cents) => moneyFormat.format(cents / 100),
+    formatNumber: (value) => numberFormat.format(value),
+    formatMiles: (km) => numberFormat.format(convertKmToMiles(km)),
+    formatInstant,
+    formatLocalDate: (date, style) => formatInstant(Date.parse(date), style, 'UTC'),
+  };
+}
+
+// Constructing an Intl format costs far more than using one.
+const formatters: Partial<Record<Language, Formatter>> = {};
+
+export function getFormatter(language: Language): Formatter {
+  return (formatters[language] ??= createFormatter(language));
+}
+
+/** Keeps a size, plate or phone number in its own order inside right-to-left text. */
+export function isolateLeftToRight(text: string, language: Language): string {
+  return language === 'ar' ? `\u2066${text}\u2069` : text;
+}

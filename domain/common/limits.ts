@@ -1,0 +1,11 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_STREET_LENGTH = 160;
+export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_TRANSCRIPT_LENGTH = 10_000;
+export const MAX_COVERAGE_ZIPS = 2000;
+export const MAX_REQUEST_PHOTOS = 6;
+export const MAX_JOB_PHOTOS = 40;
+export const MAX_VERIFICATION_PHOTOS = 6;
+export const MAX_OPEN_REQUESTS = 20;
+export const MAX_VEHICLES = 50;
+export const MAX_PRICE_CENTS = 10_000_000;

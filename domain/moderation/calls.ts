@@ -1,0 +1,3 @@
+import type { CallDefinitions } from '../common/call-definition';
+
+export const moderationCalls = {} as const satisfies CallDefinitions;

@@ -1,0 +1,3 @@
+import type { CallDefinitions } from '../common/call-definition';
+
+export const requestCalls = {} as const satisfies CallDefinitions;

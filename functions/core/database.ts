@@ -1,0 +1,67 @@
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Query,
+  Transaction,
+} from 'firebase-admin/firestore';
+import type { CollectionPath, QuerySpec } from '@/domain/common/collections';
+import { DomainError } from '@/domain/common/domain-error';
+
+export function getReference<T>(
+  db: Firestore,
+  path: CollectionPath<T>,
+  id: string,
+): DocumentReference<T> {
+  return (db.collection(path) as CollectionReference<T>).doc(id);
+}
+
+export async function findDocument<T>(
+  reference: DocumentReference<T>,
+  transaction?: Transaction,
+): Promise<T | null> {
+  const snapshot = await (transaction ? transaction.get(reference) : reference.get());
+  return snapshot.data() ?? null;
+}
+
+export async function requireDocument<T>(
+  reference: DocumentReference<T>,
+  transaction?: Transaction,
+): Promise<T> {
+  const document = await findDocument(reference, transaction);
+  if (document === null) throw new DomainError('common.errors.notFound');
+  return document;
+}
+
+/** Reads `references` in one round trip. The result has the same order, with null for a missing one. */
+export async function findDocuments<T>(
+  references: DocumentReference<T>[],
+  transaction?: Transaction,
+): Promise<(T | null)[]> {
+  const [first] = references;
+  if (!first) return [];
+  const untypedReferences = references as DocumentReference[];
+  const snapshots = await (transaction ?? first.firestore).getAll(...untypedReferences);
+  return snapshots.map((snapshot) => (snapshot.data() as T | undefined) ?? null);
+}
+
+export function buildQuery<T>(db: Firestore, spec: QuerySpec<T>): Query<T> {
+  let query: Query = spec.isCollectionGroup
+    ? db.collectionGroup(spec.path)
+    : db.collection(spec.path);
+  for (const [field, operator, value] of spec.where ?? [])
+    query = query.where(field, operator, value);
+  for (const [field, direction] of spec.orderBy ?? []) query = query.orderBy(field, direction);
+  if (spec.startAfter) query = query.startAfter(...spec.startAfter);
+  return query.limit(spec.limit) as unknown as Query<T>;
+}
+
+export async function runQuery<T>(
+  db: Firestore,
+  spec: QuerySpec<T>,
+  transaction?: Transaction,
+): Promise<T[]> {
+  const query = buildQuery(db, spec);
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map((document) => document.data());
+}

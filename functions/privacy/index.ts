@@ -1,0 +1,4 @@
+import type { privacyCalls } from '@/domain/privacy/calls';
+import type { Handlers } from '../core/handlers';
+
+export const privacyHandlers: Handlers<typeof privacyCalls> = {};
