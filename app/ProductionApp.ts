@@ -1,0 +1,4 @@
+import { createMainApp } from './MainApp';
+
+/** The production adapters. docs/adapters.md shows how to add one. */
+export const MainApp = createMainApp({});

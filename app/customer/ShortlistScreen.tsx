@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/src/components/ui/Screen';
+
+export function ShortlistScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <Screen title={t('common.tabs.Shortlist')} />;
+}

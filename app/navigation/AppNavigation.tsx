@@ -1,0 +1,38 @@
+import { createStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { isRightToLeft } from '@/domain/common/languages';
+import { navigationTheme } from '@/src/constants/library-themes';
+import { useLanguage } from '@/src/i18n/language';
+import { getAppEntry } from '@/src/services/app-entry';
+import { routes } from './routes';
+import { SessionServices } from './SessionServices';
+
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  layout: ({ children }) => <SessionServices>{children}</SessionServices>,
+  screens: routes,
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStackType {}
+}
+
+const Navigation = createStaticNavigation(RootStack);
+const DOCUMENT_TITLE = { formatter: (): string => 'Lugline' };
+
+export function AppNavigation(): ReactNode {
+  const direction = isRightToLeft(useLanguage()) ? 'rtl' : 'ltr';
+  const prefixes = [createURL('/'), getAppEntry().config.appUrl];
+  return (
+    <Navigation
+      theme={navigationTheme}
+      direction={direction}
+      documentTitle={DOCUMENT_TITLE}
+      linking={{ enabled: true, prefixes }}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import type { Profile } from '@/domain/account/profile';
+import { signOutOfFirebase, watchSignedInUid } from '../api/account';
+import type { Unsubscribe } from '../api/documents';
+import { queryClient } from '../api/query-client';
+import { reportError } from '../services/crash-reports';
+import { savePreferences } from '../services/preferences';
+import { watchProfile } from './watch-profile';
+
+interface SessionState {
+  /** False until it is known whether anyone is signed in. */
+  isRestored: boolean;
+  profile: Profile | null;
+}
+
+const STORAGE_KEY = 'session.profile';
+
+export const useSessionStore = create<SessionState>(() => ({ isRestored: false, profile: null }));
+
+function setProfile(profile: Profile | null): void {
+  useSessionStore.setState({ isRestored: true, profile });
+  const write = profile
+    ? AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(profile))
+    : AsyncStorage.removeItem(STORAGE_KEY);
+  write.catch(reportError);
+}
+
+/** Opens the app from the saved profile, without waiting for a network that may not be there. */
+async function restoreProfile(): Promise<void> {
+  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  if (useSessionStore.getState().isRestored) return;
+  useSessionStore.setState({
+    isRestored: true,
+    profile: json ? (JSON.parse(json) as Profile) : null,
+  });
+}
+
+export function watchSession(): Unsubscribe {
+  restoreProfile().catch(reportError);
+  let stopProfileWatch: Unsubscribe | undefined;
+  const stopUidWatch = watchSignedInUid((uid) => {
+    stopProfileWatch?.();
+    if (uid)
+      stopProfileWatch = watchProfile(uid, (profile) =>
+        profile ? setProfile(profile) : void signOut(),
+      );
+    else setProfile(null);
+  });
+  return () => {
+    stopUidWatch();
+    stopProfileWatch?.();
+  };
+}
+
+export async function signOut(): Promise<void> {
+  await signOutOfFirebase();
+  setProfile(null);
+  await savePreferences({ mode: null });
+  queryClient.clear();
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { nameSchema } from '@/domain/common/schemas';
+import { saveName } from '@/src/api/account';
+import { useProfile } from '@/src/auth/useSession';
+import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+import { ErrorAlert } from '../ui/Alert';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormFields';
+
+const nameFormSchema = z.object({ name: nameSchema });
+
+export function NameForm({
+  submitLabel,
+  onSaved,
+}: {
+  submitLabel: string;
+  onSaved?: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const form = useZodForm(nameFormSchema, { name: profile.name });
+  const save = useFormAction(form, async ({ name }) => {
+    await saveName(profile, name);
+    onSaved?.();
+  });
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('account.name.label')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoFocus
+        onSubmitEditing={save.run}
+      />
+      <ErrorAlert error={save.error} />
+      <Button label={submitLabel} icon="check" isPending={save.isPending} onPress={save.run} />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TINT_CLASSES, type Tone } from '@/src/constants/theme';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { describeError } from '@/src/i18n/error-messages';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  neutral: 'info',
+  accent: 'info',
+  info: 'info',
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+};
+
+interface AlertProps extends PropsWithChildren {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+/** A message that screen readers announce. Its children are the next step, such as a button. */
+export function Alert({
+  message,
+  tone = 'info',
+  icon = TONE_ICONS[tone],
+  children,
+}: AlertProps): ReactNode {
+  useAnnouncement(message);
+  return (
+    <View className={`gap-3 rounded-md border p-3 ${TINT_CLASSES[tone]}`}>
+      <View
+        role={tone === 'danger' ? 'alert' : 'status'}
+        aria-live="polite"
+        className="flex-row gap-2.5"
+      >
+        <View className="pt-0.5">
+          <Icon name={icon} tone={tone} />
+        </View>
+        <AppText className="flex-1">{message}</AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Shows `error` in the user's language, or nothing if there is none. */
+export function ErrorAlert({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry?: () => unknown;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (!error) return null;
+  return (
+    <Alert tone="danger" message={describeError(error)}>
+      {onRetry && (
+        <Button
+          label={t('common.retry')}
+          icon="refresh-cw"
+          variant="secondary"
+          size="small"
+          onPress={onRetry}
+        />
+      )}
+    </Alert>
+  );
+}

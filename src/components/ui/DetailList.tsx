@@ -1,0 +1,32 @@
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { AppText } from './AppText';
+
+export interface DetailRow {
+  label: string;
+  /** A row with no value is left out. */
+  value: string | null | undefined;
+}
+
+export function DetailList({ rows }: { rows: DetailRow[] }): ReactNode {
+  return (
+    <View className="rounded-lg border border-border bg-surface px-4 py-1">
+      {rows
+        .filter((row) => row.value)
+        .map(({ label, value }, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            <View className="flex-row flex-wrap justify-between gap-x-4 py-2.5">
+              <AppText tone="muted" className="shrink">
+                {label}
+              </AppText>
+              <AppText isBold selectable className="shrink" style={{ marginStart: 'auto' }}>
+                {value}
+              </AppText>
+            </View>
+          </Fragment>
+        ))}
+    </View>
+  );
+}

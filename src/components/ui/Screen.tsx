@@ -1,0 +1,52 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { COLUMN_CLASSES } from '@/src/constants/theme';
+import type { Loadable } from '@/src/hooks/loadable';
+import { Loaded } from './Loaded';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+
+interface ScreenProps extends PropsWithChildren, ScreenFrameProps, ScreenHeaderProps {
+  hasUnsavedChanges?: boolean;
+}
+
+/** A scrolling screen with a header. */
+export function Screen({
+  eyebrow,
+  title,
+  detail,
+  hasUnsavedChanges = false,
+  children,
+  ...frameProps
+}: ScreenProps): ReactNode {
+  return (
+    <ScreenFrame {...frameProps}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <View className={`gap-4 pb-8 pt-1 ${COLUMN_CLASSES}`}>
+          <ScreenHeader eyebrow={eyebrow} title={title} detail={detail} />
+          {children}
+        </View>
+      </ScrollView>
+      {hasUnsavedChanges && <UnsavedChangesGuard />}
+    </ScreenFrame>
+  );
+}
+
+interface LoadedScreenProps<T> {
+  source: Loadable<T | null>;
+  /** Shown over the loading, error and missing states. */
+  title: string;
+  /** Renders the whole screen. */
+  children: (data: T) => ReactNode;
+}
+
+/** For a screen whose header or footer depends on its data. */
+export function LoadedScreen<T>({ source, title, children }: LoadedScreenProps<T>): ReactNode {
+  if (source.data !== undefined && source.data !== null) return children(source.data);
+  return (
+    <Screen title={title}>
+      <Loaded source={source}>{children}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsWide } from '@/src/hooks/useIsWide';
+import { AppText } from './AppText';
+import { LogoMark } from './Logo';
+import { DetailPaneContext } from './screen-context';
+
+interface DetailSelection<Id> {
+  /** Always null on a phone. */
+  selectedId: Id | null;
+  openDetail: (id: Id) => void;
+}
+
+/** On a tablet, selects a row for the detail pane, `defaultId` at first. On a phone, navigates to it. */
+export function useDetailSelection<Id>(
+  navigateToDetail: (id: Id) => void,
+  defaultId: Id | null = null,
+): DetailSelection<Id> {
+  const isWide = useIsWide();
+  const [selectedId, setSelectedId] = useState<Id | null>(null);
+  // The first default is kept, so that a new first row does not replace the detail being read.
+  if (selectedId === null && defaultId !== null) setSelectedId(defaultId);
+  return isWide
+    ? { selectedId, openDetail: setSelectedId }
+    : { selectedId: null, openDetail: navigateToDetail };
+}
+
+interface SplitViewProps extends PropsWithChildren {
+  detail: ReactNode;
+  /** Shown while there is no `detail`. */
+  placeholder: string;
+}
+
+/** Shows its children, a list, alone on a phone and beside `detail` on a tablet. */
+export function SplitView({ detail, placeholder, children }: SplitViewProps): ReactNode {
+  const isWide = useIsWide();
+  return (
+    <View className="flex-1 flex-row bg-page">
+      <View className={isWide ? 'w-[45%] max-w-md' : 'flex-1'}>{children}</View>
+      {isWide && <View className="w-px bg-border" />}
+      {isWide && (
+        <View className="flex-1">
+          {detail ? (
+            <DetailPaneContext value>{detail}</DetailPaneContext>
+          ) : (
+            <View className="flex-1 items-center justify-center gap-4 p-8">
+              <LogoMark size={56} />
+              <AppText tone="muted" className="text-center">
+                {placeholder}
+              </AppText>
+            </View>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { colors } from '@/src/constants/theme';
+import { Field, type FieldProps } from './Field';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  className,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  const idleBorder = isFocused ? 'border-accent' : 'border-outline';
+  return (
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+      className={className}
+    >
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        selectionColor={colors.accent}
+        keyboardAppearance="dark"
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        className={`w-full rounded-md border bg-card px-3.5 py-3 font-body text-[16px] text-text ${inputProps.multiline ? 'min-h-24' : 'min-h-[50px]'} ${error ? 'border-danger' : idleBorder}`}
+        {...inputProps}
+      />
+    </Field>
+  );
+}
