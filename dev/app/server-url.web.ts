@@ -1,0 +1,3 @@
+export function getServerUrl(): URL {
+  return new URL(window.location.origin);
+}
