@@ -55,6 +55,8 @@ const UNSUPPORTED_SIZE = new RegExp(
   String.raw`(?<![\d.,])(?:lt|at|st)?(?:${[
     // Flotation, ATV and industrial: 35x12.50R17, 26x9-14, 21x8x15.
     String.raw`\d{2}(?:[.,]\d)?"? ?[x×х*]/? ?\d{1,2}(?:[.,]?\d{1,2})? ?(?:[/-]?[rр]|[x×х*/ -]) ?\d{1,2}(?:\.5)?(?![x×х*]\d|-\d{3})`,
+    // Industrial with fractions: 13 1/2x5 1/2x8.
+    String.raw`\d{1,2} ?\d/\d ?x ?\d{1,2}`,
     // Flotation without the x: 31/10.50R15, 30/950R15, 35125020.
     String.raw`(?:2[7-9]|3\d|4[0-4])[ /-]?(?:[89]|1[0-5])[.,]?50? ?(?:[/-]?[rр]|[/-])? ?(?:1[4-9]|2[0-8])`,
     // No aspect ratio: 11R22.5, 185R14C, 7.50R16.
@@ -162,7 +164,9 @@ export function findTireSize(text: string): string | null {
 
 /** Reads a field that should hold one size. Two different sizes are invalid: neither is guessed. */
 export function parseTireSize(input: string): TireSizeResult {
-  if (findTireSizes(input).length > 1) return { problem: 'invalid' };
+  const [firstSize = '', ...otherSizes] = findTireSizes(input);
+  // Suppliers repeat a size as bare digits, without its prefix: ST175/80R13 1758013.
+  if (otherSizes.some((size) => !firstSize.includes(size))) return { problem: 'invalid' };
   return locateTireSize(input)?.result ?? { problem: 'invalid' };
 }
 
