@@ -1,15 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import {
-  amountSchema,
-  formatAmountInput,
-  MAX_AMOUNT_CENTS,
-  parseAmount,
-  parseDecimal,
-} from './amount';
+import { amountSchema, formatAmountInput, parseAmount, parseDecimal } from './amount';
+import { MAX_PRICE_CENTS } from './limits';
 
-const anyCents = fc.integer({ min: 0, max: MAX_AMOUNT_CENTS });
+const anyCents = fc.integer({ min: 0, max: MAX_PRICE_CENTS });
 
 describe('parseAmount', () => {
   it.each([
@@ -99,7 +94,7 @@ describe('formatAmountInput', () => {
 
 describe('amountSchema', () => {
   it('accepts the maximum', () => {
-    expect(amountSchema.parse('$100,000')).toBe(MAX_AMOUNT_CENTS);
+    expect(amountSchema.parse('$100,000')).toBe(MAX_PRICE_CENTS);
   });
 
   it.each([

@@ -1,9 +1,8 @@
 import { Decimal } from 'decimal.js';
 import { z } from 'zod';
 
+import { MAX_PRICE_CENTS } from './limits';
 import { normalizeDigits } from './normalize-digits';
-
-export const MAX_AMOUNT_CENTS = 10_000_000;
 
 export type AmountProblem = 'invalid' | 'ambiguous';
 export type AmountResult = { cents: number } | { problem: AmountProblem };
@@ -74,7 +73,7 @@ const PROBLEM_MESSAGE_KEYS: Record<AmountProblem | 'too-large', string> = {
 /** Typed text in, integer cents out. */
 export const amountSchema = z.string().transform((text, context): number => {
   const result = parseAmount(text);
-  if ('cents' in result && result.cents <= MAX_AMOUNT_CENTS) return result.cents;
+  if ('cents' in result && result.cents <= MAX_PRICE_CENTS) return result.cents;
   const problem = 'problem' in result ? result.problem : 'too-large';
   context.addIssue({ code: 'custom', message: PROBLEM_MESSAGE_KEYS[problem] });
   return z.NEVER;
