@@ -38,6 +38,9 @@ const USER_NAME = /^[a-z]{3,}\d|^[a-z]+[._][a-z]/;
 const EMAIL_LABEL =
   /(?:mail|correo|courriel|почта|邮箱|메일|(?:reach|write|contact) me)[^.!?]{0,24}$/;
 
+const SHOPPING_CONTEXT =
+  /\b(?:saw|see|found|bought|buy|got|order|look|check|cheap|price|sale|avail|online|tires?\b)[^.!?]{0,40}$|\b(?:it|them|ones?|is|are|me|us|you|\d\S*)$/;
+
 interface Candidate {
   textBefore: string;
   localPart: string;
@@ -51,9 +54,10 @@ function isEmail({ textBefore, localPart, atSign, domain }: Candidate): boolean 
   // A mistyped top-level domain still gives the address away.
   if (atSign === '@' && ANY_TOP_LEVEL_DOMAIN.test(hostname)) return true;
   if (!isLink(`user@${hostname}`, 'email')) return false;
-  // "Cheaper at example.com" names a website, so the plain word needs a second sign of an address.
+  // "Cheaper at example.com" names a website, unless something else marks it as an address.
   return (
     atSign !== ' at ' ||
+    !SHOPPING_CONTEXT.test(textBefore + localPart) ||
     SPELLED_DOT.test(localPart + domain) ||
     USER_NAME.test(localPart) ||
     EMAIL_LABEL.test(textBefore)

@@ -15,6 +15,7 @@ interface Candidate extends TextSpan {
   isWholeRun: boolean;
   text: string;
   textBefore: string;
+  textAfter: string;
 }
 
 const LOCAL_DIGIT_COUNT = 7;
@@ -58,6 +59,7 @@ const LINKING_WORDS =
 const PHONE_LABEL = new RegExp(
   String.raw`(?:${PHONE_WORDS})(?: ?(?:${LINKING_WORDS})){0,3}[\s.:#(-]*$`,
 );
+const TRAILING_PHONE_LABEL = /^ ?(?:is my (?:number|cell|mobile|phone)|으?로 (?:연락|전화))/;
 const REFERENCE_LABEL =
   /\b(?:part|p\/?n|sku|oem|item|serial|order|invoice|tracking|policy|claim)(?: (?:number|no|is)){0,2}[\s.:#]*$/;
 
@@ -92,7 +94,7 @@ function isNumberByContext(candidate: Candidate): boolean {
   const digitCount = candidate.digits.length;
   return (
     (digitCount === LOCAL_DIGIT_COUNT || digitCount >= MIN_NATIONAL_DIGIT_COUNT) &&
-    PHONE_LABEL.test(candidate.textBefore) &&
+    (PHONE_LABEL.test(candidate.textBefore) || TRAILING_PHONE_LABEL.test(candidate.textAfter)) &&
     findTireSize(candidate.text) === null
   );
 }
@@ -123,6 +125,7 @@ function listCandidates(text: string, run: DigitGroup[], firstIndex: number): Ca
       isWholeRun: groupLengths.length === run.length,
       text: text.slice(start, group.end),
       textBefore,
+      textAfter: text.slice(group.end, group.end + CONTEXT_LENGTH),
     });
   }
   return candidates.reverse();

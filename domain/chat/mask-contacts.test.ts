@@ -60,8 +60,9 @@ describe('maskContacts', () => {
     ['call me at 555-0132', 'call me at •••'],
     ['mon numéro est le 06 39 98 01 32', 'mon numéro est le •••'],
     ['手机号是13800138000', '手机号是•••'],
+    ['555-0132 is my number', '••• is my number'],
     ['cell: 41555 50132', 'cell: •••'],
-  ])('masks an unusual number after a phone word: %s', (text, expected) => {
+  ])('masks an unusual number beside a phone word: %s', (text, expected) => {
     expect(maskContacts(text)).toBe(expected);
   });
 
@@ -78,6 +79,7 @@ describe('maskContacts', () => {
     'sam AT example DOT com',
     'sam.lee at example.com',
     'sam at gmail',
+    'sam at example.com',
     'sam arroba example punto com',
     'sam собака example точка com',
     's a m @ e x a m p l e . c o m',
@@ -108,6 +110,7 @@ describe('maskContacts', () => {
     '4 @ 120.00 each',
     'meet me @ home. Call first',
     'cheaper at example.com',
+    'they were $120 at example.com',
     'one or two tires at four',
     'Ｒ１７ ½ ٣ 🙂',
   ])('leaves "%s" unchanged', (text) => {
