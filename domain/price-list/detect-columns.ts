@@ -1,0 +1,94 @@
+import { findTireSize } from '@/domain/tires/tire-size';
+
+import { isNumberCell } from './cell-numbers';
+import { classifyHeader, type ColumnField, type HeaderKind } from './column-headers';
+import type { Sheet } from './sheet';
+import { findSeason, parseLoadIndex, parseSpeedRating } from './tire-attributes';
+
+export interface Column {
+  index: number;
+  header: string;
+  kind: HeaderKind | null;
+  /** The column's first non-empty cells. */
+  sample: string[];
+}
+
+/** The column index of each field. Null and absent both mean that no column supplies it. */
+export type ColumnMap = Partial<Record<ColumnField, number | null>>;
+
+const SAMPLE_CELL_COUNT = 300;
+
+export function describeColumns({ headers, rows }: Sheet): Column[] {
+  return headers.map((header, index) => {
+    const sample: string[] = [];
+    for (const { cells } of rows) {
+      if (cells[index]) sample.push(cells[index]);
+      if (sample.length === SAMPLE_CELL_COUNT) break;
+    }
+    return { index, header, kind: classifyHeader(header), sample };
+  });
+}
+
+/** Returns the index of the column with the highest positive score, the leftmost in a tie. */
+function findBestColumn(
+  columns: Column[],
+  scoreCell: (cell: string) => number | boolean,
+): number | null {
+  const scores = columns.map(({ sample }) =>
+    sample.reduce((sum, cell) => sum + Number(scoreCell(cell)), 0),
+  );
+  const bestScore = Math.max(0, ...scores);
+  return bestScore > 0 ? (columns[scores.indexOf(bestScore)]?.index ?? null) : null;
+}
+
+/** A digits-only search size (2457516) has lost its LT, so a written-out size counts for more. */
+function scoreSizeCell(cell: string): number {
+  if (findTireSize(cell) === null) return 0;
+  return isNumberCell(cell) ? 1 : 2;
+}
+
+/** A column of names wins over a column of numeric codes under a similar header. */
+function scoreNameCell(cell: string): number {
+  return isNumberCell(cell) ? 1 : 2;
+}
+
+function countWords(cell: string): number {
+  return isNumberCell(cell) ? 0 : cell.split(' ').length;
+}
+
+/**
+ * Finds the columns that describe the tire. Their content can tell similar headers apart, which
+ * is not so for price, fitting fee and stock.
+ */
+export function detectTireColumns(columns: Column[]): ColumnMap {
+  const filterByKind = (...kinds: (HeaderKind | null)[]): Column[] =>
+    columns.filter(({ kind }) => kinds.includes(kind));
+
+  // A column with an unknown header counts as a description when it holds written-out sizes.
+  const descriptionWithSize = findBestColumn(
+    [...filterByKind('description'), ...filterByKind(null)],
+    (cell) => !isNumberCell(cell) && findTireSize(cell) !== null,
+  );
+  const size = findBestColumn(filterByKind('size'), scoreSizeCell);
+  const description = findBestColumn(filterByKind('description'), countWords);
+
+  return {
+    size,
+    width: findBestColumn(filterByKind('width'), (cell) => /^\D*\d{3}(?!\d)/.test(cell)),
+    aspect: findBestColumn(filterByKind('aspect'), (cell) => /^\d[05](?!\d)/.test(cell)),
+    rim: findBestColumn(filterByKind('rim'), (cell) => /^\D*(?:1\d|2[0-4])(?!\d)/.test(cell)),
+    sizePrefix: findBestColumn(filterByKind('sizePrefix', 'season'), (cell) =>
+      /^(?:lt|st)$/i.test(cell),
+    ),
+    description: size === null ? (descriptionWithSize ?? description) : description,
+    brand: findBestColumn(filterByKind('brand'), scoreNameCell),
+    model: findBestColumn(filterByKind('model'), scoreNameCell),
+    season: findBestColumn(filterByKind('season'), (cell) => findSeason(cell) !== null),
+    loadIndex: findBestColumn(filterByKind('loadIndex'), (cell) => parseLoadIndex(cell) !== null),
+    speedRating: findBestColumn(
+      filterByKind('speedRating'),
+      (cell) => parseSpeedRating(cell) !== null,
+    ),
+    runFlat: filterByKind('runFlat')[0]?.index ?? null,
+  };
+}

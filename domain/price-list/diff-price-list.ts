@@ -1,0 +1,48 @@
+import type { PriceListRow } from './price-list-row';
+import { getTireKey } from './tire-price-id';
+
+export interface PriceListDiff<Current extends PriceListRow = PriceListRow> {
+  added: PriceListRow[];
+  changed: { before: Current; after: Current }[];
+  unchanged: Current[];
+}
+
+const UPDATABLE_FIELDS = ['unitPrice', 'fittingFee', 'stock', 'season'] as const;
+
+/** Keeps whatever the import does not state: a fee, a season and fields such as reserved stock. */
+export function mergeImportedRow<Current extends PriceListRow>(
+  current: Current,
+  imported: PriceListRow,
+): Current {
+  return {
+    ...current,
+    unitPrice: imported.unitPrice,
+    fittingFee: imported.fittingFee ?? current.fittingFee,
+    stock: imported.stock,
+    season: imported.season ?? current.season,
+  };
+}
+
+/** Classifies each imported row. Current rows that the import lacks are left out, not removed. */
+export function diffPriceList<Current extends PriceListRow>(
+  currentRows: readonly Current[],
+  importedRows: readonly PriceListRow[],
+): PriceListDiff<Current> {
+  const currentByTireKey = new Map(currentRows.map((row) => [getTireKey(row), row]));
+  const diff: PriceListDiff<Current> = { added: [], changed: [], unchanged: [] };
+
+  for (const imported of importedRows) {
+    const before = currentByTireKey.get(getTireKey(imported));
+    if (!before) {
+      diff.added.push(imported);
+      continue;
+    }
+    const after = mergeImportedRow(before, imported);
+    if (UPDATABLE_FIELDS.every((field) => before[field] === after[field])) {
+      diff.unchanged.push(before);
+    } else {
+      diff.changed.push({ before, after });
+    }
+  }
+  return diff;
+}

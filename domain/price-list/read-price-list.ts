@@ -1,0 +1,22 @@
+import type { ImportChoices, OpenChoice } from './import-choices';
+import { readRows, type PriceListRows } from './read-rows';
+import { resolveColumns } from './resolve-columns';
+import type { Sheet } from './sheet';
+
+export type PriceListResult = PriceListRows | { openChoices: OpenChoice[] };
+
+/**
+ * Reads the rows of the sheets from `readSheets`, or returns the questions that stand in the way.
+ * Call it again with the answers added to `choices`; an answer can raise a further question.
+ */
+export function readPriceList(sheets: Sheet[], choices: ImportChoices = {}): PriceListResult {
+  const sheet =
+    sheets.length === 1 ? sheets[0] : sheets.find((_, index) => index === choices.sheetIndex);
+  if (!sheet) {
+    const options = sheets.map(({ name, rows }, index) => ({ index, name, rowCount: rows.length }));
+    return { openChoices: [{ kind: 'sheet', options }] };
+  }
+
+  const { columnMap, openChoices } = resolveColumns(sheet, choices);
+  return openChoices.length > 0 ? { openChoices } : readRows(sheet, columnMap, choices);
+}

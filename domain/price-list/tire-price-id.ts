@@ -1,0 +1,21 @@
+import { hashText } from './hash-text';
+import type { PriceListRow } from './price-list-row';
+
+export type TireIdentity = Pick<
+  PriceListRow,
+  'tireSize' | 'brand' | 'model' | 'loadIndex' | 'speedRating' | 'runFlat'
+>;
+
+/** Equal for rows that describe the same tire, whatever their letter case and spacing. */
+export function getTireKey(tire: TireIdentity): string {
+  const { tireSize, brand, model, loadIndex, speedRating, runFlat } = tire;
+  const names = [tireSize, brand, model, loadIndex ?? '', speedRating ?? ''].map((name) =>
+    name.normalize('NFKC').toLowerCase().replace(/\s/g, ''),
+  );
+  return JSON.stringify([...names, runFlat]);
+}
+
+/** Stored prices are keyed by this ID, so changing how it is derived needs a data migration. */
+export function getTirePriceId(tire: TireIdentity): string {
+  return hashText(getTireKey(tire));
+}
