@@ -1,13 +1,15 @@
 import { triageText } from '@/domain/assistant/triage-text';
-import { LANGUAGES } from '@/domain/common/languages';
+import { DEFAULT_LANGUAGE, isLanguage } from '@/domain/common/languages';
 import type { RequestCategory } from '@/domain/requests/categories';
 
-/** Reads `row.text` in English when `row.lang` is not one of the app's languages. */
+/** Reads `row.text` in the default language when `row.lang` is not one of the app's. */
 export function describeTriage(row: { text: string; lang: string }): {
   categories: RequestCategory[];
   urgent: boolean;
 } {
-  const language = LANGUAGES.find((candidate) => candidate === row.lang) ?? 'en';
-  const { categories, urgent } = triageText(row.text, language);
+  const { categories, urgent } = triageText(
+    row.text,
+    isLanguage(row.lang) ? row.lang : DEFAULT_LANGUAGE,
+  );
   return { categories, urgent };
 }

@@ -30,7 +30,7 @@ export function runAssistantTurn({
   const evidence = collectEvidence(messages.join('\n'), language, answers);
   const { categories, isConfident, tireQuantity, ...findings } = triageEvidence(evidence);
   const summary: AssistantSummary = {
-    category: chosenCategory ?? categories[0] ?? 'other',
+    category: chosenCategory ?? categories[0],
     ...findings,
     answers,
   };

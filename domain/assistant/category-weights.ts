@@ -91,7 +91,7 @@ export const CONCEPT_WEIGHTS: Partial<Record<Concept, CategoryWeights>> = {
   steam: { cooling: 4 },
   smell: { exhaust: 0.5, engine: 0.4, climate: 0.5 },
   burning_smell: { engine: 1.4, electrical: 1.1, brakes: 0.9, transmission: 0.5 },
-  fuel_smell: { engine: 3.5, exhaust: 1, other: 0.8 },
+  fuel_smell: { engine: 4.5, exhaust: 1, other: 0.8 },
   overheating: { cooling: 6.5, engine: 1 },
   no_start: { battery_starting: 4.5, engine: 2.2, electrical: 0.9 },
   slow_crank: { battery_starting: 6, electrical: 0.8 },
@@ -113,6 +113,8 @@ export const CONCEPT_WEIGHTS: Partial<Record<Concept, CategoryWeights>> = {
   puncture: { flat_repair: 3 },
   blowout: { tire_replacement: 5.5, flat_repair: 2 },
   bulge: { tire_replacement: 1 },
+  soft: { brakes: 1.2 },
+  wobble: { wheel_service: 0.5, steering_suspension: 0.5 },
   bald: { tire_replacement: 5.5 },
   dent: { glass_body: 3.5 },
   chip: { glass_body: 2 },
@@ -155,6 +157,7 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   // Tires and wheels
   combine('near', [...TIRES, 'wheel'], ['worn', 'bulge'], { tire_replacement: 4 }),
   combine('near', TIRES, ['cracked'], { tire_replacement: 3.5 }),
+  combine('near', ['tire'], ['warning_light'], { flat_repair: 3, wheel_service: 2.5 }),
   combine('near', ['tire'], ['two', 'four'], { tire_replacement: 0.8 }),
   combine('sentence', ['sidewall'], ['puncture', 'cracked', 'bulge'], { tire_replacement: 5 }),
   combine('text', [...TIRES, 'wheel'], ['puncture'], { flat_repair: 4 }),
@@ -175,7 +178,8 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
 
   // Brakes
   combine('text', NOISES, ['braking'], { brakes: 4 }),
-  combine('sentence', ['vibration', 'pulling'], ['braking', 'brake'], {
+  combine('sentence', ['vibration', 'pulling'], ['brake'], { brakes: 4 }),
+  combine('text', ['vibration', 'pulling'], ['braking'], {
     brakes: 6.5,
     wheel_service: -3,
   }),
@@ -197,8 +201,12 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   }),
 
   // Starting and charging
+  combine('near', ['starting'], ['grinding', 'key'], { battery_starting: 2 }),
+  combine('text', ['no_start'], ['fuel', 'accelerating', 'throttle', 'rough_running'], {
+    engine: 2.5,
+  }),
   combine('text', ['no_start', 'starting'], ['clicking'], { battery_starting: 2.5 }),
-  combine('text', ['no_start'], ['cranks'], { engine: 3.2 }),
+  combine('text', ['no_start'], ['cranks'], { engine: 4, battery_starting: -1.5 }),
   combine('text', ['no_start', 'drained'], ['parked'], { battery_starting: 2 }),
   combine('near', ['battery'], ['drained', 'low', 'warning_light', 'not_working', 'rust'], {
     battery_starting: 3,
@@ -212,6 +220,10 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   ),
 
   // Engine, fluids and exhaust
+  // A stalled engine takes the power steering with it.
+  combine('text', ['stalling'], ['steering_loss', 'highway', 'driving'], { engine: 2.5 }),
+  // Air conditioning loads the engine, so it is often the trigger and not the fault.
+  combine('text', ['climate'], ['overheating', 'stalling', 'rough_running'], { climate: -2.5 }),
   combine('sentence', [...NOISES, 'vibration'], ['engine', 'under_hood', 'idle'], { engine: 2.6 }),
   combine('sentence', ['squeal', 'rattle', 'clunk'], ['starting', 'accelerating'], { engine: 1.8 }),
   combine('near', ['oil'], ['leak', 'burning_smell', 'smoke'], { engine: 4 }),
@@ -228,7 +240,7 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   combine('near', ['smoke'], ['white'], { engine: 2.5, cooling: 2 }),
   // Smoke leaves through the exhaust, but its cause is in the engine.
   combine('sentence', ['smoke'], ['tailpipe'], { engine: 1, exhaust: -1.5 }),
-  combine('sentence', ['rattle', 'loud', 'loose'], ['underneath'], { exhaust: 3.2 }),
+  combine('sentence', ['rattle', 'loud', 'loose'], ['underneath'], { exhaust: 4.5, engine: -1 }),
   combine('sentence', ['loud'], ['accelerating', 'throttle'], { exhaust: 1.5 }),
   combine(
     'near',
@@ -238,6 +250,7 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   ),
 
   // Transmission
+  combine('text', ['transmission'], ['vibration', 'hum', 'jerking'], { transmission: 2 }),
   combine(
     'sentence',
     ['gear'],
@@ -249,6 +262,8 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   }),
 
   // Cabin, electrical and body
+  combine('sentence', ['temperature'], ['cabin', 'vent'], { climate: 2.5 }),
+  combine('near', ['clicking'], ['cabin'], { climate: 2, electrical: 1.5 }),
   combine('sentence', ['vent', 'climate'], ['hot_or_cold', 'smell', 'not_working'], {
     climate: 2.5,
   }),

@@ -8,7 +8,6 @@ import { extractMentions, measureGap, type Mention } from './mentions';
 import type { AssistantAnswers } from './summary';
 
 export interface Evidence {
-  mentions: Mention[];
   mentionsByConcept: Map<Concept, Mention[]>;
   faultCodes: string[];
 }
@@ -51,7 +50,7 @@ export function collectEvidence(
     group.push(mention);
     mentionsByConcept.set(mention.concept, group);
   }
-  return { mentions, mentionsByConcept, faultCodes: extractFaultCodes(text) };
+  return { mentionsByConcept, faultCodes: extractFaultCodes(text) };
 }
 
 /** Returns the mentions of any of `concepts` that the writer did not deny. */

@@ -14,14 +14,16 @@ export interface PhraseMatch {
   clauseIndex: number;
 }
 
-interface ResolvedToken extends Token {
+interface ResolvedToken {
+  token: Token;
   keys: string[];
   isFiller: boolean;
 }
 
+/** A path through the phrase trie that ends before the token at `nextIndex`. */
 interface Candidate {
   node: PhraseNode;
-  lastToken: ResolvedToken;
+  lastToken: Token;
   nextIndex: number;
   keyCount: number;
   /** Total key length, so that a whole word or longer stem beats a shorter stem. */
@@ -38,43 +40,58 @@ function isTypedWithoutAccents(tokens: Token[]): boolean {
 
 function resolveTokens(tokens: Token[], index: PhraseIndex): ResolvedToken[] {
   const keysByWord = new Map<string, string[]>();
-  return tokens.flatMap((token) => {
-    const words = index.language === 'de' ? splitCompound(token.text, index) : [token.text];
-    return words.map((word) => {
+  const resolved: ResolvedToken[] = [];
+  for (const token of tokens) {
+    for (const word of index.language === 'de' ? splitCompound(token.text, index) : [token.text]) {
       const keys = keysByWord.get(word) ?? findWordKeys(word, index);
       keysByWord.set(word, keys);
-      return { ...token, keys, isFiller: index.fillers.has(word) };
-    });
-  });
-}
-
-/** Lists every complete phrase that continues `prefix`, skipping fillers between its words. */
-function findCandidates(tokens: ResolvedToken[], prefix: Candidate): Candidate[] {
-  const candidates = prefix.node.concepts.length > 0 ? [prefix] : [];
-  const skipLimit = prefix.keyCount === 0 ? 0 : MAX_SKIPPED_FILLERS;
-  for (let skipCount = 0; skipCount <= skipLimit; skipCount += 1) {
-    const token = tokens[prefix.nextIndex + skipCount];
-    if (token?.clauseIndex !== prefix.lastToken.clauseIndex) break;
-    for (const key of token.keys) {
-      const node = prefix.node.children.get(key);
-      if (!node) continue;
-      candidates.push(
-        ...findCandidates(tokens, {
-          node,
-          lastToken: token,
-          nextIndex: prefix.nextIndex + skipCount + 1,
-          keyCount: prefix.keyCount + 1,
-          specificity: prefix.specificity + (key.endsWith('*') ? key.length - 1 : key.length),
-        }),
-      );
+      resolved.push({ token, keys, isFiller: index.fillers.has(word) });
     }
-    if (!token.isFiller) break;
   }
-  return candidates;
+  return resolved;
 }
 
 function compareCandidates(first: Candidate, second: Candidate): number {
-  return second.keyCount - first.keyCount || second.specificity - first.specificity;
+  return first.keyCount - second.keyCount || first.specificity - second.specificity;
+}
+
+/** Lists the paths that are one word longer than `prefix`, skipping fillers before that word. */
+function extendCandidate(tokens: ResolvedToken[], prefix: Candidate): Candidate[] {
+  const extensions: Candidate[] = [];
+  const skipLimit = prefix.keyCount === 0 ? 0 : MAX_SKIPPED_FILLERS;
+  for (let skipCount = 0; skipCount <= skipLimit; skipCount += 1) {
+    const next = tokens[prefix.nextIndex + skipCount];
+    if (next?.token.clauseIndex !== prefix.lastToken.clauseIndex) break;
+    for (const key of next.keys) {
+      const node = prefix.node.children?.get(key);
+      if (!node) continue;
+      extensions.push({
+        node,
+        lastToken: next.token,
+        nextIndex: prefix.nextIndex + skipCount + 1,
+        keyCount: prefix.keyCount + 1,
+        specificity: prefix.specificity + (key.endsWith('*') ? key.length - 1 : key.length),
+      });
+    }
+    if (!next.isFiller) break;
+  }
+  return extensions;
+}
+
+/** Returns the longest complete phrases that continue `emptyPrefix`; several if they tie. */
+function findLongestPhrases(tokens: ResolvedToken[], emptyPrefix: Candidate): Candidate[] {
+  // One syllable in the middle of a Korean word is a coincidence.
+  const minKeyCount = emptyPrefix.lastToken.startsWord ? 1 : 2;
+  let longest: Candidate[] = [];
+  const stack = [emptyPrefix];
+  for (let candidate = stack.pop(); candidate; candidate = stack.pop()) {
+    if (candidate.node.children) stack.push(...extendCandidate(tokens, candidate));
+    if (candidate.node.concepts.length === 0 || candidate.keyCount < minKeyCount) continue;
+    const comparison = longest[0] ? compareCandidates(candidate, longest[0]) : 1;
+    if (comparison > 0) longest = [candidate];
+    else if (comparison === 0) longest.push(candidate);
+  }
+  return longest;
 }
 
 /** Scans left to right and takes the longest vocabulary phrase at each token. */
@@ -85,34 +102,33 @@ export function matchPhrases(text: string, language: Language): PhraseMatch[] {
   const matches: PhraseMatch[] = [];
   let nextIndex = 0;
   let contrastCount = 0;
-  for (const [tokenIndex, token] of tokens.entries()) {
-    if (tokenIndex < nextIndex) continue;
-    const emptyPrefix = {
+  tokens.forEach(({ token, keys }, tokenIndex) => {
+    if (tokenIndex < nextIndex || keys.length === 0) return;
+    const phrases = findLongestPhrases(tokens, {
       node: index.root,
       lastToken: token,
       nextIndex: tokenIndex,
       keyCount: 0,
       specificity: 0,
-    };
-    const candidates = findCandidates(tokens, emptyPrefix)
-      .filter((candidate) => token.startsWord || candidate.keyCount > 1)
-      .sort(compareCandidates);
-    const [best] = candidates;
-    if (!best) continue;
-    const ties = candidates.filter((candidate) => compareCandidates(best, candidate) === 0);
-    const concepts = new Set(ties.flatMap((candidate) => candidate.node.concepts));
-    if (concepts.has('contrast')) contrastCount += 1;
-    concepts.delete('ignore');
+    });
+    const [phrase] = phrases;
+    if (!phrase) return;
+    const concepts =
+      phrases.length === 1
+        ? phrase.node.concepts
+        : [...new Set(phrases.flatMap(({ node }) => node.concepts))];
+    if (concepts.includes('contrast')) contrastCount += 1;
     for (const concept of concepts) {
+      if (concept === 'ignore') continue;
       matches.push({
         concept,
         start: token.offset,
-        end: best.lastToken.offset + best.lastToken.width,
+        end: phrase.lastToken.offset + phrase.lastToken.width,
         sentenceIndex: token.sentenceIndex,
         clauseIndex: token.clauseIndex + contrastCount,
       });
     }
-    nextIndex = best.nextIndex;
-  }
+    nextIndex = phrase.nextIndex;
+  });
   return matches;
 }

@@ -32,7 +32,7 @@ const RULED_OUT: Scope = {
   direction: 1,
   maxGap: 2,
   boundary: 'clauseIndex',
-  accepts: isComponentOrFault,
+  accepts: (concept) => isComponentOrFault(concept) || concept === 'braking',
 };
 const PRECEDING_FAULTS: Scope = {
   direction: -1,
@@ -126,8 +126,8 @@ function applyWorkMarkers(mentions: Mention[]): void {
 /** Returns the concepts of `text` in reading order, each with how the writer meant it. */
 export function extractMentions(text: string, language: Language): Mention[] {
   const mentions = matchPhrases(text, language).map((match): Mention => ({
-    ...match,
     status: 'asserted',
+    ...match,
   }));
   applyDenials(mentions);
   applyWorkMarkers(mentions);

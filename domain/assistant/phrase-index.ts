@@ -6,7 +6,8 @@ import { VOCABULARIES } from './vocabularies';
 
 /** A trie node. Each edge is a key: a whole word, or a stem followed by `*`. */
 export interface PhraseNode {
-  children: Map<string, PhraseNode>;
+  /** Absent on a leaf, which most nodes are, to save memory. */
+  children?: Map<string, PhraseNode>;
   concepts: Concept[];
   /** The language that defined `concepts`. A native phrase shadows the same English spelling. */
   language?: Language;
@@ -16,16 +17,15 @@ export interface PhraseIndex {
   language: Language;
   root: PhraseNode;
   keys: Set<string>;
-  /** Candidates for typo correction, grouped by first letter. */
-  keysByInitial: Map<string, string[]>;
+  /** Native keys that a typo may stand for; `text` is the key without its `*`. */
+  typoTargetsByInitial: Map<string, { key: string; text: string }[]>;
   fillers: Set<string>;
 }
 
-const indexCache = new Map<string, PhraseIndex>();
+/** Shorter English fault words are everyday words elsewhere: "bald", "rose", "dies". */
+const MIN_LOAN_FAULT_LENGTH = 7;
 
-function createNode(): PhraseNode {
-  return { children: new Map(), concepts: [] };
-}
+const indexCache = new Map<string, PhraseIndex>();
 
 function parseKeys(word: string, language: Language): string[] {
   const keys = tokenizeText(word, language).map((token) => token.text);
@@ -44,19 +44,21 @@ export function parsePhrases(entry: string, language: Language): string[][] {
   });
 }
 
-function addKey(index: PhraseIndex, key: string): void {
+function addKey(index: PhraseIndex, key: string, language: Language): void {
   if (index.keys.has(key)) return;
   index.keys.add(key);
-  const siblings = index.keysByInitial.get(key.charAt(0)) ?? [];
-  siblings.push(key);
-  index.keysByInitial.set(key.charAt(0), siblings);
+  if (language !== index.language) return;
+  const targets = index.typoTargetsByInitial.get(key.charAt(0)) ?? [];
+  targets.push({ key, text: key.replace('*', '') });
+  index.typoTargetsByInitial.set(key.charAt(0), targets);
 }
 
 function addPhrase(index: PhraseIndex, keys: string[], concept: Concept, language: Language): void {
   let node = index.root;
   for (const key of keys) {
-    addKey(index, key);
-    const child = node.children.get(key) ?? createNode();
+    addKey(index, key, language);
+    node.children ??= new Map<string, PhraseNode>();
+    const child = node.children.get(key) ?? { concepts: [] };
     node.children.set(key, child);
     node = child;
   }
@@ -67,9 +69,9 @@ function addPhrase(index: PhraseIndex, keys: string[], concept: Concept, languag
 function buildIndex(language: Language, isUnaccented: boolean): PhraseIndex {
   const index: PhraseIndex = {
     language,
-    root: createNode(),
+    root: { concepts: [] },
     keys: new Set(),
-    keysByInitial: new Map(),
+    typoTargetsByInitial: new Map(),
     fillers: new Set(),
   };
   for (const concept of CONCEPTS) {
@@ -93,7 +95,9 @@ function isAmbiguousWithoutAccents(keys: string[], concept: Concept): boolean {
 function addEnglishLoanwords(index: PhraseIndex): void {
   for (const concept of CONCEPTS.filter((id) => isComponent(id) || isFault(id))) {
     for (const keys of parsePhrases(VOCABULARIES.en[concept], 'en')) {
-      if (!keys.every((key) => index.fillers.has(key))) addPhrase(index, keys, concept, 'en');
+      const isFalseFriendRisk = isFault(concept) && keys.join(' ').length < MIN_LOAN_FAULT_LENGTH;
+      if (isFalseFriendRisk || keys.every((key) => index.fillers.has(key))) continue;
+      addPhrase(index, keys, concept, 'en');
     }
   }
 }

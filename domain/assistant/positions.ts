@@ -1,4 +1,4 @@
-import { isComponent, isFault } from './concepts';
+import { COMPONENT_CONCEPTS, FAULT_CONCEPTS, type Concept } from './concepts';
 import { areNear, findAffirmed, isAffirmed, type Evidence } from './evidence';
 import { measureGap, type Mention } from './mentions';
 import { POSITION_IDS, type PositionId } from './summary';
@@ -13,10 +13,13 @@ function formsCorner(axle: Mention, side: Mention): boolean {
 
 /** In "pulls to the left" and "turning right", the side is a direction and not a position. */
 function isSideOfCar(evidence: Evidence, side: Mention): boolean {
-  const neighbors = evidence.mentions.filter((mention) => areNear(mention, side));
+  const isNearAny = (concepts: readonly Concept[]): boolean =>
+    concepts.some((concept) =>
+      evidence.mentionsByConcept.get(concept)?.some((mention) => areNear(mention, side)),
+    );
   return (
-    neighbors.some(({ concept }) => isComponent(concept) || isFault(concept)) &&
-    !neighbors.some(({ concept }) => concept === 'pulling' || concept === 'turning')
+    !isNearAny(['pulling', 'turning']) &&
+    (isNearAny(COMPONENT_CONCEPTS) || isNearAny(FAULT_CONCEPTS))
   );
 }
 

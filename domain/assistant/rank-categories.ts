@@ -12,7 +12,7 @@ import type { Mention, MentionStatus } from './mentions';
 
 export interface CategoryRanking {
   /** The three best categories, best first. */
-  categories: RequestCategory[];
+  categories: [RequestCategory, ...RequestCategory[]];
   isConfident: boolean;
 }
 
@@ -20,7 +20,7 @@ const STATUS_STRENGTH: Record<MentionStatus, number> = {
   requested: 1.3,
   asserted: 1,
   replaced: 0.35,
-  denied: 0.05,
+  denied: 0.15,
 };
 /** People state their main concern first. */
 const FIRST_SENTENCE_FACTOR = 1.25;
@@ -81,8 +81,11 @@ export function rankCategories(evidence: Evidence): CategoryRanking {
     ),
   })).sort((first, second) => second.score - first.score);
   const [bestScore = 0, secondScore = 0] = ranked.map(({ score }) => score);
+  const [best = 'other', ...runnersUp] = ranked
+    .slice(0, CANDIDATE_COUNT)
+    .map(({ category }) => category);
   return {
-    categories: ranked.slice(0, CANDIDATE_COUNT).map(({ category }) => category),
+    categories: [best, ...runnersUp],
     isConfident: bestScore >= MIN_CONFIDENT_SCORE && bestScore >= secondScore * MIN_CONFIDENT_RATIO,
   };
 }

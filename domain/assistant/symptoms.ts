@@ -18,7 +18,11 @@ const SYNONYMS: Partial<Record<SymptomId, readonly Concept[]>> = {
 const COMPOSITES: Partial<Record<SymptomId, Combination>> = {
   dead_battery: { range: 'near', first: ['battery'], second: ['drained'] },
   weak_brakes: { range: 'near', first: ['brake', 'braking'], second: ['soft', 'not_working'] },
-  stiff_steering: { range: 'near', first: ['steering', 'steering_wheel'], second: ['stiff'] },
+  stiff_steering: {
+    range: 'near',
+    first: ['steering', 'steering_wheel', 'wheel'],
+    second: ['stiff'],
+  },
   fuel_smell: { range: 'near', first: ['fuel'], second: ['smell'] },
   overheating: { range: 'near', first: ['temperature'], second: ['high', 'red'] },
   air_loss: { range: 'near', first: ['tire', 'tire_pressure'], second: ['leak', 'low'] },
@@ -39,7 +43,7 @@ const TIRE_BULGE: Combination = {
   first: ['bulge'],
   second: [...TIRES, 'wheel', 'tire_purchase'],
 };
-const SOFT_PEDAL: Combination = { range: 'near', first: ['pedal'], second: ['soft'] };
+const SOFT_PEDAL: Combination = { range: 'sentence', first: ['pedal'], second: ['soft'] };
 
 function hasSymptom(evidence: Evidence, symptom: SymptomId): boolean {
   // Bubbles and screws are tire damage only when the text is about a tire.

@@ -18,9 +18,10 @@ export interface Triage extends CategoryRanking {
 }
 
 export function triageEvidence(evidence: Evidence): Triage {
+  const ranking = rankCategories(evidence);
   return {
-    ...rankCategories(evidence),
-    urgent: isUrgent(evidence),
+    ...ranking,
+    urgent: isUrgent(evidence, ranking.categories[0]),
     symptoms: listSymptoms(evidence),
     positions: listPositions(evidence),
     faultCodes: evidence.faultCodes,

@@ -1,5 +1,7 @@
-import { BRAKES, TIRES, type Concept } from './concepts';
-import { findAffirmed, findPairs, isAffirmed, type Combination, type Evidence } from './evidence';
+import type { RequestCategory } from '@/domain/requests/categories';
+
+import { BRAKES, NOISES, TIRES, type Concept } from './concepts';
+import { findPairs, isAffirmed, type Combination, type Evidence } from './evidence';
 import type { SymptomId } from './summary';
 import { listSymptoms } from './symptoms';
 
@@ -16,6 +18,7 @@ const UNSAFE_SYMPTOMS: readonly SymptomId[] = [
 const UNSAFE_CONCEPTS: readonly Concept[] = [
   'danger',
   'fire',
+  'fumes',
   'blowout',
   'bald',
   'oil_pressure',
@@ -24,20 +27,30 @@ const UNSAFE_CONCEPTS: readonly Concept[] = [
 
 const UNSAFE_COMBINATIONS: readonly Combination[] = [
   // Stopping
-  { range: 'sentence', first: [...BRAKES, 'braking'], second: ['grinding'] },
-  { range: 'near', first: BRAKES, second: ['leak', 'stuck', 'smoke'] },
-  { range: 'near', first: ['brake'], second: ['red', 'stiff', 'cracked'] },
-  { range: 'near', first: ['brake_fluid'], second: ['low', 'cracked', 'rust'] },
+  { range: 'text', first: [...BRAKES, 'braking'], second: ['grinding', 'soft'] },
+  { range: 'sentence', first: BRAKES, second: ['leak', 'smoke'] },
+  { range: 'near', first: [...BRAKES, 'braking', 'wheel', 'throttle'], second: ['stuck'] },
+  { range: 'near', first: ['brake'], second: ['red', 'stiff', 'cracked', 'low', 'warning_light'] },
+  {
+    range: 'sentence',
+    first: ['brake_fluid'],
+    second: ['low', 'cracked', 'rust', 'not_working', 'warning_light'],
+  },
+  { range: 'sentence', first: ['pulling'], second: ['braking', 'sudden', 'severe'] },
   // Steering, wheels and tires
-  { range: 'near', first: ['steering', 'steering_wheel'], second: ['loose', 'stuck'] },
-  { range: 'near', first: ['steering'], second: ['not_working'] },
+  { range: 'sentence', first: ['steering', 'steering_wheel'], second: ['loose', 'stiff'] },
+  { range: 'near', first: ['steering', 'steering_wheel'], second: ['stuck'] },
+  { range: 'near', first: ['steering'], second: ['not_working', 'warning_light'] },
   {
     range: 'near',
-    first: ['steering_joint', 'spring', 'lug', 'wheel', 'rim', 'bearing'],
-    second: ['loose', 'cracked'],
+    first: ['steering_joint', 'suspension', 'spring', 'lug', 'wheel', 'rim'],
+    second: ['cracked'],
   },
+  { range: 'near', first: ['steering_joint', 'lug', 'wheel', 'bearing'], second: ['loose'] },
   { range: 'near', first: ['steering_joint'], second: ['bent'] },
-  { range: 'near', first: ['vibration', 'pulling'], second: ['severe'] },
+  { range: 'near', first: ['wheel', 'tire'], second: ['wobble'] },
+  { range: 'text', first: ['wobble'], second: ['clunk', 'grinding', 'loose', 'lug', 'bearing'] },
+  { range: 'near', first: ['vibration'], second: ['severe'] },
   { range: 'sentence', first: ['sidewall'], second: ['cracked', 'puncture'] },
   { range: 'near', first: TIRES, second: ['smoke'] },
   // Fire, fumes and engine failure
@@ -45,20 +58,31 @@ const UNSAFE_COMBINATIONS: readonly Combination[] = [
   {
     range: 'sentence',
     first: ['smoke'],
-    second: ['under_hood', 'cabin', 'wheel', 'vent', 'electrical', 'battery'],
+    second: [
+      'under_hood',
+      'underneath',
+      'cabin',
+      'wheel',
+      'vent',
+      'electrical',
+      'battery',
+      'steering',
+    ],
   },
   { range: 'near', first: ['smoke'], second: ['engine', 'severe'] },
   {
     range: 'text',
     first: ['steam'],
-    second: ['under_hood', 'engine', 'coolant', 'cooling_part', 'temperature', 'panel'],
+    second: ['under_hood', 'engine', 'coolant', 'cooling_part', 'temperature', 'panel', 'front'],
   },
   { range: 'near', first: ['coolant', 'oil', 'leak'], second: ['severe'] },
-  { range: 'near', first: ['battery'], second: ['bulge', 'sulfur'] },
-  { range: 'text', first: ['fumes'], second: ['cabin', 'vent'] },
-  { range: 'near', first: ['tailpipe'], second: ['smell', 'cabin'] },
-  { range: 'near', first: ['check_engine'], second: ['flashing'] },
-  { range: 'sentence', first: ['stalling'], second: ['highway', 'driving'] },
+  { range: 'near', first: ['temperature'], second: ['warning_light', 'flashing'] },
+  { range: 'sentence', first: ['battery'], second: ['bulge', 'sulfur'] },
+
+  { range: 'sentence', first: ['check_engine'], second: ['flashing'] },
+  { range: 'near', first: ['belt'], second: ['cracked'] },
+  { range: 'sentence', first: ['stalling'], second: ['highway', 'driving', 'sudden', 'turning'] },
+  { range: 'sentence', first: ['power_loss'], second: ['sudden'] },
   // Seeing and being seen
   {
     range: 'text',
@@ -67,32 +91,104 @@ const UNSAFE_COMBINATIONS: readonly Combination[] = [
   },
 ];
 
-/** Combinations that are unsafe only when a third concept shares their sentence. */
-const QUALIFIED_COMBINATIONS: readonly (Combination & { qualifiers: readonly Concept[] })[] = [
-  { range: 'near', first: ['engine'], second: ['clunk'], qualifiers: ['loud', 'severe'] },
-  {
-    range: 'near',
-    first: ['safety_lamp'],
-    second: ['not_working', 'drained', 'stalling'],
-    qualifiers: ['two', 'driving', 'highway'],
-  },
+/** Once the category is known, these concepts are a risk wherever the text has them. */
+const RISKS_BY_CATEGORY: Partial<Record<RequestCategory, readonly Concept[]>> = {
+  brakes: [
+    'soft',
+    'stiff',
+    'leak',
+    'smoke',
+    'smell',
+    'grinding',
+    'pulling',
+    'sudden',
+    'severe',
+    'red',
+  ],
+  cooling: ['temperature', 'hot_or_cold', 'high', 'steam', 'smoke', 'severe', 'sudden'],
+  steering_suspension: [
+    'cracked',
+    'loose',
+    'bent',
+    'stiff',
+    'stuck',
+    'wobble',
+    'grinding',
+    'sudden',
+    'severe',
+    'collision',
+  ],
+  wheel_service: ['cracked', 'loose', 'sudden', 'severe'],
+
+  electrical: ['smoke', 'smell'],
+  battery_starting: ['smoke', 'bulge', 'sulfur'],
+  transmission: ['sudden', 'smoke', 'soft'],
+};
+
+/** Pairs that are a risk in one category even when they are sentences apart. */
+const RISK_PAIRS_BY_CATEGORY: Partial<Record<RequestCategory, readonly Combination[]>> = {
+  engine: [
+    { range: 'text', first: ['stalling'], second: ['highway', 'driving', 'sudden'] },
+    { range: 'text', first: ['check_engine', 'rough_running'], second: ['flashing'] },
+    { range: 'sentence', first: ['fuel'], second: ['leak', 'smell'] },
+    { range: 'text', first: ['clunk'], second: ['loud', 'severe', 'sudden', 'oil'] },
+    { range: 'sentence', first: ['power_loss'], second: ['highway'] },
+  ],
+  electrical: [
+    {
+      range: 'text',
+      first: ['safety_lamp'],
+      second: ['two', 'driving', 'highway', 'sudden', 'stalling'],
+    },
+    { range: 'text', first: ['wiper'], second: ['water', 'driving', 'highway'] },
+  ],
+  exhaust: [
+    { range: 'text', first: ['smell', 'leak', 'smoke'], second: ['cabin', 'vent'] },
+    { range: 'near', first: ['smell'], second: ['tailpipe'] },
+  ],
+  wheel_service: [{ range: 'text', first: ['lug'], second: ['clunk', 'vibration'] }],
+  tire_replacement: [
+    { range: 'text', first: ['cracked'], second: ['pothole', 'sidewall', 'severe'] },
+  ],
+  transmission: [
+    { range: 'sentence', first: ['shift_trouble', 'power_loss'], second: ['highway'] },
+  ],
+  glass_body: [{ range: 'near', first: ['glass'], second: ['severe'] }],
+};
+
+/** What an everyday brake or steering request sounds like. */
+const ROUTINE_CONCEPTS: readonly Concept[] = [
+  ...NOISES,
+  'need',
+  'worn',
+  'vibration',
+  'rust',
+  'leak',
+  'warning_light',
+  'parking_brake',
+  'inspection',
+  'maintenance',
 ];
 
-function hasQualifiedCombination(evidence: Evidence): boolean {
-  return QUALIFIED_COMBINATIONS.some((combination) => {
-    const qualifiers = findAffirmed(evidence, combination.qualifiers);
-    return findPairs(evidence, combination).some(([first]) =>
-      qualifiers.some(({ sentenceIndex }) => sentenceIndex === first.sentenceIndex),
-    );
-  });
+/** A brake or steering complaint that matches nothing routine is assumed to be serious. */
+function hasUnexplainedControlFault(evidence: Evidence, category: RequestCategory): boolean {
+  if (category !== 'brakes' && category !== 'steering_suspension') return false;
+  return (
+    isAffirmed(evidence, ['pedal', 'braking', 'steering']) &&
+    !isAffirmed(evidence, ROUTINE_CONCEPTS)
+  );
 }
 
-/** True when driving on sounds unsafe. False means that nothing was flagged, not that it is safe. */
-export function isUrgent(evidence: Evidence): boolean {
+/**
+ * True when driving on sounds unsafe, given the best-ranked `category`. A false alarm costs less
+ * than a miss, so the rules lean towards flagging. False never means that the car is safe.
+ */
+export function isUrgent(evidence: Evidence, category: RequestCategory): boolean {
+  const combinations = [...UNSAFE_COMBINATIONS, ...(RISK_PAIRS_BY_CATEGORY[category] ?? [])];
   return (
-    isAffirmed(evidence, UNSAFE_CONCEPTS) ||
+    isAffirmed(evidence, [...UNSAFE_CONCEPTS, ...(RISKS_BY_CATEGORY[category] ?? [])]) ||
     listSymptoms(evidence).some((symptom) => UNSAFE_SYMPTOMS.includes(symptom)) ||
-    UNSAFE_COMBINATIONS.some((combination) => findPairs(evidence, combination).length > 0) ||
-    hasQualifiedCombination(evidence)
+    combinations.some((combination) => findPairs(evidence, combination).length > 0) ||
+    hasUnexplainedControlFault(evidence, category)
   );
 }

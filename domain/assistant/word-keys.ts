@@ -3,12 +3,12 @@ import { distance } from 'fastest-levenshtein';
 
 import type { PhraseIndex } from './phrase-index';
 
-const MIN_TYPO_LENGTH = 4;
-/** Below this length, a missing or extra letter usually makes another real word. */
-const MIN_INSERTION_LENGTH = 6;
-/** Below this length, a wrong letter usually makes another real word: "shaking", "sharing". */
-const MIN_SUBSTITUTION_LENGTH = 8;
-const MIN_TWO_EDIT_LENGTH = 11;
+// The shorter a word, the likelier that one edit makes another real word: "shaking", "sharing".
+const MIN_TYPO_LENGTH = 5;
+const MIN_INSERTION_LENGTH = 7;
+const MIN_SUBSTITUTION_LENGTH = 9;
+const MIN_TWO_EDIT_LENGTH = 12;
+const MIN_TYPO_STEM_LENGTH = 6;
 const MIN_COMPOUND_PART_LENGTH = 4;
 /** Bounds the work on a long run of letters. */
 const MAX_WORD_LENGTH = 32;
@@ -31,8 +31,16 @@ function isTransposition(word: string, target: string): boolean {
   return swapped === target;
 }
 
-function collapseDoubleLetters(word: string): string {
-  return word.replace(/(.)\1+/g, '$1');
+/** Merges spellings that sound alike: doubled letters, b and v, s and z. */
+function simplifySpelling(word: string): string {
+  return word
+    .replace(/(.)\1+/g, '$1')
+    .replace(/v/g, 'b')
+    .replace(/z|c(?=[ei])/g, 's');
+}
+
+function maskVowels(word: string): string {
+  return word.replace(/[aeiouyаеиоя]/g, '_');
 }
 
 function isTypoOf(word: string, target: string): boolean {
@@ -40,16 +48,14 @@ function isTypoOf(word: string, target: string): boolean {
   const editCount = distance(word, target);
   if (editCount > 2) return false;
   if (target.length >= MIN_TWO_EDIT_LENGTH || isTransposition(word, target)) return true;
-  if (
-    target.length > MIN_TYPO_LENGTH &&
-    collapseDoubleLetters(word) === collapseDoubleLetters(target)
-  )
-    return true;
-  const minLength = word.length === target.length ? MIN_SUBSTITUTION_LENGTH : MIN_INSERTION_LENGTH;
+  if (simplifySpelling(word) === simplifySpelling(target)) return true;
+  const isWrongConsonant = word.length === target.length && maskVowels(word) !== maskVowels(target);
+  const minLength = isWrongConsonant ? MIN_SUBSTITUTION_LENGTH : MIN_INSERTION_LENGTH;
   return editCount === 1 && target.length >= minLength;
 }
 
 function isTypoOfStem(word: string, stem: string): boolean {
+  if (stem.length < MIN_TYPO_STEM_LENGTH) return false;
   // The last letter must match, or every word that shares a shorter prefix would be a typo.
   return [stem.length, stem.length - 1, stem.length + 1].some(
     (length) => word[length - 1] === stem.at(-1) && isTypoOf(word.slice(0, length), stem),
@@ -60,9 +66,9 @@ function findTypoKeys(word: string, index: PhraseIndex): string[] {
   if (word.length < MIN_TYPO_LENGTH || index.fillers.has(word)) return [];
   // Vietnamese words are single syllables, so a near miss with accents is another word.
   if (/[\u0300-\u036f]|\d/.test(word)) return [];
-  return (index.keysByInitial.get(word.charAt(0)) ?? []).filter((key) =>
-    key.endsWith('*') ? isTypoOfStem(word, key.slice(0, -1)) : isTypoOf(word, key),
-  );
+  return (index.typoTargetsByInitial.get(word.charAt(0)) ?? [])
+    .filter(({ key, text }) => (key === text ? isTypoOf(word, text) : isTypoOfStem(word, text)))
+    .map(({ key }) => key);
 }
 
 /** Arabic attaches its article, conjunctions and prepositions to the next word. */
