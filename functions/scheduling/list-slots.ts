@@ -1,0 +1,49 @@
+import { DomainError } from '@/domain/common/domain-error';
+import { DAY_MS } from '@/domain/common/time';
+import { JOBS_PATH } from '@/domain/jobs/job';
+import { getMembersPath } from '@/domain/members/member';
+import { listWeekIds } from '@/domain/scheduling/calendar';
+import {
+  addDriveMargin,
+  BOOKING_HORIZON_DAYS,
+  listFreeDays,
+  waiveNotice,
+} from '@/domain/scheduling/slots';
+import { SHOPS_PATH, type Shop } from '@/domain/shops/shop';
+import type { UserContext } from '../core/context';
+import { findDocument, getReference, requireDocument } from '../core/database';
+import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { resolveVisit } from './availability';
+import { readReservations } from './calendar';
+
+/** Returns the settings under which the caller may move `jobId`. Throws if the job is not theirs. */
+async function getMoveSettings({ db, uid }: UserContext, shop: Shop, jobId: string): Promise<Shop> {
+  const [job, member] = await Promise.all([
+    requireDocument(getReference(db, JOBS_PATH, jobId)),
+    findDocument(getReference(db, getMembersPath(shop.id), uid)),
+  ]);
+  const isAdmin = member?.role === 'admin';
+  if (job.shopId !== shop.id || (!isAdmin && job.customerId !== uid)) {
+    throw new DomainError('common.errors.notFound');
+  }
+  return isAdmin ? waiveNotice(shop) : shop;
+}
+
+export async function listSlots(
+  context: UserContext,
+  { shopId, movedJobId, ...need }: HandlerInput<'listSlots'>,
+): Promise<HandlerOutput<'listSlots'>> {
+  const now = context.getNow();
+  const horizon = addDriveMargin({ start: now, end: now + BOOKING_HORIZON_DAYS * DAY_MS });
+  const [shop, reservations] = await Promise.all([
+    requireDocument(getReference(context.db, SHOPS_PATH, shopId)),
+    readReservations(context, shopId, listWeekIds(horizon)),
+  ]);
+  const settings = movedJobId ? await getMoveSettings(context, shop, movedJobId) : shop;
+  const visit = resolveVisit(shop, need);
+  const otherReservations = reservations.filter(({ id }) => id !== movedJobId);
+  return {
+    timeZone: visit.site.timeZone,
+    days: listFreeDays(settings, otherReservations, visit, now),
+  };
+}
