@@ -1,5 +1,6 @@
-const colors = require('./src/constants/colors.json');
 const { version } = require('./package.json');
+const colors = require('./src/constants/colors.json');
+const permissions = require('./src/i18n/locales/en/permissions.json');
 
 module.exports = {
   name: 'Lugline',
@@ -18,9 +19,33 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
+    '@rnmapbox/maps',
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: colors.page },
+    ],
+    [
+      'expo-image-picker',
+      { cameraPermission: permissions.camera, photosPermission: permissions.photos },
+    ],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: permissions.microphone,
+        speechRecognitionPermission: permissions.speech,
+        androidSpeechServicePackages: ['com.google.android.as'],
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: permissions.location,
+        locationAlwaysAndWhenInUsePermission: permissions.backgroundLocation,
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
     ],
   ],
 };

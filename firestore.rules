@@ -165,6 +165,10 @@ service cloud.firestore {
           && request.resource.data == { 'customerId': uid, 'shopId': shopId };
       }
 
+      match /blocks/{blockId} {
+        allow read: if isUser(uid);
+      }
+
       match /notices/{noticeId} {
         allow read: if isUser(uid);
         allow update: if isUser(uid) && changesOnly(['isRead']) && request.resource.data.isRead == true;
@@ -265,6 +269,10 @@ service cloud.firestore {
       }
 
       match /members/{uid} {
+        allow read: if isMember(shopId);
+      }
+
+      match /blocks/{blockId} {
         allow read: if isMember(shopId);
       }
 

@@ -1,5 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { onInit } from 'firebase-functions/v2/core';
+import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { DomainError } from '@/domain/common/domain-error';
@@ -7,12 +8,13 @@ import type { Caller } from './core/authorize';
 import { createServerContext, type ServerContext, type ServiceFactory } from './core/context';
 import { logFailure } from './core/log';
 import { executeCall } from './execute-call';
+import { foldJobEdits } from './jobs/fold-job-edits';
 import { runSweep } from './sweep';
 
 type ApiRequest = CallableRequest<{ name?: unknown; input?: unknown } | null>;
 
 interface Server {
-  functions: Record<'api' | 'sweep', unknown>;
+  functions: Record<'api' | 'onJobEdit' | 'sweep', unknown>;
   /** Available once a function has been invoked. */
   getContext: () => ServerContext;
 }
@@ -49,6 +51,9 @@ export function createFunctions(createServices: ServiceFactory): Server {
   });
   const functions = {
     api: onCall((request: ApiRequest) => handleApiRequest(context, request)),
+    onJobEdit: onDocumentCreated('jobs/{jobId}/edits/{batchId}', (event) =>
+      foldJobEdits(context, event.params.jobId),
+    ),
     sweep: onSchedule({ schedule: 'every 5 minutes', timeoutSeconds: 280 }, () =>
       runSweep(context),
     ),

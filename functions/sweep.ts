@@ -4,12 +4,14 @@ import { jobSweepTasks } from './jobs';
 import { requestSweepTasks } from './requests';
 import { bookingSweepTasks } from './bookings';
 import { paymentSweepTasks } from './payments';
+import { sendQueuedDeliveries } from './notices/deliver-notices';
 
 const sweepTasks = [
   ...jobSweepTasks,
   ...requestSweepTasks,
   ...bookingSweepTasks,
   ...paymentSweepTasks,
+  sendQueuedDeliveries,
 ];
 
 /** Runs every periodic task. A failing task does not stop the others. */

@@ -12,17 +12,20 @@ interface Index {
 }
 
 /** Collections whose documents Firestore deletes after their `deleteAt`. */
-const EXPIRING_COLLECTIONS = ['rateLimits', 'signInCodes'];
+const EXPIRING_COLLECTIONS = ['calendars', 'notices', 'rateLimits', 'signInCodes'];
 
 /** Large fields that no query uses. Indexed, they would near the 40,000 entries that a document may have. */
-const UNINDEXED_FIELDS = [
-  ['photos', 'base64'],
-  ['thumbnails', 'base64'],
-  ['tirePrices', 'prices'],
-  ['edits', 'edits'],
-  ['jobs', 'formAnswers'],
-  ['autoQuoteRules', 'zips'],
-];
+const UNINDEXED_FIELDS = {
+  autoQuoteRules: ['testedTerms', 'zips'],
+  calendars: ['reservations'],
+  edits: ['edits'],
+  jobs: ['editCursors', 'formAnswers', 'notes'],
+  leads: ['summary', 'transcript'],
+  photos: ['base64'],
+  requests: ['sentQuotes', 'shopIds', 'summary', 'transcript'],
+  thumbnails: ['base64'],
+  tirePrices: ['prices'],
+};
 
 const RANGE_OPERATORS = ['<', '<=', '>', '>='];
 
@@ -103,11 +106,9 @@ export async function deriveIndexes(): Promise<object> {
         ttl: true,
         indexes: [],
       })),
-      ...UNINDEXED_FIELDS.map(([collectionGroup, fieldPath]) => ({
-        collectionGroup,
-        fieldPath,
-        indexes: [],
-      })),
+      ...Object.entries(UNINDEXED_FIELDS).flatMap(([collectionGroup, fieldPaths]) =>
+        fieldPaths.map((fieldPath) => ({ collectionGroup, fieldPath, indexes: [] })),
+      ),
     ],
   };
 }

@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useLocaleSync } from '@/src/hooks/useLocaleSync';
+import { useOfflineSync } from '@/src/offline/useOfflineSync';
 
 /** Runs the work that lasts as long as a sign-in, whichever screen is open. */
 export function SessionServices({ children }: PropsWithChildren): ReactNode {
   useLocaleSync();
+  useOfflineSync();
   return children;
 }

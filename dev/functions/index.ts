@@ -8,7 +8,7 @@ const { functions, getContext } = createFunctions((db) =>
   createDevServices(db, { printLine: console.log }),
 );
 
-export const { api } = functions;
+export const { api, onJobEdit } = functions;
 
 export const dev = onRequest(async (request, response) => {
   const context = getContext();

@@ -141,6 +141,7 @@ export function buildJob(overrides: Partial<Job> = {}): Job {
     accessNotes: '',
     wheelLockKey: 'unknown',
     slotStart: createdAt + HOUR_MS,
+    remindAt: null,
     durationMin: 60,
     guaranteeMonths: 12,
     agreedPriceCents,

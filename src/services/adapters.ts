@@ -1,9 +1,11 @@
 import type { FirebaseClients } from '../api/firebase';
+import type { SpeechRecognizer } from './speech/speech-recognizer';
 
 /** The outside services that an entry point hands in. Where one is absent, the app says so. */
 export interface Adapters {
   /** Runs once, before the Firebase clients are first used. */
   configureFirebase?: (clients: FirebaseClients) => void;
+  speechRecognizer?: SpeechRecognizer;
 }
 
 let currentAdapters: Adapters = {};

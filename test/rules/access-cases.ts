@@ -30,6 +30,8 @@ const SERVER_ONLY_COLLECTIONS = [
 ];
 
 const SERVER_WRITTEN_DOCUMENTS = [
+  'profiles/customer/blocks/shop',
+  'shops/shop/blocks/customer',
   'shops/shop/members/fitter',
   'shops/shop/tirePrices/225-45R17',
   'shops/shop/reviews/job',
@@ -83,6 +85,7 @@ export const ACCESS_CASES = [
     CUSTOMER,
   ],
   [deleteDocument('profiles/customer/shortlist/shop'), CUSTOMER],
+  [listDocuments('profiles/customer/blocks'), CUSTOMER],
   [listDocuments('profiles/customer/notices'), CUSTOMER],
   [updateDocument('profiles/customer/notices/notice', { isRead: true }), CUSTOMER],
   [setDocument('profiles/customer/notices/new', { isRead: true }), NOBODY],
@@ -112,6 +115,7 @@ export const ACCESS_CASES = [
   [listDocuments('shops/shop/reviews'), SIGNED_IN],
   [listDocuments('shops/shop/members'), MEMBERS],
   [listDocuments('shops/shop/leads'), MEMBERS],
+  [listDocuments('shops/shop/blocks'), MEMBERS],
   [getDocument('shops/shop/office/business'), ADMIN],
   [listDocuments('shops/shop/office/conflicts/notes'), ADMIN],
   [getDocument('shops/shop/office/verification/photos/0'), ADMIN],

@@ -11,6 +11,8 @@ import { Logo } from './Logo';
 import { DetailPaneContext, TabActionsContext } from './screen-context';
 
 export interface ScreenFrameProps {
+  /** Shown in the top bar, on a screen with no room for a header. */
+  heading?: ReactNode;
   /** Icon buttons at the end of the top bar. */
   actions?: ReactNode;
   /** Replaces the plain offline banner. */
@@ -21,7 +23,7 @@ export interface ScreenFrameProps {
   onBack?: () => void;
 }
 
-function TopBar({ actions, onBack }: ScreenFrameProps): ReactNode {
+function TopBar({ heading, actions, onBack }: ScreenFrameProps): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const tabActions = use(TabActionsContext);
@@ -34,7 +36,7 @@ function TopBar({ actions, onBack }: ScreenFrameProps): ReactNode {
   return (
     <View className={`flex-row items-center gap-2 py-2.5 ${COLUMN_CLASSES}`}>
       {!isDetailPane && leadingItem}
-      <View className="flex-1" />
+      <View className="flex-1">{heading}</View>
       {actions}
       {!isDetailPane && tabActions}
     </View>
@@ -43,6 +45,7 @@ function TopBar({ actions, onBack }: ScreenFrameProps): ReactNode {
 
 /** A screen's safe area, top bar and footer, around content that handles its own scrolling. */
 export function ScreenFrame({
+  heading,
   actions,
   banner = <OfflineBanner />,
   footer,
@@ -58,7 +61,7 @@ export function ScreenFrame({
     // Android draws edge to edge and no longer resizes for the keyboard, so it pads as iOS does.
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
       <SafeAreaView edges={edges} style={{ flex: 1 }}>
-        <TopBar actions={actions} onBack={onBack} />
+        <TopBar heading={heading} actions={actions} onBack={onBack} />
         {!use(DetailPaneContext) && banner}
         <View className="flex-1">{children}</View>
         {footer ? (

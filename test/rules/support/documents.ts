@@ -42,6 +42,8 @@ export const DOCUMENTS = {
   'profiles/customer/vehicles/bookedCar': buildVehicle({ id: 'bookedCar', activeJobIds: ['job'] }),
   'profiles/customer/shortlist/shop': PARTIES,
   'profiles/customer/notices/notice': { isRead: false },
+  'profiles/customer/blocks/shop': PARTIES,
+  'shops/shop/blocks/customer': PARTIES,
   'shops/shop': buildShop({ id: 'shop' }),
   'shops/shop/members/admin': { role: 'admin' },
   'shops/shop/members/fitter': { role: 'fitter' },
