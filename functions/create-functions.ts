@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { onInit } from 'firebase-functions/v2/core';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
-import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/v2/https';
+import { HttpsError, onCall, onRequest, type CallableRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { DomainError } from '@/domain/common/domain-error';
 import type { Caller } from './core/authorize';
@@ -9,12 +9,13 @@ import { createServerContext, type ServerContext, type ServiceFactory } from './
 import { logFailure } from './core/log';
 import { executeCall } from './execute-call';
 import { foldJobEdits } from './jobs/fold-job-edits';
+import { handleWebRequest } from './payments/web/handle-web-request';
 import { runSweep } from './sweep';
 
 type ApiRequest = CallableRequest<{ name?: unknown; input?: unknown } | null>;
 
 interface Server {
-  functions: Record<'api' | 'onJobEdit' | 'sweep', unknown>;
+  functions: Record<'api' | 'onJobEdit' | 'sweep' | 'web', unknown>;
   /** Available once a function has been invoked. */
   getContext: () => ServerContext;
 }
@@ -51,6 +52,7 @@ export function createFunctions(createServices: ServiceFactory): Server {
   });
   const functions = {
     api: onCall((request: ApiRequest) => handleApiRequest(context, request)),
+    web: onRequest((request, response) => handleWebRequest(context, request, response)),
     onJobEdit: onDocumentCreated('jobs/{jobId}/edits/{batchId}', (event) =>
       foldJobEdits(context, event.params.jobId),
     ),

@@ -7,7 +7,7 @@ import plateTable from './vehicles/plate-table.json';
 
 setGlobalOptions({ secrets: ['SMTP_URL', 'HASH_SECRET'], memory: '512MiB' });
 
-export const { api, onJobEdit, sweep } = createFunctions(() => {
+export const { api, onJobEdit, sweep, web } = createFunctions(() => {
   const config = parseServerConfig(process.env);
   return {
     appUrl: config.APP_URL,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LanguagePicker } from '@/src/components/account/LanguagePicker';
 import { ProfileRows } from '@/src/components/account/ProfileRows';
 import { SignOutButton } from '@/src/components/account/SignOutButton';
+import { NoticeSettings } from '@/src/components/notices/NoticeSettings';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
@@ -25,6 +26,7 @@ export function AccountScreen(): ReactNode {
         <ProfileRows />
       </Section>
       <Section title={t('account.language')} action={<LanguagePicker />} />
+      <NoticeSettings />
       <ListRow
         icon="repeat"
         title={t(`account.switchTo.${otherMode}`)}

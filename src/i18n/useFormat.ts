@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getFormatter, isolateLeftToRight, type Formatter } from '@/domain/common/format';
+import { convertKmToMiles } from '@/domain/geo/distance';
 import { useLanguage } from './language';
 
 interface AppFormatter extends Formatter {
@@ -31,7 +32,10 @@ export function useFormat(): AppFormatter {
   return {
     ...formatter,
     formatDuration,
-    formatDistance: (km) => t('common.units.aboutMiles', { miles: formatter.formatMiles(km) }),
+    formatDistance: (km) =>
+      convertKmToMiles(km) < 1
+        ? t('common.units.underOneMile')
+        : t('common.units.aboutMiles', { miles: formatter.formatMiles(km) }),
     formatGuarantee: (months) =>
       months > 0 ? t('common.guarantee', { count: months }) : t('common.noGuarantee'),
     formatCode: (text) => isolateLeftToRight(text, language),

@@ -25,7 +25,10 @@ const SERVER_ONLY_COLLECTIONS = [
   'contacts',
   'invites',
   'payments',
+  'payLinks',
+  'receipts',
   'reports',
+  'queuedDeliveries',
   'shops/shop/calendars',
 ];
 
