@@ -1,0 +1,65 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { getFirstName } from '@/domain/account/profile';
+import { appendMessage, type AppendedMessage } from '@/domain/chat/append-message';
+import { getMessagesPath, THREADS_PATH } from '@/domain/chat/thread';
+import { DomainError } from '@/domain/common/domain-error';
+import { JOBS_PATH } from '@/domain/jobs/job';
+import type { UserContext } from '../core/context';
+import { findDocument, getReference } from '../core/database';
+import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { requireNotBlocked } from '../moderation/block-check';
+import { sendNotice } from '../notices/send-notice';
+import { requireThreadAccess } from './thread-access';
+
+/** Resolves to null if an earlier attempt stored the message. */
+async function storeMessage(
+  context: UserContext,
+  transaction: Transaction,
+  { threadId, messageId, body, at, sentAt }: HandlerInput<'sendMessage'>,
+): Promise<AppendedMessage | null> {
+  const { db, uid } = context;
+  const { thread, member } = await requireThreadAccess(context, threadId, transaction);
+  const messageReference = getReference(db, getMessagesPath(threadId), messageId);
+  if (await findDocument(messageReference, transaction)) return null;
+  if (thread.isClosed) throw new DomainError('chat.errors.closed');
+  await requireNotBlocked(context, thread.customerId, thread.shopId);
+
+  const memberName = getFirstName(member?.name ?? '');
+  const now = context.getNow();
+  const appended = appendMessage(
+    thread,
+    { id: messageId, senderId: uid, memberName, body, at, sentAt: sentAt ?? now },
+    now,
+  );
+  transaction.set(getReference(db, THREADS_PATH, threadId), appended.thread);
+  transaction.create(messageReference, appended.message);
+  return appended;
+}
+
+async function notifyReader(
+  context: UserContext,
+  { thread, message, shouldMail }: AppendedMessage,
+): Promise<void> {
+  const job =
+    thread.jobId && message.side === 'customer'
+      ? await findDocument(getReference(context.db, JOBS_PATH, thread.jobId))
+      : null;
+  await sendNotice(context, {
+    kind: 'message',
+    thread,
+    message,
+    fitterId: job?.fitterId ?? null,
+    isInAppOnly: !shouldMail,
+  });
+}
+
+export async function sendMessage(
+  context: UserContext,
+  input: HandlerInput<'sendMessage'>,
+): Promise<HandlerOutput<'sendMessage'>> {
+  const appended = await context.db.runTransaction((transaction) =>
+    storeMessage(context, transaction, input),
+  );
+  if (appended) await notifyReader(context, appended);
+  return {};
+}

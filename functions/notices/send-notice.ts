@@ -1,0 +1,17 @@
+import { draftNotices } from '@/domain/notices/draft-notices';
+import type { NoticeEvent } from '@/domain/notices/notice-event';
+import { logFailure } from '../core/log';
+import { deliverNotices } from './deliver-notices';
+import { storeNotices, type NoticeContext } from './store-notices';
+
+/**
+ * Tells everyone concerned about `events`, in the app and by mail or SMS. Call it after the commit.
+ * It never throws, and a repeated event sends nothing.
+ */
+export async function sendNotice(context: NoticeContext, ...events: NoticeEvent[]): Promise<void> {
+  try {
+    await deliverNotices(context, await storeNotices(context, events.flatMap(draftNotices)));
+  } catch (error) {
+    logFailure(`Notice ${events[0]?.kind}`, error);
+  }
+}

@@ -1,0 +1,21 @@
+import { maskContacts } from '@/domain/chat/mask-contacts';
+import { JOBS_PATH } from '@/domain/jobs/job';
+import { getReviewsPath } from '@/domain/reviews/review';
+import type { MemberContext } from '../core/context';
+import { findDocument, getReference, requireDocument } from '../core/database';
+import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { sendNotice } from '../notices/send-notice';
+
+/** Sets or replaces the shop's public reply. It is masked, so it cannot publish the driver's number. */
+export async function replyToReview(
+  context: MemberContext,
+  { jobId, text }: HandlerInput<'replyToReview'>,
+): Promise<HandlerOutput<'replyToReview'>> {
+  const { db, shopId } = context;
+  const reference = getReference(db, getReviewsPath(shopId), jobId);
+  const review = await requireDocument(reference);
+  await reference.update({ reply: { text: maskContacts(text), at: context.getNow() } });
+  const job = await findDocument(getReference(db, JOBS_PATH, jobId));
+  if (job && review.author) await sendNotice(context, { kind: 'review_reply', job });
+  return {};
+}

@@ -1,0 +1,56 @@
+import { getFirstName } from '@/domain/account/profile';
+import { maskContacts } from '@/domain/chat/mask-contacts';
+import { DomainError } from '@/domain/common/domain-error';
+import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import { getMembersPath } from '@/domain/members/member';
+import { getRemovalsPath } from '@/domain/members/removal';
+import { addRating, getReviewsPath, isJobReviewable, type Review } from '@/domain/reviews/review';
+import { SHOPS_PATH } from '@/domain/shops/shop';
+import type { UserContext } from '../core/context';
+import { findDocument, getReference, requireDocument } from '../core/database';
+import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { sendNotice } from '../notices/send-notice';
+
+async function requireReviewableJob({ db, uid }: UserContext, jobId: string): Promise<Job> {
+  const job = await requireDocument(getReference(db, JOBS_PATH, jobId));
+  if (job.customerId !== uid) throw new DomainError('common.errors.notFound');
+  if (!isJobReviewable(job)) throw new DomainError('reviews.errors.notReviewable');
+  // The removal counts too, or a member could leave, review and rejoin.
+  const [member, removal] = await Promise.all([
+    findDocument(getReference(db, getMembersPath(job.shopId), uid)),
+    findDocument(getReference(db, getRemovalsPath(job.shopId), uid)),
+  ]);
+  if (member || removal || job.fitterId === uid) throw new DomainError('reviews.errors.ownShop');
+  return job;
+}
+
+export async function submitReview(
+  context: UserContext,
+  { jobId, rating, text }: HandlerInput<'submitReview'>,
+): Promise<HandlerOutput<'submitReview'>> {
+  const { db, uid } = context;
+  const job = await requireReviewableJob(context, jobId);
+  const review: Review = {
+    id: jobId,
+    shopId: job.shopId,
+    shopName: job.shopName,
+    author: { id: uid, firstName: getFirstName(maskContacts(job.customer.name)) },
+    category: job.category,
+    rating,
+    text: maskContacts(text),
+    reply: null,
+    createdAt: context.getNow(),
+  };
+  const reviewReference = getReference(db, getReviewsPath(job.shopId), jobId);
+  const shopReference = getReference(db, SHOPS_PATH, job.shopId);
+  await db.runTransaction(async (transaction) => {
+    const storedReview = await findDocument(reviewReference, transaction);
+    if (storedReview?.rating === review.rating && storedReview.text === review.text) return;
+    if (storedReview) throw new DomainError('reviews.errors.alreadyReviewed');
+    const shop = await requireDocument(shopReference, transaction);
+    transaction.create(reviewReference, review);
+    transaction.update(shopReference, addRating(shop, rating));
+  });
+  await sendNotice(context, { kind: 'new_review', job, rating });
+  return {};
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { REPORT_REASONS, reportFormSchema, type ContentLocator } from '@/domain/moderation/report';
+import { callServer } from '@/src/api/call-server';
+import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+import { createId } from '@/src/services/create-id';
+import { ErrorAlert } from '../ui/Alert';
+import { Button } from '../ui/Button';
+import { FormRadioChips, FormTextField } from '../ui/FormFields';
+import { Sheet } from '../ui/Sheet';
+import { showToast } from '../ui/Toast';
+
+interface ReportSheetProps {
+  content: ContentLocator;
+  onClose: () => void;
+}
+
+export function ReportSheet({ content, onClose }: ReportSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [reportId] = useState(createId);
+  const form = useZodForm(reportFormSchema, { reason: 'abuse', comment: '' });
+  const send = useFormAction(form, async (values) => {
+    await callServer('reportContent', { ...values, reportId, content });
+    showToast(t('chat.moderation.reported'));
+    onClose();
+  });
+  return (
+    <Sheet
+      title={t('chat.moderation.report')}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <FormRadioChips
+        control={form.control}
+        name="reason"
+        label={t('chat.moderation.reason')}
+        options={REPORT_REASONS.map((value) => ({
+          value,
+          label: t(`chat.moderation.reasons.${value}`),
+        }))}
+      />
+      <FormTextField
+        control={form.control}
+        name="comment"
+        label={t('chat.moderation.comment')}
+        multiline
+      />
+      <ErrorAlert error={send.error} />
+      <Button
+        label={t('chat.moderation.sendReport')}
+        icon="flag"
+        isPending={send.isPending}
+        onPress={send.run}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { replyFormSchema, type Review } from '@/domain/reviews/review';
+import { callServer } from '@/src/api/call-server';
+import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+import { ErrorAlert } from '../ui/Alert';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormFields';
+import { Sheet } from '../ui/Sheet';
+
+export function ReplySheet({
+  review,
+  onClose,
+}: {
+  review: Review;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm(replyFormSchema, { text: review.reply?.text ?? '' });
+  const post = useFormAction(form, async ({ text }) => {
+    await callServer('replyToReview', { jobId: review.id, text });
+    onClose();
+  });
+  return (
+    <Sheet title={t('reviews.reply')} hasUnsavedChanges={form.formState.isDirty} onClose={onClose}>
+      {review.text ? (
+        <AppText tone="muted" numberOfLines={4}>
+          {review.text}
+        </AppText>
+      ) : null}
+      <FormTextField control={form.control} name="text" label={t('reviews.replyField')} multiline />
+      <ErrorAlert error={post.error} />
+      <Button
+        label={t('reviews.postReply')}
+        icon="send"
+        isPending={post.isPending}
+        onPress={post.run}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import type { Block } from '@/domain/moderation/block';
+import { queryShopBlocks, queryUserBlocks } from '@/domain/moderation/queries';
+import { useProfile } from '../auth/useSession';
+import type { Loadable } from './loadable';
+import { useLiveQuery } from './useLive';
+
+/** Listens to the blocks made by the user and by their shop. */
+export function useBlocks(): Loadable<Block[]> {
+  const { id, shopId } = useProfile();
+  const userBlocks = useLiveQuery(queryUserBlocks(id));
+  const shopBlocks = useLiveQuery(shopId ? queryShopBlocks(shopId) : null);
+  if (!shopId) return userBlocks;
+  return {
+    data: userBlocks.data && shopBlocks.data && [...userBlocks.data, ...shopBlocks.data],
+    error: userBlocks.error ?? shopBlocks.error,
+    retry: () => {
+      userBlocks.retry();
+      shopBlocks.retry();
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatNoticeValues } from '@/domain/notices/format-values';
+import type { Notice } from '@/domain/notices/notice';
+import { getNoticeLink } from '@/domain/notices/notice-link';
+import { queryNotices, queryUnreadNotices } from '@/domain/notices/queries';
+import { markNoticesRead } from '../api/notices';
+import { useProfile } from '../auth/useSession';
+import { useLanguage } from '../i18n/language';
+import { useNetwork } from '../services/network';
+import type { Notification } from '../services/notification-service';
+import { useIsAppActive } from './useIsAppActive';
+import { useLiveQuery, type LiveList } from './useLive';
+
+/** Leaves out the notices of a shop that the user has left, whose screens they cannot open. */
+function useNoticeQuery(createQuery: typeof queryNotices): LiveList<Notice> {
+  const { id, shopId } = useProfile();
+  const notices = useLiveQuery(createQuery(id));
+  const data = notices.data?.filter((notice) => notice.shopId === null || notice.shopId === shopId);
+  return { ...notices, data };
+}
+
+export function useNotices(): LiveList<Notice> {
+  return useNoticeQuery(queryNotices);
+}
+
+export function useUnreadNotices(): Notice[] {
+  return useNoticeQuery(queryUnreadNotices).data ?? [];
+}
+
+/** While the app is in the foreground, marks each notice for which `isSeen` holds as read. */
+export function useSeenNotices(isSeen: (notice: Notice) => boolean): void {
+  const uid = useProfile().id;
+  const { isOnline } = useNetwork();
+  const canMark = useIsAppActive() && isOnline;
+  const seenNotices = useUnreadNotices().filter(isSeen);
+  const seenKey = seenNotices.map(({ id, at }) => `${id} ${at}`).join();
+  // After a failure the notice just stays unread until its screen is next seen.
+  const markSeenNotices = useEffectEvent(() => markNoticesRead(uid, seenNotices).catch(() => {}));
+  useEffect(() => {
+    if (canMark && seenKey) void markSeenNotices();
+  }, [canMark, seenKey]);
+}
+
+export function useDescribeNotice(): (notice: Notice) => Notification {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (notice) => {
+    const params = formatNoticeValues(notice.values, language, (category) =>
+      t(`common.category.${category}`),
+    );
+    return {
+      title: t(`notices.kinds.${notice.kind}.title`, params),
+      body: t(`notices.kinds.${notice.kind}.detail`, params),
+      link: getNoticeLink(notice),
+    };
+  };
+}
