@@ -5,12 +5,14 @@ import { requestSweepTasks } from './requests';
 import { bookingSweepTasks } from './bookings';
 import { paymentSweepTasks } from './payments';
 import { sendQueuedDeliveries } from './notices/deliver-notices';
+import { deleteOldPositions } from './dispatch/delete-old-positions';
 
 const sweepTasks = [
   ...jobSweepTasks,
   ...requestSweepTasks,
   ...bookingSweepTasks,
   ...paymentSweepTasks,
+  deleteOldPositions,
   sendQueuedDeliveries,
 ];
 

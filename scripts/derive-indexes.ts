@@ -12,7 +12,14 @@ interface Index {
 }
 
 /** Collections whose documents Firestore deletes after their `deleteAt`. */
-const EXPIRING_COLLECTIONS = ['calendars', 'notices', 'payLinks', 'rateLimits', 'signInCodes'];
+const EXPIRING_COLLECTIONS = [
+  'blockedTimes',
+  'calendars',
+  'notices',
+  'payLinks',
+  'rateLimits',
+  'signInCodes',
+];
 
 /** Large fields that no query uses. Indexed, they would near the 40,000 entries that a document may have. */
 const UNINDEXED_FIELDS = {

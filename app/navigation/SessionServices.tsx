@@ -2,11 +2,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useLocaleSync } from '@/src/hooks/useLocaleSync';
 import { useOfflineSync } from '@/src/offline/useOfflineSync';
 import { useNoticeAlerts } from './useNoticeAlerts';
+import { usePositionSharing } from '@/src/hooks/usePositionSharing';
 
 /** Runs the work that lasts as long as a sign-in, whichever screen is open. */
 export function SessionServices({ children }: PropsWithChildren): ReactNode {
   useLocaleSync();
   useOfflineSync();
+  usePositionSharing();
   useNoticeAlerts();
   return children;
 }

@@ -5,6 +5,7 @@ import { signOutOfFirebase, watchSignedInUid } from '../api/account';
 import type { Unsubscribe } from '../api/documents';
 import { queryClient } from '../api/query-client';
 import { reportError } from '../services/crash-reports';
+import { endShift } from '../services/location/shift';
 import { savePreferences } from '../services/preferences';
 import { watchProfile } from './watch-profile';
 
@@ -41,11 +42,14 @@ export function watchSession(): Unsubscribe {
   let stopProfileWatch: Unsubscribe | undefined;
   const stopUidWatch = watchSignedInUid((uid) => {
     stopProfileWatch?.();
-    if (uid)
+    if (uid) {
       stopProfileWatch = watchProfile(uid, (profile) =>
         profile ? setProfile(profile) : void signOut(),
       );
-    else setProfile(null);
+    } else {
+      void endShift();
+      setProfile(null);
+    }
   });
   return () => {
     stopUidWatch();
@@ -54,6 +58,8 @@ export function watchSession(): Unsubscribe {
 }
 
 export async function signOut(): Promise<void> {
+  // Deleting the last position needs the signed-in identity.
+  await endShift();
   await signOutOfFirebase();
   setProfile(null);
   await savePreferences({ mode: null });

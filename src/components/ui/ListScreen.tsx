@@ -9,7 +9,7 @@ import { Loaded } from './Loaded';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-interface ListScreenProps<Item> extends ScreenFrameProps, ScreenHeaderProps {
+interface ListScreenProps<Item> extends ScreenFrameProps, Partial<ScreenHeaderProps> {
   source: LiveList<Item>;
   /** Rows are recycled: a row with state of its own needs a `key`. */
   renderItem: (item: Item, index: number) => ReactNode;
@@ -49,7 +49,7 @@ export function ListScreen<Item>({
         )}
         ListHeaderComponent={
           <View className={`gap-4 pb-4 pt-1 ${COLUMN_CLASSES}`}>
-            <ScreenHeader eyebrow={eyebrow} title={title} detail={detail} />
+            {title ? <ScreenHeader eyebrow={eyebrow} title={title} detail={detail} /> : null}
             {header}
             {source.data && <ErrorAlert error={source.error} onRetry={source.retry} />}
           </View>
