@@ -20,6 +20,7 @@ module.exports = {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     '@rnmapbox/maps',
+    ['expo-camera', { cameraPermission: permissions.camera }],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: colors.page },

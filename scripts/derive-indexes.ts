@@ -15,9 +15,11 @@ interface Index {
 const EXPIRING_COLLECTIONS = [
   'blockedTimes',
   'calendars',
+  'invites',
   'notices',
   'payLinks',
   'rateLimits',
+  'removals',
   'signInCodes',
 ];
 
@@ -27,6 +29,7 @@ const UNINDEXED_FIELDS = {
   calendars: ['reservations'],
   edits: ['edits'],
   jobs: ['editCursors', 'formAnswers', 'notes'],
+  layouts: ['choices'],
   leads: ['summary', 'transcript'],
   photos: ['base64'],
   requests: ['sentQuotes', 'shopIds', 'summary', 'transcript'],

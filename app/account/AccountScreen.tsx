@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LanguagePicker } from '@/src/components/account/LanguagePicker';
 import { ProfileRows } from '@/src/components/account/ProfileRows';
 import { SignOutButton } from '@/src/components/account/SignOutButton';
+import { LeaveShopButton } from '@/src/components/members/LeaveShopButton';
 import { NoticeSettings } from '@/src/components/notices/NoticeSettings';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Screen } from '@/src/components/ui/Screen';
@@ -33,6 +34,7 @@ export function AccountScreen(): ReactNode {
         detail={t(`account.welcome.${otherMode}`)}
         onPress={switchMode}
       />
+      <LeaveShopButton />
       <SignOutButton />
     </Screen>
   );

@@ -7,6 +7,7 @@ const DATE_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'short' },
   longWeekday: { weekday: 'long' },
+  month: { year: 'numeric', month: 'long' },
   monthDay: { month: 'short', day: 'numeric' },
   day: { weekday: 'short', month: 'short', day: 'numeric' },
   dayTime: { weekday: 'short', month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
