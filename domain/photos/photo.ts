@@ -18,3 +18,26 @@ export function getPhotosPath(parentPath: string): CollectionPath<Photo> {
 export function getThumbnailsPath(parentPath: string): CollectionPath<Photo> {
   return `${parentPath}/thumbnails`;
 }
+
+/** A shrunk photo kept on this device. It is plain data, so an outbox or a draft can store it. */
+export interface LocalPhoto {
+  id: string;
+  ownerId: string;
+}
+
+export type PhotoSize = 'full' | 'thumbnail';
+
+/** A photo's JPEGs, in base64. */
+export type PhotoImages = Record<PhotoSize, string>;
+
+/** Splits an entry of `photoUrls`, which is `<parentPath>/photos/<id>`. */
+export function parsePhotoPath(path: string): { parentPath: string; id: string } {
+  const segments = path.split('/');
+  return { parentPath: segments.slice(0, -2).join('/'), id: segments.at(-1) ?? '' };
+}
+
+/** Returns the lowest unused photo ID, or null if the parent already has `maxCount` photos. */
+export function findFreePhotoId(usedIds: string[], maxCount: number): string | null {
+  const ids = Array.from({ length: maxCount }, (_, index) => String(index));
+  return ids.find((id) => !usedIds.includes(id)) ?? null;
+}

@@ -54,11 +54,14 @@ export function findNearestZipArea(point: GeoPoint): ZipArea {
   );
 }
 
+export function listZipAreasInBounds(bounds: GeoBounds): ZipArea[] {
+  return [...getAreasByZip().values()].filter((area) => isWithinBounds(area, bounds));
+}
+
 /** Lists towns for map labels. The number of ZIPs within `bounds` stands in for population. */
 export function listTowns(bounds: GeoBounds, maxCount: number): Town[] {
   const coordinateSums = new Map<string, Town>();
-  for (const area of getAreasByZip().values()) {
-    if (!isWithinBounds(area, bounds)) continue;
+  for (const area of listZipAreasInBounds(bounds)) {
     const key = `${area.town}|${area.state}`;
     const sum = coordinateSums.get(key) ?? { lat: 0, lon: 0, zipCount: 0 };
     coordinateSums.set(key, {

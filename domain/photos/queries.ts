@@ -1,0 +1,6 @@
+import type { QuerySpec } from '../common/collections';
+import { getThumbnailsPath, type Photo } from './photo';
+
+export function queryThumbnails(parentPath: string, limit: number): QuerySpec<Photo> {
+  return { path: getThumbnailsPath(parentPath), limit };
+}

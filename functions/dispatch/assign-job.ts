@@ -1,0 +1,63 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { queryLinkedJobs } from '@/domain/bookings/queries';
+import { DomainError } from '@/domain/common/domain-error';
+import { getVisitId } from '@/domain/dispatch/day-board';
+import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import { isJobActive } from '@/domain/jobs/job-work';
+import { getMembersPath } from '@/domain/members/member';
+import { getJobPositionsPath } from '@/domain/positions/position';
+import type { MemberContext } from '../core/context';
+import { findDocument, getReference, requireDocument, runQuery } from '../core/database';
+import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { sendNotice } from '../notices/send-notice';
+
+async function readFitterName(
+  { db, shopId }: MemberContext,
+  transaction: Transaction,
+  fitterId: string | null,
+): Promise<string> {
+  if (fitterId === null) return '';
+  const member = await findDocument(
+    getReference(db, getMembersPath(shopId), fitterId),
+    transaction,
+  );
+  if (!member) throw new DomainError('dispatch.errors.notMember');
+  return member.name;
+}
+
+/** Reads the booking that `jobId` belongs to, followed by its extra work. */
+async function readVisitJobs(
+  { db, shopId }: MemberContext,
+  transaction: Transaction,
+  jobId: string,
+): Promise<Job[]> {
+  const job = await requireDocument(getReference(db, JOBS_PATH, jobId), transaction);
+  if (job.shopId !== shopId) throw new DomainError('common.errors.notFound');
+  if (!isJobActive(job)) throw new DomainError('dispatch.errors.jobClosed');
+  const booking = job.parentJobId
+    ? await requireDocument(getReference(db, JOBS_PATH, job.parentJobId), transaction)
+    : job;
+  return [booking, ...(await runQuery(db, queryLinkedJobs(getVisitId(job)), transaction))];
+}
+
+export async function assignJob(
+  context: MemberContext,
+  { jobId, fitterId }: HandlerInput<'assignJob'>,
+): Promise<HandlerOutput<'assignJob'>> {
+  const { db } = context;
+  const [assignedJob] = await db.runTransaction(async (transaction) => {
+    const visitJobs = await readVisitJobs(context, transaction, jobId);
+    const fitterName = await readFitterName(context, transaction, fitterId);
+    const changes = { fitterId, fitterName, updatedAt: context.getNow() };
+    const movedJobs = visitJobs.filter((job) => isJobActive(job) && job.fitterId !== fitterId);
+    for (const job of movedJobs) {
+      transaction.update(getReference(db, JOBS_PATH, job.id), changes);
+      if (job.fitterId)
+        transaction.delete(getReference(db, getJobPositionsPath(job.id), job.fitterId));
+    }
+    return movedJobs.map((job) => ({ ...job, ...changes }));
+  });
+  if (assignedJob && fitterId !== context.uid)
+    await sendNotice(context, { kind: 'job_assigned', job: assignedJob });
+  return {};
+}

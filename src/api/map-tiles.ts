@@ -1,0 +1,13 @@
+import { isSameTile, type MapTile, type TileKey } from '@/domain/geo/map-tile';
+import { reportError } from '../services/crash-reports';
+import { findSavedTile, saveTile } from '../services/saved-map-tiles';
+import { callServer } from './call-server';
+
+/** Returns the saved copy of a tile, or fetches and saves it. */
+export async function loadMapTile(key: TileKey, highlightedZips: string[] = []): Promise<MapTile> {
+  const savedTile = highlightedZips.length === 0 ? await findSavedTile(key) : null;
+  if (savedTile && isSameTile(savedTile.key, key)) return savedTile;
+  const tile = await callServer('getMapTile', { key, highlightedZips });
+  saveTile(tile).catch(reportError);
+  return tile;
+}

@@ -1,0 +1,77 @@
+import { doc, waitForPendingWrites, writeBatch } from 'firebase/firestore';
+import { DomainError, hasErrorCode } from '@/domain/common/domain-error';
+import {
+  findFreePhotoId,
+  getPhotosPath,
+  getThumbnailsPath,
+  parsePhotoPath,
+  type LocalPhoto,
+  type Photo,
+  type PhotoSize,
+} from '@/domain/photos/photo';
+import { queryThumbnails } from '@/domain/photos/queries';
+import { readLocalPhoto } from '../services/photos/photo-store';
+import { fetchDocument, fetchQuery } from './documents';
+import { getFirebase } from './firebase';
+import { sendRequest } from './send-request';
+
+function getCollectionPath(parentPath: string, size: PhotoSize): ReturnType<typeof getPhotosPath> {
+  return size === 'full' ? getPhotosPath(parentPath) : getThumbnailsPath(parentPath);
+}
+
+async function fetchConfirmedThumbnails(parentPath: string, maxCount: number): Promise<Photo[]> {
+  // A write that timed out is still queued, and a query would report it as if it had arrived.
+  await sendRequest(() => waitForPendingWrites(getFirebase().db));
+  return fetchQuery(queryThumbnails(parentPath, maxCount));
+}
+
+async function writePhoto(
+  parentPath: string,
+  photo: LocalPhoto,
+  fields: Omit<Photo, 'base64'>,
+): Promise<void> {
+  const { db } = getFirebase();
+  const batch = writeBatch(db);
+  for (const size of ['full', 'thumbnail'] as const) {
+    const base64 = await readLocalPhoto(photo, size);
+    batch.set(doc(db, getCollectionPath(parentPath, size), fields.id), { ...fields, base64 });
+  }
+  await sendRequest(() => batch.commit());
+}
+
+/**
+ * Stores `photo` and its thumbnail under the next free number and returns the document's path.
+ * A retry returns the path of the earlier upload. The caller deletes the local copy.
+ */
+export async function uploadPhoto(
+  parentPath: string,
+  photo: LocalPhoto,
+  { uid, maxCount }: { uid: string; maxCount: number },
+): Promise<string> {
+  const refusedIds = new Set<string>();
+  for (;;) {
+    const thumbnails = await fetchConfirmedThumbnails(parentPath, maxCount);
+    const earlierUpload = thumbnails.find(({ uploadId }) => uploadId === photo.id);
+    if (earlierUpload) return `${getPhotosPath(parentPath)}/${earlierUpload.id}`;
+
+    const usedIds = thumbnails.map((thumbnail) => thumbnail.id);
+    const id = findFreePhotoId(usedIds, maxCount);
+    if (id === null) throw new DomainError('photos.errors.limitReached', { limit: maxCount });
+    try {
+      await writePhoto(parentPath, photo, { id, uploaderId: uid, uploadId: photo.id });
+      return `${getPhotosPath(parentPath)}/${id}`;
+    } catch (error) {
+      // The rules also refuse a number that another upload just took. Twice means no access.
+      if (!hasErrorCode(error, 'common.errors.forbidden') || refusedIds.has(id)) throw error;
+      refusedIds.add(id);
+    }
+  }
+}
+
+/** Returns the JPEG of an entry of `photoUrls`, in base64. */
+export async function fetchPhoto(path: string, size: PhotoSize): Promise<string> {
+  const { parentPath, id } = parsePhotoPath(path);
+  const photo = await fetchDocument(getCollectionPath(parentPath, size), id);
+  if (!photo) throw new DomainError('photos.errors.missing');
+  return photo.base64;
+}

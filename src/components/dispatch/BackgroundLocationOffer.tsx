@@ -1,0 +1,30 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/src/hooks/useAction';
+import { requestBackgroundTracking } from '@/src/services/location/shift';
+import { OpenSettingsButton } from '../OpenSettingsButton';
+import { Alert, ErrorAlert } from '../ui/Alert';
+import { Button } from '../ui/Button';
+
+/** Explains background location before the system asks for it, as both app stores require. */
+export function BackgroundLocationOffer({ onDismiss }: { onDismiss: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [isDenied, setIsDenied] = useState(false);
+  const request = useAction(async () => setIsDenied(!(await requestBackgroundTracking())));
+  return (
+    <Alert icon="map-pin" message={t('dispatch.shift.backgroundOffer')}>
+      <ErrorAlert error={request.error} />
+      {isDenied ? (
+        <OpenSettingsButton />
+      ) : (
+        <Button
+          label={t('common.continue')}
+          size="small"
+          isPending={request.isPending}
+          onPress={request.run}
+        />
+      )}
+      <Button label={t('dispatch.shift.notNow')} variant="text" size="small" onPress={onDismiss} />
+    </Alert>
+  );
+}

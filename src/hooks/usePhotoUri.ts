@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import type { LocalPhoto, PhotoSize } from '@/domain/photos/photo';
+import { fetchPhoto } from '../api/photos';
+import { readLocalPhoto } from '../services/photos/photo-store';
+import type { Loadable } from './loadable';
+
+/** An uploaded photo's document path, or a photo that is still on this device. */
+export type PhotoReference = string | LocalPhoto;
+
+async function loadPhotoUri(photo: PhotoReference, size: PhotoSize): Promise<string> {
+  const loading = typeof photo === 'string' ? fetchPhoto(photo, size) : readLocalPhoto(photo, size);
+  return `data:image/jpeg;base64,${await loading}`;
+}
+
+export function usePhotoUri(photo: PhotoReference, size: PhotoSize): Loadable<string> {
+  const { data, error, refetch } = useQuery({
+    queryKey: ['photo', photo, size],
+    queryFn: () => loadPhotoUri(photo, size),
+    staleTime: Infinity,
+  });
+  return { data, error, retry: () => refetch() };
+}

@@ -1,0 +1,122 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  requestBackgroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+import { create } from 'zustand';
+import { DomainError, hasErrorCode } from '@/domain/common/domain-error';
+import { SECOND_MS } from '@/domain/common/time';
+import { shouldPublishFix, type Fix } from '@/domain/positions/position';
+import { hasShiftExpired, type Shift } from '@/domain/positions/shift';
+import { publishPosition, withdrawPosition } from '@/src/api/positions';
+import { reportError } from '../crash-reports';
+import { resolveWithin } from '../resolve-within';
+import { startTracking, stopTracking } from './tracker';
+import type { TrackingStatus } from './tracking-observer';
+
+interface ShiftState {
+  shift: Shift | null;
+  trackingStatus: TrackingStatus;
+}
+
+const STORAGE_KEY = 'shift';
+/** Sign-out waits this long at most for the position to leave the office's map. */
+const WITHDRAWAL_TIMEOUT_MS = 2 * SECOND_MS;
+
+export const useShift = create<ShiftState>(() => ({ shift: null, trackingStatus: 'off' }));
+
+let restoration: Promise<void> | undefined;
+let trackerQueue: Promise<void> = Promise.resolve();
+let publishedFix: Fix | null = null;
+
+async function readShift(): Promise<Shift | null> {
+  restoration ??= AsyncStorage.getItem(STORAGE_KEY)
+    .then((json) => useShift.setState({ shift: json ? (JSON.parse(json) as Shift) : null }))
+    .catch(reportError);
+  await restoration;
+  return useShift.getState().shift;
+}
+
+function saveShift(shift: Shift | null): Promise<void> {
+  useShift.setState({ shift });
+  // Whoever is newly entitled to the position gets the next fix, whatever the throttle says.
+  publishedFix = null;
+  const write = shift
+    ? AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(shift))
+    : AsyncStorage.removeItem(STORAGE_KEY);
+  return write.catch(reportError);
+}
+
+function setTrackingStatus(trackingStatus: TrackingStatus): void {
+  useShift.setState({ trackingStatus });
+}
+
+/** Makes the tracker match the shift. Calls queue, so a slow start cannot outlive a later stop. */
+function syncTracker(): Promise<void> {
+  trackerQueue = trackerQueue
+    .then(async () => {
+      await stopTracking();
+      if (!useShift.getState().shift) return setTrackingStatus('off');
+      await startTracking({ onFix: (fix) => void handleFix(fix), onStatus: setTrackingStatus });
+    })
+    .catch((error: unknown) => {
+      reportError(error);
+      setTrackingStatus('unavailable');
+    });
+  return trackerQueue;
+}
+
+/** The shift starts whether or not location is allowed. */
+export async function startShift(fitterId: string, shopId: string): Promise<void> {
+  await readShift();
+  await saveShift({ fitterId, shopId, startedAt: Date.now(), enRouteJobIds: [] });
+  await requestForegroundPermissionsAsync().catch(reportError);
+  await syncTracker();
+}
+
+/** Stops tracking and takes the fitter off the office's map. It never rejects. */
+export async function endShift(): Promise<void> {
+  const shift = await readShift();
+  await saveShift(null);
+  await syncTracker();
+  if (shift) await resolveWithin(withdrawPosition(shift), WITHDRAWAL_TIMEOUT_MS);
+}
+
+/** Carries on with the saved shift if it is this member's and still current; otherwise ends it. */
+export async function resumeShift(uid: string, shopId: string | null): Promise<void> {
+  const shift = await readShift();
+  const isCurrent =
+    shift?.fitterId === uid && shift.shopId === shopId && !hasShiftExpired(shift, Date.now());
+  await (isCurrent ? syncTracker() : endShift());
+}
+
+/** Shows the system's prompt for background location, and resolves to whether it was granted. */
+export async function requestBackgroundTracking(): Promise<boolean> {
+  const { granted } = await requestBackgroundPermissionsAsync();
+  await syncTracker();
+  return granted;
+}
+
+export async function setEnRouteJobIds(enRouteJobIds: string[]): Promise<void> {
+  const { shift } = useShift.getState();
+  if (!shift || shift.enRouteJobIds.join() === enRouteJobIds.join()) return;
+  const latestFix = publishedFix;
+  await saveShift({ ...shift, enRouteJobIds });
+  if (latestFix) await handleFix(latestFix);
+}
+
+/** Takes every fix, from the foreground watch and the background task alike. It never rejects. */
+export async function handleFix(fix: Fix): Promise<void> {
+  const shift = await readShift();
+  if (!shift || hasShiftExpired(shift, Date.now())) return endShift();
+  if (!shouldPublishFix(fix, publishedFix)) return;
+  publishedFix = fix;
+  try {
+    await publishPosition(shift, fix);
+  } catch (error) {
+    publishedFix = null;
+    // In the background, a refusal is the only sign of a removal from the shop.
+    if (hasErrorCode(error, 'common.errors.forbidden')) await endShift();
+    else if (!(error instanceof DomainError)) reportError(error);
+  }
+}
