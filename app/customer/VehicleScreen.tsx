@@ -6,6 +6,7 @@ import { getVehicleFormValues, vehicleFormSchema } from '@/domain/vehicles/vehic
 import { callServer } from '@/src/api/call-server';
 import { addVehicle, updateVehicle } from '@/src/api/vehicles';
 import { useProfile } from '@/src/auth/useSession';
+import { ServiceHistory } from '@/src/components/receipts/ServiceHistory';
 import { Alert, ErrorAlert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
@@ -87,6 +88,7 @@ function VehicleEditor({ vehicle }: { vehicle?: Vehicle }): ReactNode {
           onPress={() => setLookupResult('skipped')}
         />
       )}
+      {vehicle && <ServiceHistory vehicleId={vehicle.id} />}
       {vehicle && <VehicleActions vehicle={vehicle} onDeleted={goBack} />}
     </Screen>
   );

@@ -2,11 +2,15 @@ import { existsSync, mkdirSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { MINUTE_MS } from '@/domain/common/time';
+import { PROFILES_PATH } from '@/domain/account/profile';
+import { MINUTE_MS, SECOND_MS } from '@/domain/common/time';
+import type { ServerContext } from '@/functions/core/context';
+import { findDocument, getReference } from '@/functions/core/database';
 import { runExpo, runScript } from '@/scripts/run-command';
 import { createDevContext } from '../functions/services';
+import { advanceSimulatedDrive } from '../functions/simulated-drive';
 import { getFunctionUrl, getLocalPorts, LOOPBACK_HOST } from '../local-project';
-import { describeSampleData, seedSampleData } from '../sample-data/seed';
+import { describeSampleData, seedSampleData, SIMULATED_FITTER_ID } from '../sample-data/seed';
 import { startEmulators } from './emulators';
 import { applyLocalEnvironment } from './environment';
 import { checkPrerequisites } from './prerequisites';
@@ -24,6 +28,17 @@ function getNetworkAddress(): string {
 /** The CLI marks the functions' own output, such as the inbox, with ">". */
 function printFunctionOutput(line: string): void {
   if (line.startsWith('>') && !line.includes('"severity":"DEBUG"')) console.log(line);
+}
+
+function repeatTask(task: () => Promise<unknown>, intervalMs: number): void {
+  const runTask = (): void => void task().catch(console.error);
+  runTask();
+  setInterval(runTask, intervalMs).unref();
+}
+
+async function driveSampleFitter(context: ServerContext): Promise<void> {
+  const fitter = await findDocument(getReference(context.db, PROFILES_PATH, SIMULATED_FITTER_ID));
+  if (fitter?.shopId) await advanceSimulatedDrive(context, fitter.shopId, fitter.id);
 }
 
 runScript(async () => {
@@ -45,13 +60,15 @@ runScript(async () => {
   });
 
   try {
-    if (isFirstRun) await seedSampleData(createDevContext());
+    const context = createDevContext();
+    if (isFirstRun) {
+      console.log('Adding sample data…');
+      await seedSampleData(context);
+    }
     // The emulator never fires scheduled functions.
     const sweepUrl = `${getFunctionUrl(LOOPBACK_HOST, ports, 'dev')}/sweep`;
-    setInterval(
-      () => void fetch(sweepUrl, { method: 'POST' }).catch(console.error),
-      MINUTE_MS,
-    ).unref();
+    repeatTask(() => fetch(sweepUrl, { method: 'POST' }), MINUTE_MS);
+    repeatTask(() => driveSampleFitter(context), 15 * SECOND_MS);
 
     console.log(`\n  App     http://${host}:${ports.web}`);
     if (lan) console.log(`  Phone   exp://${host}:${ports.web}`);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { callAs } from '@/dev/call-as';
 import { listInboxMessages } from '@/dev/functions/inbox';
 import { createDevContext } from '@/dev/functions/services';
-import { executeCall } from '@/functions/execute-call';
 
 /** Monday 2027-02-01, 9:00 in Austin. */
 export const TEST_START_TIME = Date.UTC(2027, 1, 1, 15);
@@ -11,10 +11,7 @@ export function wrapServerContext(context) {
   return {
     context,
     /** `user` is a profile, whose role and shopId become the claims, or null for signed out. */
-    call: (user, name, input = {}) => {
-      const token = user && { uid: user.id, role: user.role, shopId: user.shopId };
-      return executeCall(context, { ipAddress: '127.0.0.1', token }, name, input);
-    },
+    call: (user, name, input = {}) => callAs(context, user, name, input),
     readDocument: async (path) => (await context.db.doc(path).get()).data(),
     readCollection: async (path) =>
       (await context.db.collection(path).get()).docs.map((document) => document.data()),
