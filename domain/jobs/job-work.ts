@@ -39,6 +39,26 @@ export interface Cancellation {
   reason: string;
 }
 
+export const PHOTO_STAGES = ['before', 'after'] as const;
+export type PhotoStage = (typeof PHOTO_STAGES)[number];
+
+export type RefusalReason =
+  | 'invalid'
+  | 'removed'
+  | 'notAssigned'
+  | 'jobCancelled'
+  | 'jobCompleted'
+  | 'illegalTransition'
+  | 'tasksOpen'
+  | 'noteLimit'
+  | 'cashRecorded';
+
+/** How far one outbox stream has been folded. It makes a resend harmless and tells the app the result. */
+export interface EditCursor {
+  sequence: number;
+  refusals: { sequence: number; reason: RefusalReason }[];
+}
+
 /** The part of a job that job edits change. */
 export interface JobWork {
   status: JobStatus;
@@ -47,9 +67,12 @@ export interface JobWork {
   tasks: JobTask[];
   notes: JobNote[];
   photoUrls: string[];
+  /** The subset of `photoUrls` that was taken before the work. */
+  beforePhotoUrls: string[];
   formAnswers: Record<string, string>;
   /** A fitter's report of cash taken, which the server enters in the ledger. */
   cashReport: { fitterId: string; at: Instant } | null;
+  editCursors: Record<string, EditCursor>;
 }
 
 export function createJobWork(tasks: JobTask[], bookedAt: Instant): JobWork {
@@ -60,11 +83,22 @@ export function createJobWork(tasks: JobTask[], bookedAt: Instant): JobWork {
     tasks,
     notes: [],
     photoUrls: [],
+    beforePhotoUrls: [],
     formAnswers: {},
     cashReport: null,
+    editCursors: {},
   };
 }
 
 export function isJobActive(job: Pick<JobWork, 'status'>): boolean {
   return ACTIVE_JOB_STATUSES.includes(job.status);
+}
+
+export function hasWorkStarted(job: JobWork): boolean {
+  return job.statusHistory.some(({ status }) => status === 'in_progress');
+}
+
+export function listPhotoPaths(job: JobWork, stage: PhotoStage): string[] {
+  if (stage === 'before') return job.beforePhotoUrls;
+  return job.photoUrls.filter((path) => !job.beforePhotoUrls.includes(path));
 }

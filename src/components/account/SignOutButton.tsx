@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '@/src/auth/session-store';
 import { useGoBack } from '@/src/hooks/useGoBack';
+import { useSyncStatus } from '@/src/offline/useSyncStatus';
+import { UnsentChangesRow } from '../offline/UnsentChangesRow';
 import { ConfirmButton } from '../ui/Confirm';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const { waitingCount } = useSyncStatus();
 
   function leaveAndSignOut(): Promise<void> {
     // In a browser this screen's address would otherwise open it for the next account.
@@ -15,13 +18,20 @@ export function SignOutButton(): ReactNode {
   }
 
   return (
-    <ConfirmButton
-      label={t('account.signOut.label')}
-      icon="log-out"
-      variant="secondary"
-      title={t('account.signOut.title')}
-      message={t('account.signOut.message')}
-      onConfirm={leaveAndSignOut}
-    />
+    <>
+      <UnsentChangesRow />
+      <ConfirmButton
+        label={t('account.signOut.label')}
+        icon="log-out"
+        variant="secondary"
+        title={t('account.signOut.title')}
+        message={
+          waitingCount > 0
+            ? t('fitter.sync.signOutWarning', { count: waitingCount })
+            : t('account.signOut.message')
+        }
+        onConfirm={leaveAndSignOut}
+      />
+    </>
   );
 }

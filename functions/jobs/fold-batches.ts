@@ -1,0 +1,96 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { getConflictNotesPath } from '@/domain/jobs/conflict-note';
+import { foldEdits, type FoldResult } from '@/domain/jobs/fold';
+import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import type { EditAuthor } from '@/domain/jobs/job-change';
+import { getEditsPath, type EditBatch } from '@/domain/jobs/job-edit';
+import { queryUnfoldedBatches } from '@/domain/jobs/queries';
+import { getMembersPath } from '@/domain/members/member';
+import { getRemovalsPath } from '@/domain/members/removal';
+import { prepareJobClosure } from '../bookings/job-closure';
+import type { ServerContext } from '../core/context';
+import { findDocument, getReference, runQuery } from '../core/database';
+
+export interface FoldCommit {
+  before: Job;
+  after: Job;
+  /** True if the commit closed the job or reported cash. */
+  changesBalance: boolean;
+  hasMoreBatches: boolean;
+}
+
+async function findAuthor({ db }: ServerContext, shopId: string, id: string): Promise<EditAuthor> {
+  const member = await findDocument(getReference(db, getMembersPath(shopId), id));
+  if (member) return member;
+  const removal = await findDocument(getReference(db, getRemovalsPath(shopId), id));
+  return { id, name: removal?.name ?? '', role: 'removed' };
+}
+
+async function foldBatches(
+  context: ServerContext,
+  job: Job,
+  batches: EditBatch[],
+): Promise<FoldResult> {
+  const total: FoldResult = { job, conflictNotes: [] };
+  for (const { authorId, edits, sentAt, receivedAt } of batches) {
+    const author = await findAuthor(context, job.shopId, authorId);
+    const result = foldEdits(total.job, {
+      author,
+      edits,
+      sentAt,
+      receivedAt: receivedAt.toMillis(),
+    });
+    total.job = result.job;
+    total.conflictNotes.push(...result.conflictNotes);
+  }
+  return total;
+}
+
+function getClosure(before: Job, { status }: Job): 'completed' | 'cancelled' | null {
+  if (status === before.status) return null;
+  return status === 'completed' || status === 'cancelled' ? status : null;
+}
+
+export function isStaleJobError(error: unknown): boolean {
+  return (error as { code?: unknown } | null)?.code === GrpcStatus.FAILED_PRECONDITION;
+}
+
+/**
+ * Folds a job's oldest unfolded batches, or returns null if there are none. Quick taps start
+ * overlapping triggers, which would deadlock on read locks. So it reads without locks, and the
+ * commit fails with a stale job error if the job has changed since.
+ */
+export async function commitNextBatches(
+  context: ServerContext,
+  jobId: string,
+): Promise<FoldCommit | null> {
+  const { db } = context;
+  const jobReference = getReference(db, JOBS_PATH, jobId);
+  const query = queryUnfoldedBatches(jobId);
+  const [jobSnapshot, batches] = await Promise.all([jobReference.get(), runQuery(db, query)]);
+  const before = jobSnapshot.data();
+  if (!before || batches.length === 0) return null;
+
+  const { job, conflictNotes } = await foldBatches(context, before, batches);
+  const closure = getClosure(before, job);
+  const changesBalance = closure !== null || job.cashReport !== before.cashReport;
+  const after: Job = {
+    ...job,
+    needsSettlement: job.needsSettlement || changesBalance,
+    // The app tells the newer of two copies by this.
+    updatedAt: Math.max(context.getNow(), before.updatedAt + 1),
+  };
+
+  await db.runTransaction(async (transaction) => {
+    const closeJob = closure && (await prepareJobClosure(context, transaction, before, closure));
+    transaction.update(jobReference, { ...after }, { lastUpdateTime: jobSnapshot.updateTime });
+    closeJob?.();
+    for (const note of conflictNotes) {
+      transaction.set(getReference(db, getConflictNotesPath(job.shopId), note.id), note);
+    }
+    for (const batch of batches) {
+      transaction.update(getReference(db, getEditsPath(jobId), batch.id), { isFolded: true });
+    }
+  });
+  return { before, after, changesBalance, hasMoreBatches: batches.length === query.limit };
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Job } from '@/domain/jobs/job';
+import { noteFormSchema } from '@/domain/jobs/note-forms';
+import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+import { useQueueJobChanges } from '@/src/offline/useOutbox';
+import { ErrorAlert } from '../../ui/Alert';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chips';
+import { FormTextField } from '../../ui/FormFields';
+import { Sheet } from '../../ui/Sheet';
+
+const COMMON_REASON_IDS = ['noShow', 'noKey', 'wrongParts', 'unsafe'] as const;
+
+function ReasonSheet({ job, onClose }: { job: Job; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const queueChanges = useQueueJobChanges();
+  const form = useZodForm(noteFormSchema, { text: '' });
+  const cancel = useFormAction(form, async ({ text }) => {
+    await queueChanges(job, [{ kind: 'couldNotComplete', reason: text }]);
+    onClose();
+  });
+  const reasons = COMMON_REASON_IDS.map((id) => t(`fitter.couldNotComplete.reasons.${id}`));
+
+  return (
+    <Sheet
+      title={t('fitter.couldNotComplete.title')}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <AppText tone="muted">{t('fitter.couldNotComplete.message')}</AppText>
+      <View className="flex-row flex-wrap gap-2">
+        {reasons.map((reason) => (
+          <Chip
+            key={reason}
+            label={reason}
+            onPress={() =>
+              form.setValue('text', reason, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        ))}
+      </View>
+      <FormTextField
+        control={form.control}
+        name="text"
+        label={t('fitter.couldNotComplete.reasonLabel')}
+        multiline
+      />
+      <ErrorAlert error={cancel.error} />
+      <Button label={t('fitter.couldNotComplete.confirm')} variant="danger" onPress={cancel.run} />
+    </Sheet>
+  );
+}
+
+export function CouldNotCompleteButton({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label={t('fitter.couldNotComplete.title')}
+        icon="slash"
+        variant="danger"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <ReasonSheet job={job} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

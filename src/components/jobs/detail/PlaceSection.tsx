@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Job } from '@/domain/jobs/job';
+import { useAction } from '@/src/hooks/useAction';
+import { openDirections } from '@/src/services/directions';
+import { JobMap } from '../../maps/JobMap';
+import { ErrorAlert } from '../../ui/Alert';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Section } from '../../ui/Section';
+
+export function PlaceSection({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useAction(() => openDirections(job));
+  const isMobile = job.installPlace !== 'shop';
+  return (
+    <Section title={t('fitter.job.place')}>
+      <Card>
+        <View>
+          <AppText variant="detail" tone="muted">
+            {t(`common.atPlace.${job.installPlace}`)}
+          </AppText>
+          <AppText variant="large" isBold selectable>
+            {job.address}
+          </AppText>
+        </View>
+        {job.accessNotes ? (
+          <AppText selectable>{t('fitter.job.accessNotes', { notes: job.accessNotes })}</AppText>
+        ) : null}
+        {isMobile && (
+          <Button
+            label={t('fitter.job.navigate')}
+            icon="navigation"
+            variant="secondary"
+            onPress={navigate.run}
+          />
+        )}
+        <ErrorAlert error={navigate.error} />
+      </Card>
+      {isMobile && <JobMap job={job} />}
+    </Section>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Job } from '@/domain/jobs/job';
+import { listQuickMessageIds } from '@/domain/jobs/quick-messages';
+import { useQueueMessage, useWaitingMessages } from '@/src/offline/useOutbox';
+import { ErrorAlert } from '../../ui/Alert';
+import { AppText } from '../../ui/AppText';
+import { Chip } from '../../ui/Chips';
+import { Field } from '../../ui/Field';
+import { useOneTapAction } from './useOneTapAction';
+
+const DELIVERY_TONES = { sent: 'success', waiting: 'warning', refused: 'danger' } as const;
+
+export function QuickMessages({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation();
+  const queueMessage = useQueueMessage();
+  const [lastText, setLastText] = useState<string | null>(null);
+  const unsentMessage = useWaitingMessages(job.threadId).findLast(({ body }) => body === lastText);
+  const send = useOneTapAction(async (text: string) => {
+    await queueMessage(job.threadId, text);
+    setLastText(text);
+  });
+
+  const texts = listQuickMessageIds(job).map((id) => t(`fitter.quickMessages.${id}`));
+  if (texts.length === 0) return null;
+  const unsentState = unsentMessage?.refusal ? 'refused' : 'waiting';
+  const delivery = unsentMessage ? unsentState : 'sent';
+  return (
+    <Field label={t('fitter.quickMessages.title')}>
+      <View className="flex-row flex-wrap gap-2">
+        {texts.map((text) => (
+          <Chip key={text} label={text} onPress={() => send.run(text)} />
+        ))}
+      </View>
+      {lastText !== null && (
+        <AppText variant="detail" tone={DELIVERY_TONES[delivery]} role="status" aria-live="polite">
+          {t(`fitter.quickMessages.${delivery}`, { text: lastText })}
+        </AppText>
+      )}
+      <ErrorAlert error={send.error} />
+    </Field>
+  );
+}
