@@ -7,6 +7,7 @@ import {
   type ServerServices,
 } from '@/functions/core/context';
 import { getFunctionUrl, getLocalPorts, LOCAL_PROJECT_ID, LOOPBACK_HOST } from '../local-project';
+import { createDevProcessor } from '../payments/dev-processor';
 import { SAMPLE_PLATES } from '../sample-data/plates';
 import { createInboxSender } from './inbox';
 
@@ -18,7 +19,7 @@ interface DevServiceOptions {
 /** Creates the stand-ins for the address that the launcher put in the environment. */
 export function createDevServices(
   db: Firestore,
-  { printLine = () => {} }: DevServiceOptions,
+  { getNow, printLine = () => {} }: DevServiceOptions,
 ): ServerServices {
   const host = process.env.LUGLINE_HOST ?? LOOPBACK_HOST;
   const ports = getLocalPorts(Number(process.env.LUGLINE_PORT));
@@ -29,7 +30,7 @@ export function createDevServices(
     hashSecret: 'local-development-hash-secret',
     mail: inbox,
     sms: inbox,
-    gateway: null,
+    gateway: createDevProcessor(db, getNow).gateway,
     plateTable: SAMPLE_PLATES,
   };
 }

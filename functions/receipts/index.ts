@@ -1,4 +1,5 @@
 import type { receiptCalls } from '@/domain/receipts/calls';
 import type { Handlers } from '../core/handlers';
+import { getReceipt } from './get-receipt';
 
-export const receiptHandlers: Handlers<typeof receiptCalls> = {};
+export const receiptHandlers: Handlers<typeof receiptCalls> = { getReceipt };

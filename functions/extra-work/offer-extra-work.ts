@@ -1,0 +1,43 @@
+import { DomainError } from '@/domain/common/domain-error';
+import { getExtraQuotesPath, MAX_EXTRA_QUOTES } from '@/domain/extra-work/extra-quote';
+import { queryExtraQuotes } from '@/domain/extra-work/queries';
+import { JOBS_PATH } from '@/domain/jobs/job';
+import { isJobActive } from '@/domain/jobs/job-work';
+import { getPhotosPath } from '@/domain/photos/photo';
+import type { MemberContext } from '../core/context';
+import { getReference, runQuery } from '../core/database';
+import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { hashWithSecret } from '../core/hash';
+import { sendNotice } from '../notices/send-notice';
+import { requireShopJob } from '../payments/job-access';
+
+export async function offerExtraWork(
+  context: MemberContext,
+  { jobId, quoteId, photoIds, ...terms }: HandlerInput<'offerExtraWork'>,
+): Promise<HandlerOutput<'offerExtraWork'>> {
+  const { db } = context;
+  const job = await requireShopJob(context, jobId);
+  if (!isJobActive(job)) throw new DomainError('payments.errors.visitOver');
+
+  await db.runTransaction(async (transaction) => {
+    const quotes = await runQuery(db, queryExtraQuotes(jobId), transaction);
+    const earlierQuote = quotes.find(({ id }) => id === quoteId);
+    if (earlierQuote?.priceCents === terms.priceCents) return;
+    if (earlierQuote) throw new DomainError('payments.errors.quoteAlreadySent');
+    if (quotes.length >= MAX_EXTRA_QUOTES) {
+      throw new DomainError('payments.errors.tooManyQuotes', { limit: MAX_EXTRA_QUOTES });
+    }
+    transaction.create(getReference(db, getExtraQuotesPath(jobId), quoteId), {
+      ...terms,
+      id: quoteId,
+      jobId,
+      photoUrls: photoIds.map((id) => `${getPhotosPath(`${JOBS_PATH}/${jobId}`)}/${id}`),
+      status: 'sent',
+      linkedJobId: hashWithSecret(context, `extraWork:${jobId}:${quoteId}`).slice(0, 32),
+      createdAt: context.getNow(),
+    });
+  });
+  const amountCents = terms.priceCents;
+  await sendNotice(context, { kind: 'extra_work_offered', job, key: quoteId, amountCents });
+  return {};
+}

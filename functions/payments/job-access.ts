@@ -1,0 +1,28 @@
+import { DomainError } from '@/domain/common/domain-error';
+import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import { getMembersPath } from '@/domain/members/member';
+import type { MemberContext, UserContext } from '../core/context';
+import { findDocument, getReference, requireDocument } from '../core/database';
+
+export async function requireCustomerJob({ db, uid }: UserContext, jobId: string): Promise<Job> {
+  const job = await requireDocument(getReference(db, JOBS_PATH, jobId));
+  if (job.customerId !== uid) throw new DomainError('common.errors.notFound');
+  return job;
+}
+
+export async function requireShopJob({ db, shopId }: MemberContext, jobId: string): Promise<Job> {
+  const job = await requireDocument(getReference(db, JOBS_PATH, jobId));
+  if (job.shopId !== shopId) throw new DomainError('common.errors.notFound');
+  return job;
+}
+
+export async function requireCustomerOrShopJob(
+  { db, uid }: UserContext,
+  jobId: string,
+): Promise<Job> {
+  const job = await requireDocument(getReference(db, JOBS_PATH, jobId));
+  if (job.customerId === uid) return job;
+  const member = await findDocument(getReference(db, getMembersPath(job.shopId), uid));
+  if (!member) throw new DomainError('common.errors.notFound');
+  return job;
+}

@@ -1,0 +1,15 @@
+import { getLedgerTerms } from '@/domain/payments/ledger';
+import type { UserContext } from '../core/context';
+import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { coverJobWithCard } from './engine/card-holds';
+import { requireCustomerJob } from './job-access';
+import { getPaymentServices } from './payment-services';
+
+export async function payByCard(
+  context: UserContext,
+  { jobId, card }: HandlerInput<'payByCard'>,
+): Promise<HandlerOutput<'payByCard'>> {
+  const job = await requireCustomerJob(context, jobId);
+  await coverJobWithCard(getPaymentServices(context), getLedgerTerms(job), card);
+  return {};
+}

@@ -1,0 +1,25 @@
+import { queryDueLedgers, queryJobsNeedingSettlement } from '@/domain/payments/queries';
+import type { ServerContext } from '../core/context';
+import { runQuery } from '../core/database';
+import { settleJobPayment } from './settle-job-payment';
+
+const MAX_PARALLEL_SHOPS = 10;
+
+/** Renews holds, resolves attempts in doubt, and finishes any settlement that was interrupted. */
+export async function sweepPayments(context: ServerContext): Promise<void> {
+  const [jobs, ledgers] = await Promise.all([
+    runQuery(context.db, queryJobsNeedingSettlement()),
+    runQuery(context.db, queryDueLedgers(context.getNow())),
+  ]);
+  const dueItems = [...jobs, ...ledgers];
+  const shopIds = [...new Set(dueItems.map(({ shopId }) => shopId))];
+
+  // One shop's jobs go in turn, because they share its receipt counter.
+  async function settleRemainingShops(): Promise<void> {
+    for (let shopId = shopIds.shift(); shopId; shopId = shopIds.shift()) {
+      const jobIds = new Set(dueItems.filter((item) => item.shopId === shopId).map(({ id }) => id));
+      for (const jobId of jobIds) await settleJobPayment(context, jobId);
+    }
+  }
+  await Promise.all(Array.from({ length: MAX_PARALLEL_SHOPS }, settleRemainingShops));
+}

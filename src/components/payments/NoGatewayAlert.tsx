@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '@/src/auth/useSession';
+import { usePaymentOptions } from '@/src/hooks/usePaymentOptions';
+import { Alert } from '../ui/Alert';
+
+/** Tells a shop's members that cards are off, and its admins why. */
+export function NoGatewayAlert(): ReactNode {
+  const { t } = useTranslation();
+  const isAdmin = useProfile().role === 'admin';
+  if (usePaymentOptions().data?.hasGateway !== false) return null;
+  return (
+    <Alert message={t(isAdmin ? 'payments.noGatewayForAdmin' : 'payments.errors.noGateway')} />
+  );
+}

@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatAmountInput } from '@/domain/common/amount';
+import type { Job } from '@/domain/jobs/job';
+import { getRefundableCents } from '@/domain/payments/payment-state';
+import { refundFormSchema } from '@/domain/payments/refund-form';
+import { callServer } from '@/src/api/call-server';
+import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+import { useFormat } from '@/src/i18n/useFormat';
+import { createId } from '@/src/services/create-id';
+import { ErrorAlert } from '../ui/Alert';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormFields';
+import { Sheet } from '../ui/Sheet';
+import { showToast } from '../ui/Toast';
+
+export function RefundSheet({ job, onClose }: { job: Job; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const refundableCents = getRefundableCents(job);
+  const [key] = useState(createId);
+  const form = useZodForm(refundFormSchema, {
+    amountCents: formatAmountInput(refundableCents),
+    reason: '',
+  });
+  const refund = useFormAction(form, async (values) => {
+    await callServer('refundPayment', { ...values, jobId: job.id, key });
+    showToast(t('payments.refund.recorded'));
+    onClose();
+  });
+  return (
+    <Sheet
+      title={t('payments.refund.title')}
+      onClose={onClose}
+      hasUnsavedChanges={form.formState.isDirty}
+    >
+      <AppText tone="muted">
+        {t(job.cashReport ? 'payments.refund.cashDetail' : 'payments.refund.cardDetail')}
+      </AppText>
+      <FormTextField
+        control={form.control}
+        name="amountCents"
+        label={t('payments.refund.amount')}
+        hint={t('payments.refund.amountHint', { amount: formatMoney(refundableCents) })}
+        inputMode="decimal"
+      />
+      <FormTextField control={form.control} name="reason" label={t('payments.refund.reason')} />
+      <ErrorAlert error={refund.error} />
+      <Button
+        label={t('payments.refund.confirm')}
+        variant="danger"
+        isPending={refund.isPending}
+        onPress={refund.run}
+      />
+    </Sheet>
+  );
+}
