@@ -5,6 +5,7 @@ import { ProfileRows } from '@/src/components/account/ProfileRows';
 import { SignOutButton } from '@/src/components/account/SignOutButton';
 import { LeaveShopButton } from '@/src/components/members/LeaveShopButton';
 import { NoticeSettings } from '@/src/components/notices/NoticeSettings';
+import { PrivacyActions } from '@/src/components/privacy/PrivacyActions';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
@@ -36,6 +37,7 @@ export function AccountScreen(): ReactNode {
       />
       <LeaveShopButton />
       <SignOutButton />
+      <PrivacyActions />
     </Screen>
   );
 }
