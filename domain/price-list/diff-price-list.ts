@@ -1,5 +1,5 @@
 import type { PriceListRow } from './price-list-row';
-import { getTireKey } from './tire-price-id';
+import { getTireKey } from './tire-key';
 
 export interface PriceListDiff<Current extends PriceListRow = PriceListRow> {
   added: PriceListRow[];
@@ -9,8 +9,8 @@ export interface PriceListDiff<Current extends PriceListRow = PriceListRow> {
 
 const UPDATABLE_FIELDS = ['unitPrice', 'fittingFee', 'stock', 'season'] as const;
 
-/** Keeps whatever the import does not state: a fee, a season and fields such as reserved stock. */
-export function mergeImportedRow<Current extends PriceListRow>(
+/** Keeps whatever the import does not state, and never counts fewer tires than are reserved. */
+export function mergeImportedRow<Current extends PriceListRow & { reserved?: number }>(
   current: Current,
   imported: PriceListRow,
 ): Current {
@@ -18,7 +18,7 @@ export function mergeImportedRow<Current extends PriceListRow>(
     ...current,
     unitPrice: imported.unitPrice,
     fittingFee: imported.fittingFee ?? current.fittingFee,
-    stock: imported.stock,
+    stock: Math.max(imported.stock, current.reserved ?? 0),
     season: imported.season ?? current.season,
   };
 }

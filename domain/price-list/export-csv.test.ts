@@ -7,7 +7,7 @@ import { exportPriceListCsv } from './export-csv';
 import { MAX_TIRE_STOCK, TIRE_SEASONS, type PriceListRow } from './price-list-row';
 import { readPriceList } from './read-price-list';
 import { readSheets } from './read-sheets';
-import { getTirePriceId } from './tire-price-id';
+import { getTireKey } from './tire-key';
 
 const ROW: PriceListRow = {
   tireSize: '205/55R16',
@@ -52,7 +52,7 @@ describe('exportPriceListCsv', () => {
   it('reads back as the same rows', async () => {
     await fc.assert(
       fc.asyncProperty(
-        fc.uniqueArray(anyRow, { minLength: 1, selector: getTirePriceId }),
+        fc.uniqueArray(anyRow, { minLength: 1, selector: getTireKey }),
         async (rows) => {
           const file = await readSheets(Buffer.from(exportPriceListCsv(rows)));
           assert('sheets' in file);

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import { centsSchema } from '@/domain/common/schemas';
+import { centsSchema, nameSchema } from '@/domain/common/schemas';
 
 import { COLUMN_FIELDS, normalizeHeader, type ColumnField } from './column-headers';
 import { hashText } from './hash-text';
 import { MAX_TIRE_STOCK } from './price-list-row';
 import type { Sheet } from './sheet';
 
-export const MAX_MARKUP_PERCENT = 1000;
+const MAX_MARKUP_PERCENT = 1000;
+const MAX_EXTRA_BRANDS = 200;
 
 /** A person's decisions about a file. Plain JSON, to be remembered under `getLayoutKey`. */
 export const importChoicesSchema = z
@@ -22,6 +23,8 @@ export const importChoicesSchema = z
     defaultStock: z.number().int().min(0).max(MAX_TIRE_STOCK),
     /** Settles numbers that would be skipped as ambiguous. */
     decimalSeparator: z.enum(['.', ',']),
+    /** Brands to find in descriptions besides the well-known ones. */
+    extraBrands: z.array(nameSchema).max(MAX_EXTRA_BRANDS),
   })
   .partial();
 

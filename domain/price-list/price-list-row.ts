@@ -48,7 +48,8 @@ export type SkipReason =
   | 'size-out-of-range'
   /** Described as a trailer or light-truck tire, but its size lacks the ST or LT. */
   | 'size-prefix-missing'
-  | 'brand-not-found'
+  /** No brand cell, and no listed brand in the description or the section's title. */
+  | 'brand-not-recognized'
   | 'model-not-found'
   | 'name-too-long'
   | 'price-missing'

@@ -13,6 +13,8 @@ import {
 /** The comma is last so that it loses a tie: it also occurs inside names and amounts. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
+/** Empty lines do not count toward the row limit, but parsing millions of them takes seconds. */
+const MAX_LINE_COUNT = 10 * MAX_SHEET_ROWS;
 
 function decodeUtf8(bytes: Uint8Array): string | null {
   try {
@@ -37,9 +39,12 @@ function detectDelimiter(text: string): string | undefined {
 
 /** Reads CSV or TSV bytes as one sheet. */
 export function readDelimitedText(bytes: Uint8Array): { sheets: RawSheet[] } | FileRejection {
-  const text = decodeUtf8(bytes)?.replace(/\r+\n?/g, '\n');
+  const fileText = decodeUtf8(bytes);
   // ASCII text saved as UTF-16 is valid UTF-8, with a NUL beside every character.
-  if (text === undefined || text.includes('\0')) return { problem: 'not-utf8' };
+  if (fileText === null || fileText.includes('\0')) return { problem: 'not-utf8' };
+  const lines = fileText.trimEnd().split(/\r+\n?|\n/, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) return { problem: 'too-many-rows' };
+  const text = lines.join('\n');
 
   const rows: SheetRow[] = [];
   let rowNumber = 0;

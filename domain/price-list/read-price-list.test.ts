@@ -123,8 +123,8 @@ describe('readPriceList rows', () => {
     ['size-invalid', '205/55,Acme,Tour,90,4'],
     ['size-unsupported', '33x12.50R20,Acme,Mud,90,4'],
     ['size-out-of-range', '145/80R12,Acme,Tour,90,4'],
-    ['brand-not-found', '205/55R16,,T100,90,4'],
-    ['brand-not-found', '205/55R16,,Grand Tour,90,4'],
+    ['brand-not-recognized', '205/55R16,,T100,90,4'],
+    ['brand-not-recognized', '205/55R16,,Grand Tour,90,4'],
     ['model-not-found', '205/55R16,Acme,,90,4'],
     ['name-too-long', `${TIRE}${'r'.repeat(80)},90,4`],
     ['price-missing', `${TIRE},,4`],
@@ -275,5 +275,27 @@ describe('getLayoutKey', () => {
     const first = await readCsvSheets([HEADER, `${TIRE},90,4`]);
     const second = await readCsvSheets(['Size,Brand,Model,Stock,Price', `${TIRE},4,90`]);
     expect(getLayoutKey(first)).not.toBe(getLayoutKey(second));
+  });
+});
+
+describe('readPriceList brands in descriptions', () => {
+  const LINES = [
+    'Description,Price,Stock',
+    '195/65R15 Snow Grip Satoya,90,4',
+    '205/75R15 Safari 540,90,4',
+    '205/55R16 Big Bear Trail,90,4',
+  ];
+
+  it('never takes a first word for the brand', async () => {
+    expect(await readCsv(LINES)).toMatchObject({
+      accepted: [{ row: { brand: 'Satoya', model: 'Snow Grip' } }],
+      skipped: [{ reason: 'brand-not-recognized' }, { reason: 'brand-not-recognized' }],
+    });
+  });
+
+  it('finds a brand that the admin has named', async () => {
+    expect(await readCsv(LINES, { extraBrands: ['big bear'] })).toMatchObject({
+      accepted: [{}, { row: { brand: 'Big Bear', model: 'Trail' } }],
+    });
   });
 });

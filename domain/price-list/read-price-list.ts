@@ -5,13 +5,16 @@ import type { Sheet } from './sheet';
 
 export type PriceListResult = PriceListRows | { openChoices: OpenChoice[] };
 
+export function findChosenSheet(sheets: Sheet[], sheetIndex: number | null): Sheet | undefined {
+  return sheets.length === 1 ? sheets[0] : sheets.find((_, index) => index === sheetIndex);
+}
+
 /**
  * Reads the rows of the sheets from `readSheets`, or returns the questions that stand in the way.
  * Call it again with the answers added to `choices`; an answer can raise a further question.
  */
 export function readPriceList(sheets: Sheet[], choices: ImportChoices = {}): PriceListResult {
-  const sheet =
-    sheets.length === 1 ? sheets[0] : sheets.find((_, index) => index === choices.sheetIndex);
+  const sheet = findChosenSheet(sheets, choices.sheetIndex ?? null);
   if (!sheet) {
     const options = sheets.map(({ name, rows }, index) => ({ index, name, rowCount: rows.length }));
     return { openChoices: [{ kind: 'sheet', options }] };

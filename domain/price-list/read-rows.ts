@@ -8,7 +8,8 @@ import type { PriceListRow, SkippedRow } from './price-list-row';
 import { readTerms } from './read-terms';
 import { readTire, type RowCells, type RowProblem } from './read-tire';
 import type { Sheet } from './sheet';
-import { getTireKey } from './tire-price-id';
+import { getTireKey } from './tire-key';
+import { createBrandFinder, type BrandFinder } from './tire-names';
 
 export interface AcceptedRow {
   rowNumber: number;
@@ -26,6 +27,7 @@ interface SheetContext {
   columnMap: ColumnMap;
   choices: ImportChoices;
   numberFormat: NumberFormat;
+  findBrand: BrandFinder;
 }
 
 const TOTAL_LABEL = /^(?:(?:grand |sub-?)?totals?|итого):?$/i;
@@ -47,7 +49,7 @@ function readRow(
   sectionTitle: string,
   context: SheetContext,
 ): PriceListRow | RowProblem {
-  const { headers, columnMap, choices, numberFormat } = context;
+  const { headers, columnMap, choices, numberFormat, findBrand } = context;
   if (isSectionTitle(cells) || cells.every((cell, index) => cell === headers[index])) {
     return { reason: 'heading', text: joinCells(cells) };
   }
@@ -61,7 +63,7 @@ function readRow(
   const rowCells = Object.fromEntries(
     COLUMN_FIELDS.map((field) => [field, getCell(cells, columnMap[field])]),
   ) as RowCells;
-  const tire = readTire(rowCells, sectionTitle);
+  const tire = readTire(rowCells, sectionTitle, findBrand);
   if ('reason' in tire) return tire;
   const terms = readTerms(rowCells, numberFormat, choices);
   return 'reason' in terms ? terms : { ...tire, ...terms };
@@ -77,7 +79,8 @@ export function readRows(
     chosenSeparator: choices.decimalSeparator,
     observedSeparator: detectDecimalSeparator(priceCells),
   };
-  const context = { headers: sheet.headers, columnMap, choices, numberFormat };
+  const findBrand = createBrandFinder(choices.extraBrands);
+  const context = { headers: sheet.headers, columnMap, choices, numberFormat, findBrand };
   const acceptedByTireKey = new Map<string, AcceptedRow>();
   const skipped: SkippedRow[] = [];
   let sectionTitle = '';

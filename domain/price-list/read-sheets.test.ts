@@ -112,6 +112,16 @@ describe('readSheets with delimited text', () => {
     });
   });
 
+  it('rejects millions of blank lines between rows without parsing them', async () => {
+    const bytes = strToU8(`${CSV}${'\n'.repeat(2_000_000)}${CELLS.join()}`);
+    expect(await readSheets(bytes)).toEqual({ problem: 'too-many-rows' });
+  });
+
+  it('ignores any number of blank lines at the end', async () => {
+    const bytes = strToU8(CSV + '\r\n'.repeat(1_000_000));
+    expect(await readSheets(bytes)).toEqual(await readSheets(strToU8(CSV)));
+  });
+
   it('rejects one byte more than the maximum', async () => {
     expect(await readSheets(new Uint8Array(MAX_PRICE_LIST_BYTES + 1))).toEqual({
       problem: 'file-too-large',

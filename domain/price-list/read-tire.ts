@@ -16,12 +16,13 @@ import {
   parseSpeedRating,
   UNKNOWN_SEASON_CELL,
 } from './tire-attributes';
-import { findKnownBrand, splitDescription, type TireNames } from './tire-names';
+import { extractModel, type BrandFinder } from './tire-names';
 
 /** A row's cell for each field, empty where no column supplies the field. */
 export type RowCells = Record<ColumnField, string>;
 export type RowProblem = Omit<SkippedRow, 'rowNumber'>;
 
+type TireNames = Pick<PriceListRow, 'brand' | 'model'>;
 type TireAttributes = Pick<PriceListRow, 'season' | 'loadIndex' | 'speedRating' | 'runFlat'>;
 type Tire = { tireSize: string } & TireNames & TireAttributes;
 
@@ -64,12 +65,19 @@ function readSize(cells: RowCells): { tireSize: string } | RowProblem {
     : { tireSize };
 }
 
-function readNames({ brand, model, description }: RowCells, sectionTitle: string): TireNames {
-  if (brand && model) return { brand, model };
-  const statedBrand = brand || findKnownBrand(`${description} ${model} ${sectionTitle}`) || '';
-  // Unlike a description, a model does not start with its brand.
-  if (model && !statedBrand) return { brand: '', model };
-  return splitDescription(model || description, statedBrand);
+function readNames(
+  cells: RowCells,
+  sectionTitle: string,
+  findBrand: BrandFinder,
+): TireNames | RowProblem {
+  const text = cells.model || cells.description;
+  const brand = cells.brand || findBrand(`${cells.description} ${cells.model} ${sectionTitle}`);
+  if (!brand) return { reason: 'brand-not-recognized', text };
+
+  const model = cells.brand && cells.model ? cells.model : extractModel(text, brand);
+  if (!model) return { reason: 'model-not-found', text: text || brand };
+  const isTooLong = Math.max(brand.length, model.length) > MAX_NAME_LENGTH;
+  return isTooLong ? { reason: 'name-too-long', text: `${brand} ${model}` } : { brand, model };
 }
 
 /** A column of its own decides an attribute. Without one, the size and the names are searched. */
@@ -96,16 +104,15 @@ function readAttributes(cells: RowCells, sectionTitle: string): TireAttributes {
 }
 
 /** Reads which tire a row is about. The title of its section may give the brand or the season. */
-export function readTire(rowCells: RowCells, sectionTitle: string): Tire | RowProblem {
+export function readTire(
+  rowCells: RowCells,
+  sectionTitle: string,
+  findBrand: BrandFinder,
+): Tire | RowProblem {
   const cells = reclassifyModelCell(rowCells);
   const size = readSize(cells);
   if ('reason' in size) return size;
 
-  const { brand, model } = readNames(cells, sectionTitle);
-  const text = `${brand} ${model}`.trim();
-  if (!brand) return { reason: 'brand-not-found', text };
-  if (!model) return { reason: 'model-not-found', text };
-  if (Math.max(brand.length, model.length) > MAX_NAME_LENGTH)
-    return { reason: 'name-too-long', text };
-  return { ...size, brand, model, ...readAttributes(cells, sectionTitle) };
+  const names = readNames(cells, sectionTitle, findBrand);
+  return 'reason' in names ? names : { ...size, ...names, ...readAttributes(cells, sectionTitle) };
 }

@@ -5,9 +5,16 @@ import type { ColumnField, HeaderKind } from './column-headers';
 import { describeColumns, detectTireColumns, type Column, type ColumnMap } from './detect-columns';
 import type { ColumnOption, ImportChoices, OpenChoice } from './import-choices';
 import type { Sheet } from './sheet';
-import { findKnownBrand } from './tire-names';
+import { createBrandFinder } from './tire-names';
 
 type ColumnChoice = Extract<OpenChoice, { kind: 'column' }>;
+
+export interface ResolvedColumns {
+  columnMap: ColumnMap;
+  /** Every column that a person could choose. */
+  options: ColumnOption[];
+  openChoices: OpenChoice[];
+}
 
 const EXAMPLE_COUNT = 3;
 const PRICE_KINDS: HeaderKind[] = ['price', 'cost', 'otherPrice'];
@@ -80,7 +87,7 @@ function listTireChoices(
       isMapped('brand') ||
       choices.columns?.brand === null ||
       // Section titles, which may name the brand, often stand in the size column.
-      [...names, ...getSample('size')].some((name) => findKnownBrand(name) !== null),
+      [...names, ...getSample('size')].some(createBrandFinder(choices.extraBrands)),
     model: isMapped('model') || hasProductNames,
   };
   return (['size', 'brand', 'model'] as const)
@@ -136,10 +143,7 @@ function removeRepeatedColumns(columns: Column[], { rows }: Sheet): Column[] {
 }
 
 /** Maps fields to columns, a person's choices over detection, and lists what is still undecided. */
-export function resolveColumns(
-  sheet: Sheet,
-  choices: ImportChoices,
-): { columnMap: ColumnMap; openChoices: OpenChoice[] } {
+export function resolveColumns(sheet: Sheet, choices: ImportChoices): ResolvedColumns {
   const columns = describeColumns(sheet);
   const columnMap = {
     ...detectTireColumns(columns),
@@ -152,5 +156,5 @@ export function resolveColumns(
     ...listFittingFeeChoices(columns, choices),
     ...listStockChoices(columns, columnMap, choices),
   ];
-  return { columnMap, openChoices };
+  return { columnMap, options: toOptions(columns), openChoices };
 }

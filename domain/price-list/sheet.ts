@@ -47,6 +47,7 @@ export interface FileRejection {
 
 /** Returns null for an empty row. A leading apostrophe is a spreadsheet's mark for text. */
 export function createSheetRow(rowNumber: number, values: string[]): SheetRow | null {
+  if (values.every((value) => value.trim() === '')) return null;
   const cells = values.slice(0, MAX_COLUMN_COUNT).map((value) =>
     value
       .replace(/[\u200b\u200e\u200f]/g, '')

@@ -3,15 +3,9 @@ import { locateTireSize } from '@/domain/tires/tire-size';
 import { extractServiceDescription } from './tire-attributes';
 import { TIRE_BRANDS } from './tire-brands';
 
-/** Either name is empty when the text does not give it. */
-export interface TireNames {
-  brand: string;
-  model: string;
-}
+/** Returns the first brand in `text`, as the text spells it. */
+export type BrandFinder = (text: string) => string | null;
 
-const KNOWN_BRAND = buildBrandPattern(TIRE_BRANDS);
-/** A first word with a digit is a model code, not a maker. */
-const LEADING_WORD = /^[a-zа-я]{3,}(?=[ _][^-]|-[a-zа-я])/i;
 const COMPANY_SUFFIX = / t[iy]res?$/i;
 /** A retailer's wording after the model: "All-Season Radial Tire". */
 const CATEGORY_PHRASE =
@@ -39,26 +33,17 @@ function removeSize(description: string): string {
   return `${match.textBefore}${removeSize(remainingText.replace(LEADING_LOAD_RANGE, ''))}`;
 }
 
-/** Returns a well-known brand as the text spells it. */
-export function findKnownBrand(text: string): string | null {
-  return KNOWN_BRAND.exec(text)?.[0] ?? null;
+/** Only listed names count: a description's first word is as often a model or a misspelling. */
+export function createBrandFinder(extraBrands: string[] = []): BrandFinder {
+  const pattern = buildBrandPattern([...extraBrands, ...TIRE_BRANDS]);
+  return (text) => pattern.exec(text)?.[0] ?? null;
 }
 
-/**
- * Splits a product description into brand and model. Where `statedBrand` is empty, the brand is a
- * well-known one anywhere in the description, or else its first word.
- */
-export function splitDescription(description: string, statedBrand: string): TireNames {
-  const text = removeSize(description);
-  const brand =
-    statedBrand ||
-    findKnownBrand(text) ||
-    LEADING_WORD.exec(trimName(text.replace(GENERIC_WORD, '')))?.[0];
-  if (!brand) return { brand: '', model: trimName(text) };
-
+/** Returns what a product description says besides its size, ratings and `brand`. */
+export function extractModel(description: string, brand: string): string {
   const brandPattern = buildBrandPattern([brand, brand.replace(COMPANY_SUFFIX, '')]);
-  const model = trimName(text.replace(brandPattern, ''))
+  const model = trimName(removeSize(description).replace(brandPattern, ''))
     .replace(CATEGORY_PHRASE, '')
     .replace(GENERIC_WORD, '');
-  return { brand, model: trimName(model) };
+  return trimName(model);
 }

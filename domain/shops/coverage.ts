@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_COVERAGE_ZIPS } from '../common/limits';
-import type { GeoPoint, ZipArea } from '../geo/distance';
+import type { ZipArea } from '../geo/distance';
 import { parseZipList } from '../geo/zip-list';
 
 export const RADIUS_OPTIONS_MILES = [5, 10, 15, 25, 50];
@@ -18,22 +18,21 @@ export function formatZipList(zips: string[]): string {
   return zips.join(', ');
 }
 
-export interface CoveredTown extends GeoPoint {
-  /** "Austin, TX" */
-  name: string;
-  zips: string[];
+/** Rewrites `text` without `zips`. Flagged entries stay, for the admin to fix. */
+export function removeZips(text: string, zips: string[]): string {
+  const list = parseZipList(text);
+  const keptZips = list.zips.filter((zip) => !zips.includes(zip));
+  return formatZipList([...keptZips, ...list.rejected.map((entry) => entry.text)]);
 }
 
-/** Groups areas by town, placed at the mean of their centres. The town with most ZIPs is first. */
-export function groupAreasByTown(areas: ZipArea[]): CoveredTown[] {
-  const townsByName = new Map<string, CoveredTown>();
-  for (const area of areas) {
-    const name = `${area.town}, ${area.state}`;
-    const town = townsByName.get(name) ?? { name, zips: [], lat: 0, lon: 0 };
-    town.zips.push(area.zip);
-    town.lat += (area.lat - town.lat) / town.zips.length;
-    town.lon += (area.lon - town.lon) / town.zips.length;
-    townsByName.set(name, town);
+/** The town with most ZIPs is first. */
+export function groupAreasByTown(areas: ZipArea[]): { name: string; zips: string[] }[] {
+  const zipsByTown = new Map<string, string[]>();
+  for (const { town, state, zip } of areas) {
+    const name = `${town}, ${state}`;
+    zipsByTown.set(name, [...(zipsByTown.get(name) ?? []), zip]);
   }
-  return [...townsByName.values()].sort((a, b) => b.zips.length - a.zips.length);
+  return [...zipsByTown]
+    .map(([name, zips]) => ({ name, zips }))
+    .sort((a, b) => b.zips.length - a.zips.length);
 }

@@ -1,4 +1,3 @@
-import { hashText } from './hash-text';
 import type { PriceListRow } from './price-list-row';
 
 export type TireIdentity = Pick<
@@ -13,9 +12,4 @@ export function getTireKey(tire: TireIdentity): string {
     name.normalize('NFKC').toLowerCase().replace(/\s/g, ''),
   );
   return JSON.stringify([...names, runFlat]);
-}
-
-/** Stored prices are keyed by this ID, so changing how it is derived needs a data migration. */
-export function getTirePriceId(tire: TireIdentity): string {
-  return hashText(getTireKey(tire));
 }

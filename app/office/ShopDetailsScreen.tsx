@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  BUSINESS_DOCUMENT_ID,
+  getBusinessPath,
+  hasIdentityChanged,
+  shopDetailsSchema,
+} from '@/domain/shops/business';
+import type { Shop } from '@/domain/shops/shop';
+import { callServer } from '@/src/api/call-server';
+import { useShopId } from '@/src/auth/useSession';
+import { CloseShopButton } from '@/src/components/shops/CloseShopButton';
+import { ShopDetailsFields } from '@/src/components/shops/ShopDetailsFields';
+import { Alert, ErrorAlert } from '@/src/components/ui/Alert';
+import { Button } from '@/src/components/ui/Button';
+import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
+import { useFinishEditing } from '@/src/hooks/useFinishEditing';
+import { useLiveDocument } from '@/src/hooks/useLive';
+import { useShop } from '@/src/hooks/useShop';
+import { useVerification } from '@/src/hooks/useVerification';
+import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+
+const formSchema = z.object({ details: shopDetailsSchema });
+
+function ShopDetailsEditor({ shop, businessId }: { shop: Shop; businessId: string }): ReactNode {
+  const { t } = useTranslation();
+  const finishEditing = useFinishEditing();
+  const savedDetails = {
+    name: shop.name,
+    businessId,
+    street: shop.location.street,
+    zip: shop.location.zip,
+  };
+  const form = useZodForm(formSchema, { details: savedDetails });
+  const typedDetails = useWatch({ control: form.control, name: 'details' });
+  const hasVerification = useVerification().data?.status === 'pending' || shop.verified;
+
+  const save = useFormAction(form, async ({ details }) => {
+    await callServer('updateShopDetails', details);
+    form.reset({ details });
+    finishEditing();
+  });
+
+  return (
+    <Screen
+      eyebrow={shop.name}
+      title={t('office.menu.ShopDetails.title')}
+      detail={t('office.details.detail')}
+      hasUnsavedChanges={form.formState.isDirty && !save.isPending}
+      footer={
+        <>
+          {hasVerification && hasIdentityChanged(savedDetails, typedDetails) && (
+            <Alert tone="warning" message={t('office.details.clearsVerification')} />
+          )}
+          <ErrorAlert error={save.error} />
+          <Button
+            label={t('common.save')}
+            icon="check"
+            isPending={save.isPending}
+            onPress={save.run}
+          />
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <ShopDetailsFields />
+      </FormProvider>
+      <CloseShopButton />
+    </Screen>
+  );
+}
+
+export function ShopDetailsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const business = useLiveDocument(getBusinessPath(useShopId()), BUSINESS_DOCUMENT_ID);
+  const title = t('office.menu.ShopDetails.title');
+  return (
+    <LoadedScreen source={useShop()} title={title}>
+      {(shop) => (
+        <LoadedScreen source={business} title={title}>
+          {({ businessId }) => <ShopDetailsEditor shop={shop} businessId={businessId} />}
+        </LoadedScreen>
+      )}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,124 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DomainError } from '@/domain/common/domain-error';
+import { MAX_VERIFICATION_PHOTOS } from '@/domain/common/limits';
+import type { LocalPhoto } from '@/domain/photos/photo';
+import type { Shop } from '@/domain/shops/shop';
+import type { Verification } from '@/domain/verification/verification';
+import { callServer } from '@/src/api/call-server';
+import { submitPapers } from '@/src/api/verification';
+import { useProfile } from '@/src/auth/useSession';
+import { PhotoGrid } from '@/src/components/photos/PhotoGrid';
+import { PhotoPicker } from '@/src/components/photos/PhotoPicker';
+import { Alert, ErrorAlert } from '@/src/components/ui/Alert';
+import { AppText } from '@/src/components/ui/AppText';
+import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
+import { ConfirmButton } from '@/src/components/ui/Confirm';
+import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
+import { useAction } from '@/src/hooks/useAction';
+import { useShop } from '@/src/hooks/useShop';
+import { useVerification } from '@/src/hooks/useVerification';
+import { useFormat } from '@/src/i18n/useFormat';
+import { deleteLocalPhoto } from '@/src/services/photos/photo-store';
+
+function PendingPapers({ verification }: { verification: Verification }): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormat();
+  return (
+    <>
+      <Alert
+        icon="clock"
+        message={t('office.verification.pending', {
+          date: formatInstant(verification.submittedAt, 'date'),
+        })}
+      />
+      <PhotoGrid key={verification.submissionId} paths={verification.photoUrls} />
+      <ConfirmButton
+        label={t('office.verification.withdraw')}
+        variant="secondary"
+        title={t('office.verification.withdraw')}
+        message={t('office.verification.withdrawMessage')}
+        onConfirm={() => callServer('withdrawVerification', {})}
+      />
+    </>
+  );
+}
+
+function VerificationView({
+  shop,
+  verification,
+}: {
+  shop: Shop;
+  verification: Verification | null;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { id: uid } = useProfile();
+  const [photos, setPhotos] = useState<LocalPhoto[]>([]);
+  const canSubmit = !shop.verified && verification?.status !== 'pending';
+
+  const submit = useAction(async () => {
+    if (photos.length === 0) throw new DomainError('office.errors.papersMissing');
+    await submitPapers(shop.id, uid, photos);
+    setPhotos([]);
+    await Promise.all(photos.map(deleteLocalPhoto));
+  });
+
+  return (
+    <Screen
+      eyebrow={shop.name}
+      title={t('office.menu.Verification.title')}
+      detail={t('office.verification.detail')}
+      hasUnsavedChanges={canSubmit && photos.length > 0}
+      footer={
+        canSubmit && (
+          <>
+            <ErrorAlert error={submit.error} />
+            <Button
+              label={t('office.verification.submit')}
+              icon="send"
+              isPending={submit.isPending}
+              onPress={submit.run}
+            />
+          </>
+        )
+      }
+    >
+      {shop.verified && (
+        <Alert tone="success" icon="shield" message={t('office.verification.approved')} />
+      )}
+      {verification?.status === 'pending' && <PendingPapers verification={verification} />}
+      {verification?.status === 'refused' && (
+        <Alert
+          tone="danger"
+          message={t('office.verification.refused', { reason: verification.refusalReason })}
+        />
+      )}
+      {canSubmit && (
+        <Card>
+          <AppText>{t('office.verification.instructions')}</AppText>
+          <PhotoPicker
+            photos={photos}
+            onAdd={(photo) => setPhotos((current) => [...current, photo])}
+            onRemove={(photo) =>
+              setPhotos((current) => current.filter(({ id }) => id !== photo.id))
+            }
+            maxCount={MAX_VERIFICATION_PHOTOS}
+          />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+export function VerificationScreen(): ReactNode {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const verification = useVerification();
+  const source = verification.data === undefined ? { ...verification, data: undefined } : shop;
+  return (
+    <LoadedScreen source={source} title={t('office.menu.Verification.title')}>
+      {(data) => <VerificationView shop={data} verification={verification.data ?? null} />}
+    </LoadedScreen>
+  );
+}

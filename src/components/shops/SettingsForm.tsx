@@ -1,0 +1,95 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Job } from '@/domain/jobs/job';
+import { queryShopActiveJobs } from '@/domain/jobs/queries';
+import type { Shop, ShopSettings } from '@/domain/shops/shop';
+import { listStrandedJobs } from '@/domain/shops/stranded-jobs';
+import { fetchQuery } from '@/src/api/documents';
+import { updateShopSettings } from '@/src/api/shops';
+import { useFinishEditing } from '@/src/hooks/useFinishEditing';
+import { useFormAction } from '@/src/hooks/useZodForm';
+import { useFormat } from '@/src/i18n/useFormat';
+import { Alert, ErrorAlert } from '../ui/Alert';
+import { Button } from '../ui/Button';
+import { DetailList } from '../ui/DetailList';
+import { Screen } from '../ui/Screen';
+import { Sheet } from '../ui/Sheet';
+
+interface SettingsFormProps<Input extends FieldValues, Output> extends PropsWithChildren {
+  shop: Shop;
+  title: string;
+  detail: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  getChanges: (values: Output) => Partial<ShopSettings> | Promise<Partial<ShopSettings>>;
+}
+
+/** A screen that saves shop settings, and asks first if the change strands a booked job. */
+export function SettingsForm<Input extends FieldValues, Output>({
+  shop,
+  title,
+  detail,
+  form,
+  getChanges,
+  children,
+}: SettingsFormProps<Input, Output>): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormat();
+  const finishEditing = useFinishEditing();
+  const [strandedJobs, setStrandedJobs] = useState<Job[]>([]);
+  const isWarningShown = strandedJobs.length > 0;
+
+  const save = useFormAction(form, async (values) => {
+    const changes = await getChanges(values);
+    if (!isWarningShown) {
+      const jobs = listStrandedJobs(
+        shop,
+        { ...shop, ...changes },
+        await fetchQuery(queryShopActiveJobs(shop.id)),
+      );
+      if (jobs.length > 0) return setStrandedJobs(jobs);
+    }
+    await updateShopSettings(shop.id, changes);
+    setStrandedJobs([]);
+    form.reset(form.getValues());
+    finishEditing();
+  });
+  const renderSaveButton = (label: string): ReactNode => (
+    <>
+      <ErrorAlert error={save.error} />
+      <Button label={label} icon="check" isPending={save.isPending} onPress={save.run} />
+    </>
+  );
+
+  return (
+    <Screen
+      eyebrow={shop.name}
+      title={title}
+      detail={detail}
+      hasUnsavedChanges={form.formState.isDirty && !save.isPending}
+      footer={renderSaveButton(t('common.save'))}
+    >
+      <FormProvider {...form}>{children}</FormProvider>
+      {isWarningShown && (
+        <Sheet title={t('office.stranded.title')} onClose={() => setStrandedJobs([])}>
+          <Alert
+            tone="warning"
+            message={t('office.stranded.message', { count: strandedJobs.length })}
+          />
+          <DetailList
+            rows={strandedJobs.map((job) => ({
+              label: job.customer.name,
+              value: formatInstant(job.slotStart, 'dayTime', job.timeZone),
+            }))}
+          />
+          {renderSaveButton(t('office.stranded.confirm'))}
+          <Button
+            label={t('common.goBack')}
+            variant="secondary"
+            onPress={() => setStrandedJobs([])}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { MINUTE_MS } from '@/domain/common/time';
+import { useFormat } from '@/src/i18n/useFormat';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chips';
+import { Sheet } from '../ui/Sheet';
+
+export const TIME_STEP_MIN = 30;
+
+/** Times are minutes after midnight. */
+interface TimeButtonProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+}
+
+export function TimeButton({ label, value, min, max, onChange }: TimeButtonProps): ReactNode {
+  const { formatInstant } = useFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  const formatTime = (minuteOfDay: number): string =>
+    formatInstant(minuteOfDay * MINUTE_MS, 'time', 'UTC');
+  const options = Array.from(
+    { length: (max - min) / TIME_STEP_MIN + 1 },
+    (_, index) => min + index * TIME_STEP_MIN,
+  );
+
+  function selectTime(minuteOfDay: number): void {
+    onChange(minuteOfDay);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Button
+        label={formatTime(value)}
+        accessibilityLabel={`${label}, ${formatTime(value)}`}
+        variant="secondary"
+        size="small"
+        className="min-w-[98px] grow"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+            {options.map((option) => (
+              <Chip
+                key={option}
+                role="radio"
+                label={formatTime(option)}
+                isSelected={option === value}
+                className="min-w-[30%] grow"
+                onPress={() => selectTime(option)}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

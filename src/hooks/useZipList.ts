@@ -1,0 +1,35 @@
+import { useEffect, useMemo, useState } from 'react';
+import { MAX_COVERAGE_ZIPS } from '@/domain/common/limits';
+import { MINUTE_MS } from '@/domain/common/time';
+import type { ZipArea } from '@/domain/geo/distance';
+import { parseZipList, type RejectedZip } from '@/domain/geo/zip-list';
+import type { Loadable } from './loadable';
+import { useCallQuery } from './useCallQuery';
+
+// Long enough that a ZIP is not flagged while it is still being typed.
+const DEBOUNCE_MS = 700;
+
+interface CheckedZipList {
+  rejected: RejectedZip[];
+  lookup: Loadable<{ areas: ZipArea[]; unknownZips: string[] }>;
+}
+
+/** Reads the ZIPs in `text` and looks them up, once typing pauses. */
+export function useZipList(text: string): CheckedZipList {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  const { zips, rejected } = useMemo(() => parseZipList(debouncedText), [debouncedText]);
+  const lookup = useCallQuery(
+    'findZips',
+    { zips: zips.slice(0, MAX_COVERAGE_ZIPS) },
+    { cacheMs: MINUTE_MS },
+  );
+  // The previous result stays while the next loads, so that the map and the towns do not jump.
+  const [data, setData] = useState(lookup.data);
+  if (lookup.data && lookup.data !== data) setData(lookup.data);
+  return { rejected, lookup: lookup.error ? lookup : { ...lookup, data } };
+}

@@ -1,0 +1,13 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedFile } from './picked-file';
+
+/** Resolves to null if the user cancels. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+  if (!file) return null;
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}
