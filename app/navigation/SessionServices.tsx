@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useJobMapPrefetch } from '@/src/hooks/useJobMapPrefetch';
 import { useLocaleSync } from '@/src/hooks/useLocaleSync';
 import { useOfflineSync } from '@/src/offline/useOfflineSync';
 import { useNoticeAlerts } from './useNoticeAlerts';
@@ -8,6 +9,7 @@ import { usePositionSharing } from '@/src/hooks/usePositionSharing';
 export function SessionServices({ children }: PropsWithChildren): ReactNode {
   useLocaleSync();
   useOfflineSync();
+  useJobMapPrefetch();
   usePositionSharing();
   useNoticeAlerts();
   return children;
