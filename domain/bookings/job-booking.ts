@@ -3,6 +3,8 @@ import type { RequestCategory } from '../requests/categories';
 import type { InstallPlace } from '../shops/shop';
 import type { VehicleDetails } from '../vehicles/vehicle';
 
+export const WHEEL_LOCK_ANSWERS = ['no_locks', 'has_key', 'no_key', 'unknown'] as const;
+
 export interface PriceLine {
   kind: 'tire' | 'fitting' | 'callout' | 'work';
   /** A tire's name or a service's title; empty where `kind` says it all. */
@@ -50,8 +52,10 @@ export interface JobBooking {
   /** The time zone of the place of work. */
   timeZone: string;
   accessNotes: string;
-  wheelLockKey: 'has_key' | 'no_key' | 'no_locks' | 'unknown';
+  wheelLockKey: (typeof WHEEL_LOCK_ANSWERS)[number];
   slotStart: Instant;
+  /** When the day-before reminder is due. Null once it is sent, or if the slot was already that near. */
+  remindAt: Instant | null;
   durationMin: number;
   guaranteeMonths: number;
   /** The sum of `priceLines`. It never changes. */

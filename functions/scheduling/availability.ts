@@ -1,5 +1,4 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { DomainError } from '@/domain/common/domain-error';
 import type { Instant } from '@/domain/common/time';
 import { getSlotRange, listWeekIds, type Reservation } from '@/domain/scheduling/calendar';
 import {
@@ -11,7 +10,7 @@ import {
 } from '@/domain/scheduling/slots';
 import type { InstallPlace, Shop } from '@/domain/shops/shop';
 import type { ServerContext } from '../core/context';
-import { findZipArea } from '../geo/zip-table';
+import { requireZipArea } from '../shops/shop-location';
 import { readReservations } from './calendar';
 
 export interface SlotNeed {
@@ -28,8 +27,7 @@ interface SlotChoice extends SlotNeed {
 }
 
 export function resolveVisit(shop: Shop, { installPlace, zip, durationMin }: SlotNeed): Visit {
-  const site = installPlace === 'shop' ? shop.location : findZipArea(zip);
-  if (!site) throw new DomainError('booking.errors.unknownZip', { zip });
+  const site = installPlace === 'shop' ? shop.location : requireZipArea(zip);
   return { installPlace, site, durationMin };
 }
 

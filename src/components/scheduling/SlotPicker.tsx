@@ -27,7 +27,8 @@ interface SlotPickerProps extends SlotChoiceProps {
   movedJobId?: string;
 }
 
-function SlotChoices({
+/** The picker itself, for a screen that loads the slots. */
+export function SlotChoices({
   days,
   timeZone,
   value,

@@ -1,0 +1,105 @@
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { readBookingItem, type CheckoutParams } from '@/domain/bookings/checkout-form';
+import { countTires, getTireName } from '@/domain/tires/tire-set';
+import { CarSection } from '@/src/components/bookings/checkout/CarSection';
+import { CheckoutFooter } from '@/src/components/bookings/checkout/CheckoutFooter';
+import { CheckoutRefusal } from '@/src/components/bookings/checkout/CheckoutRefusal';
+import { PaymentSection } from '@/src/components/bookings/checkout/PaymentSection';
+import { PlaceSection } from '@/src/components/bookings/checkout/PlaceSection';
+import { TimeSection } from '@/src/components/bookings/checkout/TimeSection';
+import {
+  useCheckoutForm,
+  type CheckoutSource,
+} from '@/src/components/bookings/checkout/useCheckoutForm';
+import { useSubmitBooking } from '@/src/components/bookings/checkout/useSubmitBooking';
+import { PriceBreakdown } from '@/src/components/jobs/PriceBreakdown';
+import { AppText } from '@/src/components/ui/AppText';
+import { Screen } from '@/src/components/ui/Screen';
+import { Section } from '@/src/components/ui/Section';
+import { Skeleton } from '@/src/components/ui/Skeleton';
+import { showToast } from '@/src/components/ui/Toast';
+import { useCallQuery } from '@/src/hooks/useCallQuery';
+import { useVehicles } from '@/src/hooks/useVehicles';
+import { useFormat } from '@/src/i18n/useFormat';
+import { useIsCustomerHome } from '../navigation/access';
+
+/** Returns a function that opens a new booking, from which Back does not return into checkout. */
+function useOpenBooking(): (jobId: string) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasCustomerTabs = useIsCustomerHome();
+  return (jobId) => {
+    const routes = [
+      { name: 'CustomerTabs', state: { routes: [{ name: 'MyJobs' }] } },
+      { name: 'Booking', params: { jobId } },
+    ];
+    navigation.dispatch(
+      hasCustomerTabs
+        ? CommonActions.reset({ routes })
+        : StackActions.replace('Booking', { jobId }),
+    );
+    showToast(t('booking.checkout.booked'));
+  };
+}
+
+function Checkout(source: CheckoutSource): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  const checkout = useCheckoutForm(source);
+  const submit = useSubmitBooking(checkout, useOpenBooking());
+  const { street, accessNotes } = checkout.form.formState.dirtyFields;
+  const { title, category, tires, durationMin } = source.preview.work.terms;
+  const tireTitle = tires[0] && `${countTires(tires)} × ${getTireName(tires[0])}`;
+  const workTitle = tireTitle ?? (title || t(`common.category.${category}`));
+  return (
+    <Screen
+      eyebrow={source.preview.shop.name}
+      title={t('booking.checkout.title')}
+      detail={`${workTitle} · ${formatDuration(durationMin)}`}
+      hasUnsavedChanges={Boolean(street ?? accessNotes) && !submit.isPending}
+      footer={<CheckoutFooter {...checkout} submit={submit} />}
+    >
+      <PlaceSection {...checkout} />
+      <TimeSection {...checkout} />
+      <CarSection {...checkout} />
+      <PaymentSection {...checkout} />
+      <Section title={t('booking.price')}>
+        <PriceBreakdown lines={checkout.priceLines} totalCents={checkout.totalCents} />
+      </Section>
+      <AppText variant="detail" tone="muted">
+        {t('booking.checkout.terms')}
+      </AppText>
+    </Screen>
+  );
+}
+
+export function CheckoutScreen({
+  route: { params },
+}: StaticScreenProps<CheckoutParams>): ReactNode {
+  const { t } = useTranslation();
+  const vehicles = useVehicles();
+  const preview = useCallQuery('previewBooking', {
+    shopId: params.shopId,
+    item: readBookingItem(params),
+  });
+  if (preview.data && vehicles.data) {
+    return <Checkout params={params} preview={preview.data} vehicles={vehicles.data} />;
+  }
+  const failure = [preview, vehicles].find(({ error }) => error);
+  return (
+    <Screen title={t('booking.checkout.title')}>
+      {failure ? (
+        <CheckoutRefusal error={failure.error} params={params} onRetry={failure.retry} />
+      ) : (
+        <Skeleton />
+      )}
+    </Screen>
+  );
+}

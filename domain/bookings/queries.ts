@@ -1,0 +1,55 @@
+import type { QuerySpec } from '../common/collections';
+import type { Instant } from '../common/time';
+import { JOBS_PATH, type Job } from '../jobs/job';
+import { ACTIVE_JOB_STATUSES } from '../jobs/job-work';
+import { REQUESTS_PATH, type Request } from '../requests/request';
+
+const HISTORY_PAGE_SIZE = 20;
+
+/** Soonest first. */
+export function queryUpcomingBookings(customerId: string): QuerySpec<Job> {
+  return {
+    path: JOBS_PATH,
+    where: [
+      ['customerId', '==', customerId],
+      ['status', 'in', ACTIVE_JOB_STATUSES],
+    ],
+    orderBy: [['slotStart', 'asc']],
+    limit: 50,
+  };
+}
+
+/** Newest first. */
+export function queryPastBookings(customerId: string): QuerySpec<Job> {
+  return {
+    path: JOBS_PATH,
+    where: [
+      ['customerId', '==', customerId],
+      ['status', 'in', ['completed', 'cancelled']],
+    ],
+    orderBy: [['createdAt', 'desc']],
+    limit: HISTORY_PAGE_SIZE,
+  };
+}
+
+/** Newest first. An accepted request is left out, as its booking stands for it. */
+export function queryUnbookedRequests(customerId: string): QuerySpec<Request> {
+  return {
+    path: REQUESTS_PATH,
+    where: [
+      ['customerId', '==', customerId],
+      ['status', 'in', ['cancelled', 'expired']],
+    ],
+    orderBy: [['sentAt', 'desc']],
+    limit: HISTORY_PAGE_SIZE,
+  };
+}
+
+/** The extra work booked for the same visit as `parentJobId`. */
+export function queryLinkedJobs(parentJobId: string): QuerySpec<Job> {
+  return { path: JOBS_PATH, where: [['parentJobId', '==', parentJobId]], limit: 50 };
+}
+
+export function queryDueReminders(now: Instant): QuerySpec<Job> {
+  return { path: JOBS_PATH, where: [['remindAt', '<=', now]], limit: 500 };
+}

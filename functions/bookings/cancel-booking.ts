@@ -1,0 +1,58 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { findCancelRefusal } from '@/domain/bookings/booking-changes';
+import { DomainError } from '@/domain/common/domain-error';
+import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import type { ServerContext } from '../core/context';
+import { getReference } from '../core/database';
+import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { sendNotice } from '../notices/send-notice';
+import { settleJobPayment } from '../payments/settle-job-payment';
+import { readOwnBooking, type BookingActor } from './booking-access';
+import { prepareJobClosure } from './job-closure';
+
+/** Returns the cancelled job, followed by the extra work that was cancelled with it. */
+async function cancelVisit(
+  context: ServerContext,
+  transaction: Transaction,
+  actor: BookingActor,
+  { jobId, reason }: HandlerInput<'cancelBooking'>,
+): Promise<Job[]> {
+  const now = context.getNow();
+  const { job, linkedJobs } = await readOwnBooking(context, transaction, actor, jobId);
+  if (job.status === 'cancelled') return [job];
+  const refusal = findCancelRefusal(job, actor.party, now);
+  if (refusal) throw new DomainError(refusal);
+
+  const cancelledJobs = [job, ...linkedJobs].map((visitJob): Job => ({
+    ...visitJob,
+    status: 'cancelled',
+    statusHistory: [...visitJob.statusHistory, { status: 'cancelled', at: now }],
+    cancellation: { by: actor.party, couldNotComplete: false, reason },
+    remindAt: null,
+    needsSettlement: true,
+    updatedAt: now,
+  }));
+  const closures = await Promise.all(
+    cancelledJobs.map((visitJob) => prepareJobClosure(context, transaction, visitJob, 'cancelled')),
+  );
+  for (const commitClosure of closures) commitClosure();
+  for (const visitJob of cancelledJobs) {
+    transaction.set(getReference(context.db, JOBS_PATH, visitJob.id), visitJob);
+  }
+  return cancelledJobs;
+}
+
+/** Cancels a booking and its extra work, and releases their slot, stock and card holds. */
+export async function cancelBooking(
+  context: ServerContext,
+  actor: BookingActor,
+  input: HandlerInput<'cancelBooking'>,
+): Promise<HandlerOutput<'cancelBooking'>> {
+  const jobs = await context.db.runTransaction((transaction) =>
+    cancelVisit(context, transaction, actor, input),
+  );
+  await Promise.all(jobs.map(({ id }) => settleJobPayment(context, id)));
+  const [job] = jobs;
+  if (job) await sendNotice(context, { kind: 'booking_cancelled', job });
+  return {};
+}

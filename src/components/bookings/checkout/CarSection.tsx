@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { needsWheelLockKey } from '@/domain/bookings/checkout-form';
+import { WHEEL_LOCK_ANSWERS } from '@/domain/bookings/job-booking';
+import { getVehicleTitle } from '@/domain/vehicles/vehicle';
+import { useFormat } from '@/src/i18n/useFormat';
+import { Button } from '../../ui/Button';
+import { RadioChips } from '../../ui/Chips';
+import { FormRadioChips, FormTextField } from '../../ui/FormFields';
+import { Section } from '../../ui/Section';
+import { useVehicleOptions } from '../useVehicleOptions';
+import type { CheckoutForm } from './useCheckoutForm';
+
+function CarChoice({
+  form,
+  params,
+  preview: { work },
+  vehicles,
+  vehicleId,
+}: CheckoutForm): ReactNode {
+  const { t } = useTranslation();
+  const { formatCode } = useFormat();
+  const navigation = useNavigation();
+  // A quote, or a search by car or plate, was for one car, so no other is offered.
+  const isCarFixed = Boolean(params.requestId ?? params.vehicleId ?? params.plate);
+  const newCarTitle =
+    params.vehicleTitle ??
+    params.plate ??
+    (params.requestId && work.vehicle && getVehicleTitle(work.vehicle));
+  const newCarOption = {
+    value: null,
+    label: newCarTitle ? formatCode(newCarTitle) : t('booking.checkout.newCar'),
+  };
+  const options = [...useVehicleOptions(vehicles), ...(work.vehicle ? [newCarOption] : [])];
+  const isCarSaved = vehicleId === null && Boolean(work.vehicle?.tireSize);
+  return (
+    <>
+      {options.length > 0 && (
+        <RadioChips
+          label={t('booking.car')}
+          isLabelHidden
+          hint={isCarSaved ? t('booking.checkout.savesCar') : undefined}
+          options={options.filter(({ value }) => !isCarFixed || value === vehicleId)}
+          value={vehicleId}
+          onChange={(id) => form.setValue('vehicleId', id)}
+        />
+      )}
+      {!work.vehicle && (
+        <Button
+          label={t('garage.add')}
+          icon="plus"
+          variant="secondary"
+          size="small"
+          onPress={() => navigation.navigate('Vehicle', {})}
+        />
+      )}
+    </>
+  );
+}
+
+export function CarSection(checkout: CheckoutForm): ReactNode {
+  const { t } = useTranslation();
+  const { control } = checkout.form;
+  const isAtShop = checkout.installPlace === 'shop';
+  return (
+    <Section title={t('booking.car')}>
+      <CarChoice {...checkout} />
+      {needsWheelLockKey(checkout.preview.work.terms.category) && (
+        <FormRadioChips
+          control={control}
+          name="wheelLockKey"
+          label={t('booking.checkout.wheelLocks')}
+          isStretched
+          options={WHEEL_LOCK_ANSWERS.map((value) => ({
+            value,
+            label: t(`booking.checkout.wheelLockAnswers.${value}`),
+          }))}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="accessNotes"
+        label={t(isAtShop ? 'booking.checkout.shopNotes' : 'booking.checkout.accessNotes')}
+        hint={isAtShop ? undefined : t('booking.checkout.accessHint')}
+        multiline
+      />
+    </Section>
+  );
+}
