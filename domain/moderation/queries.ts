@@ -27,7 +27,3 @@ export function queryBlocksInvolvingUser(uid: string): QuerySpec<Block> {
 export function queryLatestReports(): QuerySpec<Report> {
   return { path: REPORTS_PATH, orderBy: [['at', 'desc']], limit: REPORTS_PAGE_SIZE };
 }
-
-export function queryReportsByUser(uid: string): QuerySpec<Report> {
-  return { path: REPORTS_PATH, where: [['reporterId', '==', uid]], limit: REPORTS_PAGE_SIZE };
-}

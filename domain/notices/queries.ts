@@ -4,6 +4,7 @@ import { getNoticesPath, type Notice } from './notice';
 
 const NOTICES_PAGE_SIZE = 30;
 const MAX_UNREAD_NOTICES = 100;
+const MAX_THREAD_NOTICES = 1000;
 const MAX_DELIVERIES_PER_SWEEP = 1000;
 
 export function queryNotices(uid: string): QuerySpec<Notice> {
@@ -12,6 +13,16 @@ export function queryNotices(uid: string): QuerySpec<Notice> {
 
 export function queryUnreadNotices(uid: string): QuerySpec<Notice> {
   return { ...queryNotices(uid), where: [['isRead', '==', false]], limit: MAX_UNREAD_NOTICES };
+}
+
+/** Finds every user's notice about one thread. */
+export function queryThreadNotices(threadId: string): QuerySpec<Notice> {
+  return {
+    path: 'notices',
+    isCollectionGroup: true,
+    where: [['targetId', '==', threadId]],
+    limit: MAX_THREAD_NOTICES,
+  };
 }
 
 export function queryQueuedDeliveries(): QuerySpec<QueuedDelivery> {

@@ -31,8 +31,8 @@ async function sendByChannel(
   if (channel === 'sms' && profile.phone) await sms?.sendSms({ to: profile.phone, text: smsText });
 }
 
-async function queueDeliveries(
-  { db, getNow }: ServerContext,
+export async function queueDeliveries(
+  { db, getNow }: Pick<ServerContext, 'db' | 'getNow'>,
   deliveries: Delivery[],
 ): Promise<void> {
   if (deliveries.length === 0) return;

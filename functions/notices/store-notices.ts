@@ -16,14 +16,14 @@ const CONFIRMATION_KINDS: NoticeKind[] = [
 ];
 
 /** `uid` is the caller, where a call caused the notice. */
-export type NoticeContext = ServerContext & { uid?: string };
+export type NoticeContext = Pick<ServerContext, 'db' | 'getNow'> & { uid?: string };
 
 interface Recipient {
   uid: string;
   isInAppOnly: boolean;
 }
 
-async function listRecipients({ db }: ServerContext, audience: Audience): Promise<Recipient[]> {
+async function listRecipients({ db }: NoticeContext, audience: Audience): Promise<Recipient[]> {
   if (audience.type === 'user') return [{ uid: audience.uid, isInAppOnly: false }];
   const members = await runQuery(db, queryMembers(audience.shopId));
   if (audience.type === 'members') {
@@ -43,7 +43,7 @@ function createNotice({ kind, targetId, values, key, audience }: NoticeDraft, at
 
 /** Resolves to false if `uid` already has this notice. */
 async function writeNotice(
-  { db }: ServerContext,
+  { db }: NoticeContext,
   writer: BulkWriter,
   uid: string,
   notice: Notice,

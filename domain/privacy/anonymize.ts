@@ -1,0 +1,50 @@
+import { getFirstName } from '../account/profile';
+import { maskContacts } from '../chat/mask-contacts';
+import type { Thread } from '../chat/thread';
+import type { GeoPoint } from '../geo/distance';
+import type { Job } from '../jobs/job';
+import type { Lead } from '../requests/lead';
+import type { Review } from '../reviews/review';
+
+export const ANONYMOUS_LEAD_FIELDS: Partial<Lead> = {
+  customerFirstName: '',
+  summary: '',
+  transcript: '',
+  photoUrls: [],
+};
+
+/** The stars stay, so that the shop's rating still matches its reviews. */
+export const ANONYMOUS_REVIEW_FIELDS: Partial<Review> = { author: null, text: '' };
+
+/** Leaves the shop its record of the work, with no more of the customer than a lead shows. */
+export function getAnonymousJobFields(job: Job, zipCenter: GeoPoint): Partial<Job> {
+  const { lat, lon } = zipCenter;
+  return {
+    customer: { name: getFirstName(maskContacts(job.customer.name)), phone: '', email: '' },
+    vehicle: { ...job.vehicle, plate: '', plateRegion: '' },
+    description: '',
+    accessNotes: '',
+    notes: job.notes.map((note) => ({ ...note, text: maskContacts(note.text) })),
+    cancellation: job.cancellation && {
+      ...job.cancellation,
+      reason: maskContacts(job.cancellation.reason),
+    },
+    ...(job.installPlace !== 'shop' && { address: job.zip, lat, lon, isLocationApproximate: true }),
+  };
+}
+
+/** Returns the empty thread that tells the shop why it can no longer write. */
+export function closeThread(thread: Thread): Thread {
+  const { id, customerId, shopId, shopName, category, requestId, jobId } = thread;
+  return {
+    id,
+    customerId,
+    customerName: '',
+    shopId,
+    shopName,
+    category,
+    requestId,
+    jobId,
+    isClosed: true,
+  };
+}

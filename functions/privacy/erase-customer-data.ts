@@ -1,0 +1,75 @@
+import { getMessagesPath, THREADS_PATH, type Thread } from '@/domain/chat/thread';
+import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import { getBlocksPath } from '@/domain/moderation/block';
+import { queryBlocksInvolvingUser } from '@/domain/moderation/queries';
+import { queryThreadNotices } from '@/domain/notices/queries';
+import {
+  ANONYMOUS_LEAD_FIELDS,
+  ANONYMOUS_REVIEW_FIELDS,
+  closeThread,
+  getAnonymousJobFields,
+} from '@/domain/privacy/anonymize';
+import { queryRequestPage, queryThreadPage } from '@/domain/privacy/queries';
+import type { Request } from '@/domain/requests/request';
+import { getReviewsPath } from '@/domain/reviews/review';
+import type { UserContext } from '../core/context';
+import { buildQuery, getReference, runQuery } from '../core/database';
+import { cancelRequest } from '../requests/cancel-request';
+import { findLeads, getLeadReference, getRequestReference } from '../requests/references';
+import { requireZipArea } from '../shops/shop-location';
+import { deleteSubcollections } from './delete-subcollections';
+import { listAllRecords, listJobReviews } from './list-records';
+
+async function eraseRequest(
+  context: UserContext,
+  { id, closedAt, shopIds }: Request,
+): Promise<void> {
+  const { db } = context;
+  if (closedAt === null) await cancelRequest(context, { requestId: id });
+  await db.runTransaction(async (transaction) => {
+    for (const { shopId } of await findLeads(db, id, shopIds, transaction)) {
+      transaction.update(getLeadReference(db, id, shopId), ANONYMOUS_LEAD_FIELDS);
+    }
+  });
+  const reference = getRequestReference(db, id);
+  await deleteSubcollections(reference);
+  await reference.delete();
+}
+
+/** Both sides' messages go, as either can hold the customer's number or address. */
+async function eraseThread({ db }: UserContext, thread: Thread): Promise<void> {
+  await getReference(db, THREADS_PATH, thread.id).set(closeThread(thread));
+  await db.recursiveDelete(db.collection(getMessagesPath(thread.id)));
+  const notices = await buildQuery(db, queryThreadNotices(thread.id)).get();
+  await Promise.all(notices.docs.map(({ ref }) => ref.delete()));
+}
+
+async function anonymizeJobs({ db, getNow }: UserContext, jobs: Job[]): Promise<void> {
+  const batch = db.batch();
+  for (const job of jobs) {
+    const fields = getAnonymousJobFields(job, requireZipArea(job.zip));
+    batch.update(getReference(db, JOBS_PATH, job.id), { ...fields, updatedAt: getNow() });
+  }
+  for (const { id, shopId } of await listJobReviews(db, jobs)) {
+    batch.update(getReference(db, getReviewsPath(shopId), id), ANONYMOUS_REVIEW_FIELDS);
+  }
+  await batch.commit();
+}
+
+async function eraseBlocks({ db, uid }: UserContext): Promise<void> {
+  const blocks = await runQuery(db, queryBlocksInvolvingUser(uid));
+  await Promise.all(
+    blocks.map(({ owner, id }) => getReference(db, getBlocksPath(owner), id).delete()),
+  );
+}
+
+/** Removes the caller from every record outside their own profile. Each step is safe to repeat. */
+export async function eraseCustomerData(context: UserContext, jobs: Job[]): Promise<void> {
+  const { db, uid } = context;
+  const requests = await listAllRecords(db, queryRequestPage, uid);
+  await Promise.all(requests.map((request) => eraseRequest(context, request)));
+  const threads = await listAllRecords(db, queryThreadPage, uid);
+  await Promise.all(threads.map((thread) => eraseThread(context, thread)));
+  await anonymizeJobs(context, jobs);
+  await eraseBlocks(context);
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { callServer } from '@/src/api/call-server';
+import { signOut } from '@/src/auth/session-store';
+import { useProfile } from '@/src/auth/useSession';
+import { useAction } from '@/src/hooks/useAction';
+import { reportError } from '@/src/services/crash-reports';
+import { deleteLocalData } from '@/src/services/delete-local-data';
+import { saveFile } from '@/src/services/save-file';
+import { ErrorAlert } from '../ui/Alert';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ConfirmButton } from '../ui/Confirm';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+async function exportAccount(): Promise<void> {
+  const { json } = await callServer('exportAccount', {});
+  await saveFile({ name: 'lugline-data.json', mimeType: 'application/json', text: json });
+}
+
+async function deleteAccount(uid: string): Promise<void> {
+  await callServer('deleteAccount', {});
+  await deleteLocalData(uid).catch(reportError);
+  await signOut();
+}
+
+export function PrivacyActions(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: uid, shopId } = useProfile();
+  const exportAction = useAction(exportAccount);
+  const warnings = [t('privacy.deleteMessage'), shopId && t('privacy.deleteMemberMessage')];
+
+  return (
+    <Section title={t('privacy.title')}>
+      <ListRow
+        icon="slash"
+        title={t('chat.moderation.listTitle')}
+        detail={t('chat.moderation.listDetail')}
+        onPress={() => navigation.navigate('Blocked')}
+      />
+      <Button
+        label={t('privacy.export')}
+        icon="download"
+        variant="secondary"
+        isPending={exportAction.isPending}
+        onPress={exportAction.run}
+      />
+      <AppText variant="detail" tone="muted">
+        {t('privacy.exportDetail')}
+      </AppText>
+      <ErrorAlert error={exportAction.error} />
+      <ConfirmButton
+        label={t('privacy.delete')}
+        icon="trash-2"
+        title={t('privacy.deleteTitle')}
+        message={warnings.filter(Boolean).join('\n\n')}
+        onConfirm={() => deleteAccount(uid)}
+      />
+    </Section>
+  );
+}

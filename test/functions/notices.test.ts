@@ -1,0 +1,131 @@
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { insertFitter, insertShop } from '@/dev/sample-data/insert-records';
+import { DAY_MS } from '@/domain/common/time';
+import { sendQueuedDeliveries } from '@/functions/notices/deliver-notices';
+import { sendNotice } from '@/functions/notices/send-notice';
+import { bookJob, insertMarket } from '../support/book-job';
+import { insertJobChat } from '../support/chat';
+import { createTestServer } from '../support/server';
+
+vi.mock('@/functions/core/log');
+
+const FAILING_MAIL = { sendMail: () => Promise.reject(new Error('Connection refused')) };
+const HANGING_MAIL = { sendMail: () => new Promise(() => {}) };
+
+let server;
+beforeEach(() => {
+  server = createTestServer();
+});
+
+function readNotices(user) {
+  return server.readCollection(`profiles/${user.id}/notices`);
+}
+
+function buildLeadEvent(shopIds) {
+  return {
+    kind: 'new_lead',
+    shopIds,
+    requestId: 'request',
+    category: 'brakes',
+    zip: '78745',
+    key: '1',
+  };
+}
+
+describe('recipients', () => {
+  test('a booking mails each side a link to its own screen', async () => {
+    const market = await insertMarket(server);
+    const job = await bookJob(server, market);
+    const { appUrl } = server.context;
+    const [customerMail] = await server.readInbox(market.customer.email);
+    const [adminMail] = await server.readInbox(market.admin.email);
+    expect(customerMail.text).toContain(`${appUrl}/bookings/${job.id}`);
+    expect(adminMail.text).toContain(`${appUrl}/jobs/${job.id}`);
+  });
+
+  test("a customer's own booking gives them no unread notice", async () => {
+    const market = await insertMarket(server);
+    await bookJob(server, market);
+    expect(await readNotices(market.customer)).toMatchObject([{ isRead: true }]);
+  });
+
+  test('a member is not told of their own action', async () => {
+    const { job, admin } = await insertJobChat(server);
+    await sendNotice({ ...server.context, uid: admin.id }, { kind: 'booking_cancelled', job });
+    expect(await readNotices(admin)).toEqual([]);
+  });
+
+  test('a lead reaches a fitter in the app but not by mail', async () => {
+    const { shop } = await insertShop(server.context);
+    const fitter = await insertFitter(server.context, shop.id);
+    await sendNotice(server.context, buildLeadEvent([shop.id]));
+    expect(await readNotices(fitter)).toMatchObject([{ kind: 'new_lead', isRead: false }]);
+    expect(await server.readInbox(fitter.email)).toEqual([]);
+  });
+
+  test('a fan-out too large for one call is finished by the sweep, with one mail each', async () => {
+    const shops = await Promise.all(Array.from({ length: 35 }, () => insertShop(server.context)));
+    await sendNotice(server.context, buildLeadEvent(shops.map(({ shop }) => shop.id)));
+    await sendQueuedDeliveries(server.context);
+    await expect
+      .poll(async () => (await server.readInbox()).map(({ to }) => to).sort(), { timeout: 30_000 })
+      .toEqual(shops.map(({ admin }) => admin.email).sort());
+  });
+});
+
+describe('channels', () => {
+  test('a repeated event sends nothing and leaves a read notice read', async () => {
+    const { job, customer } = await insertJobChat(server);
+    await sendNotice(server.context, { kind: 'reminder', job });
+    const [{ id }] = await readNotices(customer);
+    await server.context.db.doc(`profiles/${customer.id}/notices/${id}`).update({ isRead: true });
+    await sendNotice(server.context, { kind: 'reminder', job });
+    expect(await readNotices(customer)).toMatchObject([{ isRead: true }]);
+    expect(await server.readInbox(customer.email)).toHaveLength(1);
+  });
+
+  test('a channel that is switched off sends nothing, while the other still does', async () => {
+    const { job, customer } = await insertJobChat(server);
+    await server.context.db
+      .doc(`profiles/${customer.id}`)
+      .update({ 'noticeChannels.email': false });
+    await sendNotice(server.context, { kind: 'reminder', job });
+    expect(await server.readInbox()).toMatchObject([{ to: customer.phone }]);
+  });
+
+  test('a server without an SMS sender still sends mail', async () => {
+    const { job, customer } = await insertJobChat(server);
+    await sendNotice({ ...server.context, sms: null }, { kind: 'reminder', job });
+    expect(await server.readInbox()).toMatchObject([{ to: customer.email }]);
+  });
+});
+
+describe('sender faults', () => {
+  test.each([
+    ['rejects', FAILING_MAIL],
+    ['never answers', HANGING_MAIL],
+  ])('a booking succeeds when the mail sender %s', async (_fault, mail) => {
+    server = createTestServer({ mail });
+    const market = await insertMarket(server);
+    expect(await bookJob(server, market)).toMatchObject({ status: 'booked' });
+    expect(await readNotices(market.admin)).toMatchObject([{ kind: 'booking_received' }]);
+  });
+
+  test('the sweep resends only the channel that failed, once', async () => {
+    const { job, customer } = await insertJobChat(server);
+    await sendNotice({ ...server.context, mail: FAILING_MAIL }, { kind: 'reminder', job });
+    await sendQueuedDeliveries(server.context);
+    await sendQueuedDeliveries(server.context);
+    expect(await server.readInbox(customer.email)).toHaveLength(1);
+    expect(await server.readInbox(customer.phone)).toHaveLength(1);
+  });
+
+  test('the sweep drops a delivery that has gone stale', async () => {
+    const { job, customer } = await insertJobChat(server);
+    await sendNotice({ ...server.context, mail: FAILING_MAIL }, { kind: 'fitter_on_the_way', job });
+    server.clock.now += DAY_MS;
+    await sendQueuedDeliveries(server.context);
+    expect(await server.readInbox(customer.email)).toEqual([]);
+    expect(await server.readCollection('queuedDeliveries')).toEqual([]);
+  });
+});
