@@ -18,7 +18,7 @@ export function DetailList({ rows }: { rows: DetailRow[] }): ReactNode {
           <Fragment key={index}>
             {index > 0 && <Divider />}
             <View className="flex-row flex-wrap justify-between gap-x-4 py-2.5">
-              <AppText tone="muted" className="shrink">
+              <AppText tone="muted" className="shrink grow basis-28">
                 {label}
               </AppText>
               <AppText isBold selectable className="shrink" style={{ marginStart: 'auto' }}>
