@@ -1,3 +1,20 @@
+import { z } from 'zod';
 import type { CallDefinitions } from '../common/call-definition';
+import { MAX_TRANSCRIPT_LENGTH } from '../common/limits';
+import { languageSchema } from '../common/schemas';
+import { REQUEST_CATEGORIES } from '../requests/categories';
+import { assistantAnswersSchema, type AssistantTurn } from './summary';
 
-export const assistantCalls = {} as const satisfies CallDefinitions;
+export const assistantCalls = {
+  getAssistantTurn: {
+    access: 'user',
+    input: z.object({
+      /** The customer's messages, one a line. */
+      transcript: z.string().min(1).max(MAX_TRANSCRIPT_LENGTH),
+      answers: assistantAnswersSchema,
+      chosenCategory: z.enum(REQUEST_CATEGORIES).nullable(),
+      language: languageSchema,
+    }),
+    output: z.custom<AssistantTurn>(),
+  },
+} as const satisfies CallDefinitions;

@@ -1,6 +1,22 @@
 import type { requestCalls } from '@/domain/requests/calls';
 import type { Handlers, SweepTask } from '../core/handlers';
+import { passLead, sendQuote, withdrawQuote } from './answer-lead';
+import { attachRequestPhotos } from './attach-photos';
+import { cancelRequest } from './cancel-request';
+import { createRequest } from './create-request';
+import { countRecipients } from './recipients';
+import { resendRequest } from './resend-request';
+import { expireRequests, resumeFanOuts } from './sweep-requests';
 
-export const requestHandlers: Handlers<typeof requestCalls> = {};
+export const requestHandlers: Handlers<typeof requestCalls> = {
+  countRecipients,
+  createRequest,
+  attachRequestPhotos,
+  cancelRequest,
+  resendRequest,
+  sendQuote,
+  withdrawQuote,
+  passLead,
+};
 
-export const requestSweepTasks: SweepTask[] = [];
+export const requestSweepTasks: SweepTask[] = [resumeFanOuts, expireRequests];

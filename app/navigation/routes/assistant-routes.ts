@@ -1,1 +1,5 @@
-export const assistantRoutes = {};
+import { AssistantScreen } from '../../customer/AssistantScreen';
+
+export const assistantRoutes = {
+  Assistant: { screen: AssistantScreen, linking: 'assistant' },
+};

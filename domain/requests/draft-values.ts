@@ -1,0 +1,62 @@
+import type { AssistantSummary, AssistantTurn } from '../assistant/summary';
+import { MAX_MESSAGE_LENGTH } from '../common/limits';
+import { findTireSizes } from '../tires/tire-size';
+import type { Vehicle } from '../vehicles/vehicle';
+import { digestConversation } from './conversation';
+import type { RequestDraft } from './draft';
+import type { RequestFormValues } from './request-form';
+import { createRequestedTires, listVehicleTireSizes } from './requested-tires';
+
+export interface DraftSources {
+  /** Null for a request that had no conversation. */
+  turn: AssistantTurn | null;
+  /** The default car first. */
+  vehicles: Vehicle[];
+  savedZip?: string;
+}
+
+const EMPTY_SUMMARY: AssistantSummary = {
+  category: 'other',
+  symptoms: [],
+  positions: [],
+  faultCodes: [],
+  answers: {},
+  urgent: false,
+};
+
+function selectVehicle(
+  { overrides }: RequestDraft,
+  { turn, vehicles }: DraftSources,
+): Vehicle | undefined {
+  if (overrides.vehicleId === null) return undefined;
+  const chosenVehicle = vehicles.find(({ id }) => id === overrides.vehicleId);
+  if (chosenVehicle) return chosenVehicle;
+  // A search by size may be for a car that is not in the Garage.
+  return turn
+    ? vehicles[0]
+    : vehicles.find(({ tireSize }) => tireSize === overrides.tires?.[0]?.tireSize);
+}
+
+/** Fills the summary form from the conversation and the profile, under the draft's overrides. */
+export function getRequestFormValues(
+  draft: RequestDraft,
+  sources: DraftSources,
+): RequestFormValues {
+  const { transcript } = digestConversation(draft.entries);
+  const vehicle = selectVehicle(draft, sources);
+  const sizeLists = [findTireSizes(transcript), vehicle ? listVehicleTireSizes(vehicle) : []];
+  const sizes = sizeLists.find((list) => list.length > 0) ?? [''];
+  return {
+    ...(sources.turn?.summary ?? EMPTY_SUMMARY),
+    requestId: draft.requestId,
+    summary: transcript.slice(0, MAX_MESSAGE_LENGTH),
+    transcript,
+    tires: createRequestedTires(sizes, sources.turn?.tireQuantity ?? null),
+    unsavedVehicle: { year: '', make: '', model: '' },
+    zip: sources.savedZip ?? '',
+    installPlace: 'shop',
+    targetShopId: null,
+    ...draft.overrides,
+    vehicleId: vehicle?.id ?? null,
+  };
+}

@@ -1,0 +1,141 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { AssistantTurn } from '@/domain/assistant/summary';
+import type { ConversationEntry } from '@/domain/requests/conversation';
+import { hasConversation, undoLastEntry } from '@/domain/requests/draft';
+import { COLUMN_CLASSES } from '@/src/constants/theme';
+import type { Loadable } from '@/src/hooks/loadable';
+import type { DraftEditor } from '@/src/hooks/useRequestDraft';
+import { PhotoGrid } from '../photos/PhotoGrid';
+import { FindingsList } from '../requests/FindingsList';
+import { Alert } from '../ui/Alert';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Loaded } from '../ui/Loaded';
+import { ScreenFrame } from '../ui/ScreenFrame';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { AssistantBubble } from './AssistantBubble';
+import { AssistantComposer } from './AssistantComposer';
+import { AssistantPrompt } from './AssistantPrompt';
+import { ConversationHistory } from './ConversationHistory';
+import { RestartButton } from './RestartButton';
+
+interface TurnViewProps {
+  turn: AssistantTurn;
+  onReply: (entry: ConversationEntry) => void;
+  onReview: () => void;
+}
+
+function TurnView({ turn: { summary, nextStep }, onReply, onReview }: TurnViewProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {summary.urgent && <Alert tone="danger" message={t('assistant.unsafe')} />}
+      <AssistantPrompt step={nextStep} onReply={onReply} />
+      {nextStep.type === 'confirm' ? (
+        <>
+          <FindingsList
+            findings={{ ...summary, answers: {} }}
+            leadingRows={[
+              {
+                label: t('providers.terms.category'),
+                value: t(`common.category.${summary.category}`),
+              },
+            ]}
+          />
+          <Button label={t('assistant.review')} icon="arrow-right" onPress={onReview} />
+        </>
+      ) : (
+        <Button
+          label={t('assistant.skipToReview')}
+          variant="text"
+          size="small"
+          onPress={onReview}
+        />
+      )}
+    </>
+  );
+}
+
+export function AssistantChat({
+  editor,
+  turn,
+}: {
+  editor: DraftEditor;
+  turn: Loadable<AssistantTurn>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const scrollView = useRef<ScrollView>(null);
+  const { draft, updateDraft } = editor;
+  const hasEntries = draft.entries.length > 0;
+  const step = turn.data?.nextStep;
+  const questionId = step?.type === 'question' ? step.questionId : null;
+
+  function addEntry(entry: ConversationEntry): void {
+    updateDraft(({ entries }) => ({ entries: [...entries, entry] }));
+  }
+
+  function scrollToLatest(): void {
+    scrollView.current?.scrollToEnd({ animated: false });
+  }
+
+  return (
+    <ScreenFrame
+      actions={
+        <>
+          {hasEntries && (
+            <IconButton
+              icon="corner-up-left"
+              label={t('assistant.undo')}
+              onPress={() => updateDraft(undoLastEntry)}
+            />
+          )}
+          {hasConversation(draft) && <RestartButton onRestart={editor.restartDraft} />}
+        </>
+      }
+      footer={
+        <AssistantComposer
+          editor={editor}
+          onSend={(text) => addEntry({ type: 'message', questionId, text })}
+        />
+      }
+    >
+      <ScrollView
+        ref={scrollView}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={scrollToLatest}
+        // The view shrinks when the keyboard opens.
+        onLayout={scrollToLatest}
+      >
+        <View className={`gap-3 pb-4 pt-1 ${COLUMN_CLASSES}`}>
+          <ScreenHeader eyebrow={t('assistant.eyebrow')} title={t('assistant.title')} />
+          {hasEntries ? (
+            <AssistantBubble text={t('assistant.greeting')} />
+          ) : (
+            <AssistantPrompt step={null} onReply={addEntry} />
+          )}
+          <ConversationHistory entries={draft.entries} />
+          {draft.photos.length > 0 && (
+            <View className="max-w-full self-end">
+              <PhotoGrid paths={[]} localPhotos={draft.photos} />
+            </View>
+          )}
+          <View aria-live="polite" className="gap-3">
+            {hasEntries && (
+              <Loaded source={turn} skeletonRows={1}>
+                {(data) => (
+                  <TurnView
+                    turn={data}
+                    onReply={addEntry}
+                    onReview={() => updateDraft(() => ({ isReviewing: true }))}
+                  />
+                )}
+              </Loaded>
+            )}
+          </View>
+        </View>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { requestRoutingSchema } from '@/domain/requests/request-form';
+import { SHOPS_PATH, type InstallPlace } from '@/domain/shops/shop';
+import { useProfile } from '@/src/auth/useSession';
+import { useCallQuery } from '@/src/hooks/useCallQuery';
+import { useLiveDocument } from '@/src/hooks/useLive';
+import type { RequestForm } from '@/src/hooks/useRequestForm';
+import { useShortlistedShops } from '@/src/hooks/useShortlist';
+import { describeError } from '@/src/i18n/error-messages';
+import { PlaceChips } from '../bookings/PlaceChips';
+import { Alert } from '../ui/Alert';
+import { AppText } from '../ui/AppText';
+import { FormRadioChips, FormTextField } from '../ui/FormFields';
+import { Section } from '../ui/Section';
+
+/** Offers the shortlist, and the shop that the request was started for. */
+function TargetShopField({ form }: { form: RequestForm }): ReactNode {
+  const { t } = useTranslation();
+  const { data: shortlistedShops = [] } = useShortlistedShops();
+  const { data: initialShop } = useLiveDocument(
+    SHOPS_PATH,
+    form.formState.defaultValues?.targetShopId ?? null,
+  );
+  const shops = initialShop
+    ? [initialShop, ...shortlistedShops.filter(({ id }) => id !== initialShop.id)]
+    : shortlistedShops;
+  // A null `initialShop` was deleted, and the customer needs the field to choose all shops instead.
+  if (shops.length === 0 && initialShop !== null) return null;
+  return (
+    <FormRadioChips
+      control={form.control}
+      name="targetShopId"
+      label={t('assistant.summary.recipients')}
+      options={[
+        { value: null, label: t('assistant.summary.allShops') },
+        ...shops.map(({ id, name }) => ({
+          value: id,
+          label: t('assistant.summary.onlyShop', { name }),
+        })),
+      ]}
+    />
+  );
+}
+
+/** The place, ZIP and recipients. */
+export function RoutingFields({ form }: { form: RequestForm }): ReactNode {
+  const { t } = useTranslation();
+  const { addresses } = useProfile();
+  const { field } = useController({ control: form.control, name: 'installPlace' });
+
+  function changePlace(installPlace: InstallPlace): void {
+    field.onChange(installPlace);
+    const address = installPlace === 'shop' ? null : addresses[installPlace];
+    const isZipPrefilled = ['', addresses.home?.zip, addresses.work?.zip].includes(
+      form.getValues('zip'),
+    );
+    if (address && isZipPrefilled) form.setValue('zip', address.zip, { shouldValidate: true });
+  }
+
+  return (
+    <Section title={t('requests.details.place')}>
+      <PlaceChips label={t('assistant.summary.place')} value={field.value} onChange={changePlace} />
+      <FormTextField
+        control={form.control}
+        name="zip"
+        label={t('common.zip')}
+        inputMode="numeric"
+        autoComplete="postal-code"
+      />
+      <TargetShopField form={form} />
+    </Section>
+  );
+}
+
+/** Says how many shops the form would reach, or why none, before it is sent. */
+export function RecipientCount({ control }: { control: RequestForm['control'] }): ReactNode {
+  const { t } = useTranslation();
+  const routing = requestRoutingSchema.safeParse(useWatch({ control }));
+  const { data, error } = useCallQuery('countRecipients', routing.data ?? null);
+  if (error) return <Alert tone="warning" message={describeError(error)} />;
+  if (!data) return null;
+  return (
+    <AppText variant="detail" tone="muted" aria-live="polite" className="text-center">
+      {t('assistant.summary.shopCount', { count: data.shopCount })}
+    </AppText>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import type { Control } from 'react-hook-form';
+import { hasErrorCode } from '@/domain/common/domain-error';
+import { canQuoteLead, type Lead } from '@/domain/requests/lead';
+import type { QuoteTerms } from '@/domain/requests/quote';
+import {
+  getQuoteFormValues,
+  quoteFormSchema,
+  type QuoteFormValues,
+} from '@/domain/requests/quote-form';
+import { callServer } from '../api/call-server';
+import { refreshCall } from '../api/query-client';
+import type { Action } from './useAction';
+import { useFormAction, useZodForm } from './useZodForm';
+
+export interface QuoteEditor {
+  control: Control<QuoteFormValues, unknown, QuoteTerms>;
+  /** True for a new lead, and for another while its quote is being revised. */
+  isEditing: boolean;
+  hasUnsavedChanges: boolean;
+  startEditing: () => void;
+  stopEditing: () => void;
+  send: Action;
+}
+
+export function useQuoteEditor(lead: Lead, onSent: () => void): QuoteEditor {
+  const [initialValues] = useState(() => getQuoteFormValues(lead.quote, Date.now()));
+  const form = useZodForm(quoteFormSchema, initialValues);
+  const [isRevising, setIsRevising] = useState(false);
+  const { isDirty } = form.formState;
+  // A colleague's quote does not close a form that is half filled in.
+  const isEditing = canQuoteLead(lead) && (lead.status === 'open' || isRevising || isDirty);
+
+  const send = useFormAction(form, async (terms) => {
+    try {
+      await callServer('sendQuote', { ...terms, requestId: lead.id });
+    } catch (error) {
+      if (hasErrorCode(error, 'leads.errors.slotTaken')) {
+        form.setValue('slotStart', null);
+        void refreshCall('listSlots');
+      }
+      throw error;
+    }
+    form.reset(form.getValues());
+    setIsRevising(false);
+    onSent();
+  });
+
+  function setRevising(isOn: boolean): void {
+    form.reset(getQuoteFormValues(lead.quote, Date.now()));
+    send.clearError();
+    setIsRevising(isOn);
+  }
+
+  return {
+    control: form.control,
+    isEditing,
+    hasUnsavedChanges: isEditing && isDirty,
+    startEditing: () => setRevising(true),
+    stopEditing: () => setRevising(false),
+    send,
+  };
+}
