@@ -127,6 +127,12 @@ export const CONCEPT_WEIGHTS: Partial<Record<Concept, CategoryWeights>> = {
   drained: { battery_starting: 1.4 },
   fire: { engine: 1.5, electrical: 1.5 },
   fumes: { exhaust: 5 },
+  runaway: { engine: 2.5, transmission: 1 },
+  rollaway: { transmission: 2.5, brakes: 2 },
+  skidding: { steering_suspension: 1.5, tire_replacement: 1.2 },
+  fluid_loss: { cooling: 1.2, engine: 0.6 },
+  runs_cold: { cooling: 3.5 },
+  restraint: { other: 2 },
 
   braking: { brakes: 1.6 },
   turning: { steering_suspension: 0.8 },
@@ -157,6 +163,8 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   // Tires and wheels
   combine('near', [...TIRES, 'wheel'], ['worn', 'bulge'], { tire_replacement: 4 }),
   combine('near', TIRES, ['cracked'], { tire_replacement: 3.5 }),
+  combine('sentence', TIRES, ['cord'], { tire_replacement: 2.5, electrical: -2 }),
+  combine('sentence', ['wheel'], ['fastener'], { wheel_service: 4 }),
   combine('near', ['tire'], ['warning_light'], { flat_repair: 3, wheel_service: 2.5 }),
   combine('near', ['tire'], ['two', 'four'], { tire_replacement: 0.8 }),
   combine('sentence', ['sidewall'], ['puncture', 'cracked', 'bulge'], { tire_replacement: 5 }),
@@ -185,7 +193,7 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   }),
   combine('near', [...BRAKES, 'pedal'], ['soft', 'stiff', 'vibration'], { brakes: 3 }),
   combine('near', BRAKES, [...NOISES, 'warning_light', 'stuck', 'leak', 'worn'], { brakes: 2.5 }),
-  combine('sentence', ['wheel', 'rim'], ['burning_smell', 'smoke'], { brakes: 5.5 }),
+  combine('sentence', ['wheel', 'rim'], ['burning_smell', 'smoke', 'scorching'], { brakes: 5.5 }),
   combine('near', ['wheel', 'rim', ...BRAKES], ['overheating'], { brakes: 5, cooling: -6 }),
   combine('near', ['wheel', 'rim'], ['hot_or_cold'], { brakes: 3 }),
 

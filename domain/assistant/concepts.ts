@@ -97,6 +97,14 @@ export const FAULT_CONCEPTS = [
   'view_blocked',
   'collision',
   'danger',
+  'runaway', // The car accelerates without the driver.
+  'rollaway', // It moves although it is parked.
+  'skidding',
+  'scorching', // Too hot to touch, glowing or charred.
+  'unlatched',
+  'imminent_failure', // "About to snap", "rusted through".
+  'fluid_loss', // A fluid runs out, rather than drips.
+  'runs_cold',
 ] as const;
 
 /** Circumstances and qualities, which mean little until they combine with a fault. */
@@ -126,6 +134,14 @@ const CONTEXT_CONCEPTS = [
   'sulfur',
   'musty',
   'hot_or_cold',
+  'roadside', // The fault has already forced a stop.
+  'mild',
+  'alarming', // Worry, worsening or an extreme: "barely", "worse", "everywhere".
+  'missing',
+  'fastener',
+  'cord', // What a tire's carcass looks like: "wires", "fabric".
+  'hood_or_door',
+  'restraint',
   'one',
   'two',
   'three',
@@ -150,6 +166,18 @@ export const SPECIFIC_NOISES = [
   'clicking',
 ] as const;
 export const NOISES = ['noise', 'loud', ...SPECIFIC_NOISES] as const;
+/** Any of these shows that the text reports a problem, and does not just name a part. */
+export const COMPLAINT_SIGNS = [
+  ...FAULT_CONCEPTS,
+  'negation',
+  'contrast',
+  'alarming',
+  'sudden',
+  'severe',
+  'missing',
+  'roadside',
+  'pothole',
+] as const;
 export const BRAKES = ['brake', 'brake_part', 'brake_fluid'] as const;
 export const TIRES = ['tire', 'tread', 'sidewall'] as const;
 

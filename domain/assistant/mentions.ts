@@ -96,10 +96,10 @@ function applyDenials(mentions: Mention[]): void {
       setStatus(collectScope(mentions, index, RULED_OUT).slice(0, 1), 'denied');
     if (marker.concept === 'fine') {
       setStatus(collectScope(mentions, index, PRECEDING_COMPONENTS), 'denied');
-      // In "does not work well", "well" must not deny the fault before it.
+      // In "does not work well" and "headlights don't work", the last word denies nothing.
       const faults = collectScope(mentions, index, PRECEDING_FAULTS);
       setStatus(
-        faults.filter(({ concept }) => concept !== 'not_working'),
+        faults.filter(({ concept }) => concept !== 'not_working' && concept !== 'danger'),
         'denied',
       );
     }

@@ -1,9 +1,11 @@
 import type { RequestCategory } from '@/domain/requests/categories';
 
-import { BRAKES, NOISES, TIRES, type Concept } from './concepts';
+import { BRAKES, TIRES, type Concept } from './concepts';
 import { findPairs, isAffirmed, type Combination, type Evidence } from './evidence';
+import { hasHighRiskScore } from './risk-score';
 import type { SymptomId } from './summary';
 import { listSymptoms } from './symptoms';
+import { hasUnexplainedFault } from './unexplained-fault';
 
 const UNSAFE_SYMPTOMS: readonly SymptomId[] = [
   'weak_brakes',
@@ -23,7 +25,20 @@ const UNSAFE_CONCEPTS: readonly Concept[] = [
   'bald',
   'oil_pressure',
   'steering_loss',
+  'runaway',
+  'rollaway',
+  'skidding',
 ];
+
+const RUNNING_GEAR = [
+  'steering_joint',
+  'suspension',
+  'spring',
+  'bearing',
+  'wheel',
+  'rim',
+  'lug',
+] as const;
 
 const UNSAFE_COMBINATIONS: readonly Combination[] = [
   // Stopping
@@ -38,6 +53,12 @@ const UNSAFE_COMBINATIONS: readonly Combination[] = [
   },
   { range: 'sentence', first: ['pulling'], second: ['braking', 'sudden', 'severe'] },
   // Steering, wheels and tires
+  {
+    range: 'sentence',
+    first: [...RUNNING_GEAR, ...BRAKES, ...TIRES, 'steering', 'belt', 'fuel'],
+    second: ['imminent_failure'],
+  },
+  { range: 'near', first: ['lug'], second: ['missing'] },
   { range: 'sentence', first: ['steering', 'steering_wheel'], second: ['loose', 'stiff'] },
   { range: 'near', first: ['steering', 'steering_wheel'], second: ['stuck'] },
   { range: 'near', first: ['steering'], second: ['not_working', 'warning_light'] },
@@ -48,13 +69,34 @@ const UNSAFE_COMBINATIONS: readonly Combination[] = [
   },
   { range: 'near', first: ['steering_joint', 'lug', 'wheel', 'bearing'], second: ['loose'] },
   { range: 'near', first: ['steering_joint'], second: ['bent'] },
+  { range: 'sentence', first: ['bearing', 'wheel'], second: ['grinding'] },
   { range: 'near', first: ['wheel', 'tire'], second: ['wobble'] },
   { range: 'text', first: ['wobble'], second: ['clunk', 'grinding', 'loose', 'lug', 'bearing'] },
   { range: 'near', first: ['vibration'], second: ['severe'] },
   { range: 'sentence', first: ['sidewall'], second: ['cracked', 'puncture'] },
   { range: 'near', first: TIRES, second: ['smoke'] },
   // Fire, fumes and engine failure
-  { range: 'near', first: ['fuel'], second: ['leak'] },
+  {
+    range: 'sentence',
+    first: ['scorching'],
+    second: [
+      ...RUNNING_GEAR,
+      ...BRAKES,
+      'battery',
+      'charging_part',
+      'electrical',
+      'exhaust',
+      'tailpipe',
+      'engine',
+    ],
+  },
+  {
+    range: 'text',
+    first: ['fluid_loss'],
+    second: ['coolant', 'cooling_part', 'oil', 'fuel', 'brake_fluid', 'steering', 'transmission'],
+  },
+  { range: 'near', first: ['fuel'], second: ['leak', 'underneath'] },
+  { range: 'sentence', first: ['leak'], second: ['smoke'] },
   {
     range: 'sentence',
     first: ['smoke'],
@@ -78,11 +120,13 @@ const UNSAFE_COMBINATIONS: readonly Combination[] = [
   { range: 'near', first: ['coolant', 'oil', 'leak'], second: ['severe'] },
   { range: 'near', first: ['temperature'], second: ['warning_light', 'flashing'] },
   { range: 'sentence', first: ['battery'], second: ['bulge', 'sulfur'] },
-
+  { range: 'near', first: ['warning_light'], second: ['red'] },
   { range: 'sentence', first: ['check_engine'], second: ['flashing'] },
   { range: 'near', first: ['belt'], second: ['cracked'] },
   { range: 'sentence', first: ['stalling'], second: ['highway', 'driving', 'sudden', 'turning'] },
   { range: 'sentence', first: ['power_loss'], second: ['sudden'] },
+  // Latches and seat belts
+  { range: 'sentence', first: ['hood_or_door', 'restraint'], second: ['unlatched'] },
   // Seeing and being seen
   {
     range: 'text',
@@ -105,7 +149,7 @@ const RISKS_BY_CATEGORY: Partial<Record<RequestCategory, readonly Concept[]>> = 
     'severe',
     'red',
   ],
-  cooling: ['temperature', 'hot_or_cold', 'high', 'steam', 'smoke', 'severe', 'sudden'],
+  cooling: ['high', 'steam', 'smoke', 'severe', 'sudden', 'cracked', 'fluid_loss'],
   steering_suspension: [
     'cracked',
     'loose',
@@ -118,11 +162,12 @@ const RISKS_BY_CATEGORY: Partial<Record<RequestCategory, readonly Concept[]>> = 
     'severe',
     'collision',
   ],
-  wheel_service: ['cracked', 'loose', 'sudden', 'severe'],
-
+  wheel_service: ['cracked', 'loose', 'sudden', 'severe', 'clunk'],
+  tire_replacement: ['cord'],
+  flat_repair: ['sudden', 'severe', 'pulling', 'clunk'],
   electrical: ['smoke', 'smell'],
-  battery_starting: ['smoke', 'bulge', 'sulfur'],
-  transmission: ['sudden', 'smoke', 'soft'],
+  battery_starting: ['smoke', 'bulge', 'sulfur', 'smell', 'leak'],
+  transmission: ['sudden', 'smoke', 'soft', 'power_loss'],
 };
 
 /** Pairs that are a risk in one category even when they are sentences apart. */
@@ -132,7 +177,7 @@ const RISK_PAIRS_BY_CATEGORY: Partial<Record<RequestCategory, readonly Combinati
     { range: 'text', first: ['check_engine', 'rough_running'], second: ['flashing'] },
     { range: 'sentence', first: ['fuel'], second: ['leak', 'smell'] },
     { range: 'text', first: ['clunk'], second: ['loud', 'severe', 'sudden', 'oil'] },
-    { range: 'sentence', first: ['power_loss'], second: ['highway'] },
+    { range: 'text', first: ['power_loss'], second: ['highway', 'driving'] },
   ],
   electrical: [
     {
@@ -146,38 +191,23 @@ const RISK_PAIRS_BY_CATEGORY: Partial<Record<RequestCategory, readonly Combinati
     { range: 'text', first: ['smell', 'leak', 'smoke'], second: ['cabin', 'vent'] },
     { range: 'near', first: ['smell'], second: ['tailpipe'] },
   ],
-  wheel_service: [{ range: 'text', first: ['lug'], second: ['clunk', 'vibration'] }],
+  wheel_service: [
+    { range: 'text', first: ['lug'], second: ['vibration'] },
+    { range: 'sentence', first: ['fastener'], second: ['missing'] },
+  ],
+  battery_starting: [
+    {
+      range: 'sentence',
+      first: ['charging_part', 'warning_light'],
+      second: ['driving', 'highway'],
+    },
+  ],
   tire_replacement: [
     { range: 'text', first: ['cracked'], second: ['pothole', 'sidewall', 'severe'] },
   ],
-  transmission: [
-    { range: 'sentence', first: ['shift_trouble', 'power_loss'], second: ['highway'] },
-  ],
+  transmission: [{ range: 'sentence', first: ['shift_trouble', 'stuck'], second: ['highway'] }],
   glass_body: [{ range: 'near', first: ['glass'], second: ['severe'] }],
 };
-
-/** What an everyday brake or steering request sounds like. */
-const ROUTINE_CONCEPTS: readonly Concept[] = [
-  ...NOISES,
-  'need',
-  'worn',
-  'vibration',
-  'rust',
-  'leak',
-  'warning_light',
-  'parking_brake',
-  'inspection',
-  'maintenance',
-];
-
-/** A brake or steering complaint that matches nothing routine is assumed to be serious. */
-function hasUnexplainedControlFault(evidence: Evidence, category: RequestCategory): boolean {
-  if (category !== 'brakes' && category !== 'steering_suspension') return false;
-  return (
-    isAffirmed(evidence, ['pedal', 'braking', 'steering']) &&
-    !isAffirmed(evidence, ROUTINE_CONCEPTS)
-  );
-}
 
 /**
  * True when driving on sounds unsafe, given the best-ranked `category`. A false alarm costs less
@@ -189,6 +219,7 @@ export function isUrgent(evidence: Evidence, category: RequestCategory): boolean
     isAffirmed(evidence, [...UNSAFE_CONCEPTS, ...(RISKS_BY_CATEGORY[category] ?? [])]) ||
     listSymptoms(evidence).some((symptom) => UNSAFE_SYMPTOMS.includes(symptom)) ||
     combinations.some((combination) => findPairs(evidence, combination).length > 0) ||
-    hasUnexplainedControlFault(evidence, category)
+    hasUnexplainedFault(evidence) ||
+    hasHighRiskScore(evidence, category)
   );
 }
