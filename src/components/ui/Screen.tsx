@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { COLUMN_CLASSES } from '@/src/constants/theme';
 import type { Loadable } from '@/src/hooks/loadable';
@@ -9,6 +9,7 @@ import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface ScreenProps extends PropsWithChildren, ScreenFrameProps, ScreenHeaderProps {
   hasUnsavedChanges?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A scrolling screen with a header. */
@@ -17,12 +18,13 @@ export function Screen({
   title,
   detail,
   hasUnsavedChanges = false,
+  scrollRef,
   children,
   ...frameProps
 }: ScreenProps): ReactNode {
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <View className={`gap-4 pb-8 pt-1 ${COLUMN_CLASSES}`}>
           <ScreenHeader eyebrow={eyebrow} title={title} detail={detail} />
           {children}
