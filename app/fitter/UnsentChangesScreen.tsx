@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OutboxEntryCard } from '@/src/components/offline/OutboxEntryCard';
+import { SendNowButton } from '@/src/components/offline/SendNowButton';
 import { SyncBanner } from '@/src/components/offline/SyncBanner';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ListScreen } from '@/src/components/ui/ListScreen';
@@ -17,6 +18,7 @@ export function UnsentChangesScreen(): ReactNode {
       title={t('fitter.sync.title')}
       detail={entries.length > 0 ? t('fitter.sync.detail') : undefined}
       banner={<SyncBanner />}
+      header={entries.some(isWaiting) && <SendNowButton />}
       source={{ data: refusedFirst, error: null, retry: () => outbox.flushQueues() }}
       getKey={(entry) => entry.id}
       renderItem={(entry) => <OutboxEntryCard key={entry.id} entry={entry} />}

@@ -79,5 +79,6 @@ export function getAnswerSchema(key: string): z.ZodType<string, string> {
 
 /** True if `value` is in the form that the schema of `key` stores. */
 export function isStoredAnswer(key: string, value: string): boolean {
-  return ANSWER_KEYS.includes(key) && getAnswerSchema(key).safeParse(value).data === value;
+  if (!ANSWER_KEYS.includes(key)) return false;
+  return value === '' || VALUE_SCHEMAS[splitAnswerKey(key).field].safeParse(value).data === value;
 }

@@ -14,13 +14,13 @@ export type JobAction = keyof typeof STATUS_BY_ACTION;
 const ACTIONS_BY_STATUS: Record<JobStatus, JobAction[]> = {
   booked: ['leave'],
   en_route: ['start'],
-  in_progress: ['pause', 'complete'],
-  paused: ['complete', 'resume'],
+  in_progress: ['complete', 'pause'],
+  paused: ['resume', 'complete'],
   completed: [],
   cancelled: [],
 };
 
-/** Returns the steps that a fitter can take next, with the usual one last. */
+/** Returns the steps that a fitter can take next, with the usual one first. */
 export function listJobActions(job: Job): JobAction[] {
   return job.status === 'booked' && !needsTravel(job) ? ['start'] : ACTIONS_BY_STATUS[job.status];
 }

@@ -56,6 +56,8 @@ export interface EditBatch {
   /** A Firestore server timestamp. */
   receivedAt: { toMillis: () => number };
   isFolded: boolean;
+  /** Set by the fold, and read by Firestore's TTL policy. */
+  deleteAt?: Date;
 }
 
 export function getEditsPath(jobId: string): CollectionPath<EditBatch> {

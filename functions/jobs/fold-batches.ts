@@ -1,4 +1,5 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
+import { DAY_MS } from '@/domain/common/time';
 import { getConflictNotesPath } from '@/domain/jobs/conflict-note';
 import { foldEdits, type FoldResult } from '@/domain/jobs/fold';
 import { JOBS_PATH, type Job } from '@/domain/jobs/job';
@@ -10,6 +11,8 @@ import { getRemovalsPath } from '@/domain/members/removal';
 import { prepareJobClosure } from '../bookings/job-closure';
 import type { ServerContext } from '../core/context';
 import { findDocument, getReference, runQuery } from '../core/database';
+
+const FOLDED_BATCH_RETENTION_MS = 7 * DAY_MS;
 
 export interface FoldCommit {
   before: Job;
@@ -81,6 +84,11 @@ export async function commitNextBatches(
     updatedAt: Math.max(context.getNow(), before.updatedAt + 1),
   };
 
+  const foldedFields = {
+    isFolded: true,
+    deleteAt: new Date(context.getNow() + FOLDED_BATCH_RETENTION_MS),
+  };
+
   await db.runTransaction(async (transaction) => {
     const closeJob = closure && (await prepareJobClosure(context, transaction, before, closure));
     transaction.update(jobReference, { ...after }, { lastUpdateTime: jobSnapshot.updateTime });
@@ -89,7 +97,7 @@ export async function commitNextBatches(
       transaction.set(getReference(db, getConflictNotesPath(job.shopId), note.id), note);
     }
     for (const batch of batches) {
-      transaction.update(getReference(db, getEditsPath(jobId), batch.id), { isFolded: true });
+      transaction.update(getReference(db, getEditsPath(jobId), batch.id), foldedFields);
     }
   });
   return { before, after, changesBalance, hasMoreBatches: batches.length === query.limit };

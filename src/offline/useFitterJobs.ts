@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { compareJobs } from '@/domain/jobs/day-plan';
 import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import { useProfile } from '../auth/useSession';
 import type { Loadable } from '../hooks/loadable';
 import { useLiveDocument } from '../hooks/useLive';
 import { refreshJobs } from './job-sync';
@@ -28,6 +29,7 @@ export function useFitterJobs(): Loadable<Job[]> {
 /** Any job of the shop, live or else as saved, with the waiting edits applied. */
 export function useFitterJob(jobId: string): Loadable<Job | null> {
   const { data: liveJob, error, retry } = useLiveDocument(JOBS_PATH, jobId);
+  const { shopId } = useProfile();
   const savedJob = useSavedJobs(({ jobs }) => jobs?.find((job) => job.id === jobId));
   const entries = useOutboxEntries();
   const author = useEditAuthor();
@@ -35,5 +37,6 @@ export function useFitterJob(jobId: string): Loadable<Job | null> {
     const [job] = keepNewestCopies([savedJob, liveJob].flatMap((copy) => copy ?? []));
     return job ? applyWaitingEdits(job, entries, author) : liveJob;
   }, [savedJob, liveJob, entries, author]);
-  return { data, error, retry };
+  // A member can also read their own booking at another shop, which is not theirs to work on.
+  return { data: data && data.shopId !== shopId ? null : data, error, retry };
 }

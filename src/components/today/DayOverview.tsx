@@ -4,6 +4,7 @@ import { findNextJob, summarizeDay, type DayPlan } from '@/domain/jobs/day-plan'
 import type { Job } from '@/domain/jobs/job';
 import { useProfile } from '@/src/auth/useSession';
 import { UnsentChangesRow } from '../offline/UnsentChangesRow';
+import { ChecklistReminder } from '../shops/ChecklistReminder';
 import { GreetingCard } from './GreetingCard';
 import { SummaryTiles } from './SummaryTiles';
 import { UnassignedJobsRow } from './UnassignedJobsRow';
@@ -22,6 +23,7 @@ export function DayOverview({ jobs, plan, now, onOpenJob }: DayOverviewProps): R
   return (
     <>
       <GreetingCard summary={summary} now={now} timeZone={jobs[0]?.timeZone} />
+      {isAdmin && <ChecklistReminder />}
       <SummaryTiles summary={summary} nextJob={nextJob} now={now} onOpenJob={onOpenJob} />
       <UnsentChangesRow />
       {isAdmin && <UnassignedJobsRow />}

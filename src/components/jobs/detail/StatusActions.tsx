@@ -6,8 +6,10 @@ import { listJobActions, STATUS_BY_ACTION, type JobAction } from '@/domain/jobs/
 import { createStatusChanges } from '@/domain/jobs/transitions';
 import { useQueueJobChanges } from '@/src/offline/useOutbox';
 import { ErrorAlert } from '../../ui/Alert';
+import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import type { IconName } from '../../ui/Icon';
+import { Icon, type IconName } from '../../ui/Icon';
+import { Touchable } from '../../ui/Touchable';
 import { CompleteSheet } from './CompleteSheet';
 import { useOneTapAction } from './useOneTapAction';
 
@@ -19,6 +21,29 @@ const ACTION_ICONS: Record<JobAction, IconName> = {
   complete: 'check',
 };
 
+interface ActionButtonProps {
+  label: string;
+  icon: IconName;
+  isDisabled: boolean;
+  onPress: () => unknown;
+}
+
+/** Stacks its label under its icon, which leaves the main action room on a small phone. */
+function SquareButton({ label, icon, isDisabled, onPress }: ActionButtonProps): ReactNode {
+  return (
+    <Touchable
+      disabled={isDisabled}
+      onPress={onPress}
+      className="min-h-16 min-w-16 items-center justify-center gap-1 rounded-md border border-outline px-1.5"
+    >
+      <Icon name={icon} size={22} />
+      <AppText variant="caption" isBold>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 /** The next steps of an open job, sized for a gloved thumb. */
 export function StatusActions({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
@@ -27,26 +52,26 @@ export function StatusActions({ job }: { job: Job }): ReactNode {
   const changeStatus = useOneTapAction((action: JobAction) =>
     queueChanges(job, createStatusChanges(job, STATUS_BY_ACTION[action])),
   );
-  const actions = listJobActions(job);
+  const [mainAction, otherAction] = listJobActions(job).map((action): ActionButtonProps => ({
+    label: t(`fitter.actions.${action}`),
+    icon: ACTION_ICONS[action],
+    isDisabled: changeStatus.isPending,
+    onPress: () => (action === 'complete' ? setIsCompleting(true) : changeStatus.run(action)),
+  }));
 
   return (
     <>
       <ErrorAlert error={changeStatus.error} />
       <View className="flex-row flex-wrap gap-2.5">
-        {actions.map((action) => (
+        {otherAction && <SquareButton {...otherAction} />}
+        {mainAction && (
           <Button
-            key={action}
-            label={t(`fitter.actions.${action}`)}
-            icon={ACTION_ICONS[action]}
-            variant={action === actions.at(-1) ? 'primary' : 'secondary'}
+            {...mainAction}
+            icon={otherAction ? undefined : mainAction.icon}
             size="large"
             className="grow"
-            isDisabled={changeStatus.isPending}
-            onPress={() =>
-              action === 'complete' ? setIsCompleting(true) : changeStatus.run(action)
-            }
           />
-        ))}
+        )}
       </View>
       {isCompleting && <CompleteSheet job={job} onClose={() => setIsCompleting(false)} />}
     </>
