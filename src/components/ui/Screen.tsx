@@ -1,11 +1,14 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { COLUMN_CLASSES } from '@/src/constants/theme';
 import type { Loadable } from '@/src/hooks/loadable';
 import { Loaded } from './Loaded';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+
+// A keyboard can scroll a page of plain text only if the page takes focus.
+const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 interface ScreenProps extends PropsWithChildren, ScreenFrameProps, ScreenHeaderProps {
   hasUnsavedChanges?: boolean;
@@ -24,7 +27,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scrollRef} tabIndex={SCROLL_TAB_INDEX} keyboardShouldPersistTaps="handled">
         <View className={`gap-4 pb-8 pt-1 ${COLUMN_CLASSES}`}>
           <ScreenHeader eyebrow={eyebrow} title={title} detail={detail} />
           {children}
