@@ -21,14 +21,14 @@ import { LoadedScreen } from '@/src/components/ui/Screen';
 import { useAction } from '@/src/hooks/useAction';
 import { useShop } from '@/src/hooks/useShop';
 import { useZipList } from '@/src/hooks/useZipList';
-import { useZodForm } from '@/src/hooks/useZodForm';
+import { useLiveForm } from '@/src/hooks/useLiveForm';
 
 const formSchema = z.object({ coverageZips: zipListSchema });
 
 function CoverageEditor({ shop }: { shop: Shop }): ReactNode {
   const { t } = useTranslation();
   const { lat, lon, zip } = shop.location;
-  const form = useZodForm(formSchema, { coverageZips: formatZipList(shop.coverageZips) });
+  const form = useLiveForm(formSchema, { coverageZips: formatZipList(shop.coverageZips) });
   const text = useWatch({ control: form.control, name: 'coverageZips' });
   const { lookup } = useZipList(text);
   const [radius, setRadius] = useState<{ miles: number; text: string } | null>(null);

@@ -15,7 +15,7 @@ import { FormRadioChips } from '@/src/components/ui/FormFields';
 import { LoadedScreen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { useShop } from '@/src/hooks/useShop';
-import { useZodForm } from '@/src/hooks/useZodForm';
+import { useLiveForm } from '@/src/hooks/useLiveForm';
 import { useFormat } from '@/src/i18n/useFormat';
 
 const formSchema = z.object({ settings: workSettingsFormSchema });
@@ -23,7 +23,7 @@ const formSchema = z.object({ settings: workSettingsFormSchema });
 function HoursEditor({ shop }: { shop: Shop }): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
-  const form = useZodForm(formSchema, { settings: getWorkSettingsFormValues(shop) });
+  const form = useLiveForm(formSchema, { settings: getWorkSettingsFormValues(shop) });
   return (
     <SettingsForm
       shop={shop}

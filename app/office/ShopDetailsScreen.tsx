@@ -18,9 +18,10 @@ import { Button } from '@/src/components/ui/Button';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { useFinishEditing } from '@/src/hooks/useFinishEditing';
 import { useLiveDocument } from '@/src/hooks/useLive';
+import { useLiveForm } from '@/src/hooks/useLiveForm';
 import { useShop } from '@/src/hooks/useShop';
 import { useVerification } from '@/src/hooks/useVerification';
-import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+import { useFormAction } from '@/src/hooks/useZodForm';
 
 const formSchema = z.object({ details: shopDetailsSchema });
 
@@ -33,7 +34,7 @@ function ShopDetailsEditor({ shop, businessId }: { shop: Shop; businessId: strin
     street: shop.location.street,
     zip: shop.location.zip,
   };
-  const form = useZodForm(formSchema, { details: savedDetails });
+  const form = useLiveForm(formSchema, { details: savedDetails });
   const typedDetails = useWatch({ control: form.control, name: 'details' });
   const hasVerification = useVerification().data?.status === 'pending' || shop.verified;
 

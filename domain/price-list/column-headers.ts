@@ -61,6 +61,8 @@ const HEADER_RULES: [kind: HeaderKind | null, phrases: string][] = [
   ['size', '(?:t[iy]re)?sizes?|dimensions?|medida|tamano|(?:типо)?размер'],
   ['brand', 'brand|make|manufacturer|mfr|mfg|marca|бренд|марка|производитель'],
   ['model', 'model|pattern|tread|product line|modelo|модель'],
+  // A yes-or-no column, such as IsWinterTire.
+  [null, '(?<=^ )(?:is|has)'],
   [
     'description',
     'desc(?:ription|ripcion)?|name|title|producto?|item|t[iy]res?|наименование|номенклатура|товар',

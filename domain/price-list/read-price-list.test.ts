@@ -293,6 +293,12 @@ describe('readPriceList brands in descriptions', () => {
     });
   });
 
+  it('does not take the word for studded as a model', async () => {
+    expect(await readCsv([LINES[0] ?? '', 'Автошина 185/70 R14 Hankook шип.,90,4'])).toMatchObject({
+      skipped: [{ reason: 'model-not-found' }],
+    });
+  });
+
   it('finds a brand that the admin has named', async () => {
     expect(await readCsv(LINES, { extraBrands: ['big bear'] })).toMatchObject({
       accepted: [{}, { row: { brand: 'Big Bear', model: 'Trail' } }],

@@ -14,6 +14,8 @@ const CATEGORY_PHRASE =
 const GENERIC_WORD = /(?<=^| )(?:t[iy]res?|llantas?|(?:авто)?шина|б[/\\]к)(?=$|[ ,])/gi;
 /** The ply rating or load range attached to a size: the `/E` of `LT245/75R16/E`. */
 const LEADING_LOAD_RANGE = /^[/-](?:\d{1,2}|[b-h])\b/i;
+/** Russian for "studded" and "studless", which alone name no model. */
+const STUD_WORD = /^(?:шип|лип)\S*$/i;
 const EDGE_PUNCTUATION = /^[ ,/|_–—-]+|[ ,/|_–—-]+$/g;
 
 function buildBrandPattern(brands: string[]): RegExp {
@@ -45,5 +47,5 @@ export function extractModel(description: string, brand: string): string {
   const model = trimName(removeSize(description).replace(brandPattern, ''))
     .replace(CATEGORY_PHRASE, '')
     .replace(GENERIC_WORD, '');
-  return trimName(model);
+  return trimName(model).replace(STUD_WORD, '');
 }

@@ -3,7 +3,6 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PriceFormValues } from '@/domain/price-list/price-form';
 import { TIRE_SEASONS } from '@/domain/price-list/price-list-row';
-import { AppText } from '../ui/AppText';
 import { FieldRow, FormRadioChips, FormSwitch, FormTextField } from '../ui/FormFields';
 
 interface PriceFieldsProps<Output> {
@@ -34,27 +33,27 @@ export function PriceAndStockFields<Output>({ control }: PriceFieldsProps<Output
   return (
     <>
       <FieldRow>
-        {(['unitPrice', 'fittingFee'] as const).map((name) => (
-          <FormTextField
-            key={name}
-            control={control}
-            name={name}
-            label={t(`prices.form.${name}`)}
-            keyboardType="decimal-pad"
-            selectTextOnFocus
-            className="flex-1"
-          />
-        ))}
+        <FormTextField
+          control={control}
+          name="unitPrice"
+          label={t('prices.form.unitPrice')}
+          keyboardType="decimal-pad"
+          className="flex-[3]"
+        />
+        <FormTextField
+          control={control}
+          name="stock"
+          label={t('prices.fields.stock')}
+          keyboardType="number-pad"
+          className="flex-[2]"
+        />
       </FieldRow>
-      <AppText variant="detail" tone="muted">
-        {t('prices.detail')}
-      </AppText>
       <FormTextField
         control={control}
-        name="stock"
-        label={t('prices.fields.stock')}
-        keyboardType="number-pad"
-        selectTextOnFocus
+        name="fittingFee"
+        label={t('prices.form.fittingFee')}
+        hint={t('prices.detail')}
+        keyboardType="decimal-pad"
       />
     </>
   );

@@ -9,6 +9,14 @@ import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Progress } from '../ui/Progress';
 
+const STEP_ICONS = {
+  coverage: 'map',
+  hours: 'clock',
+  payment: 'dollar-sign',
+  tirePrices: 'disc',
+  servicePages: 'tool',
+} as const;
+
 export function Checklist({
   onOpenStep,
 }: {
@@ -35,7 +43,7 @@ export function Checklist({
             {openSteps.map(({ id }) => (
               <ListRow
                 key={id}
-                icon="circle"
+                icon={STEP_ICONS[id]}
                 title={t(`office.checklist.steps.${id}.title`)}
                 detail={t(`office.checklist.steps.${id}.detail`)}
                 onPress={() => onOpenStep(id)}
