@@ -1,0 +1,21 @@
+import type { Language } from '../common/languages';
+import { createUtterance, skipPhrase } from './utterance';
+
+/**
+ * Reads a yes or a no. Returns null if `text` says anything more, so that "no lug nuts were
+ * missing" is not a refusal. A mix, such as "don't send it", is a no.
+ */
+export function parseConfirmation(text: string, language: Language): boolean | null {
+  const utterance = createUtterance(text, language);
+  const answers: boolean[] = [];
+  let index = 0;
+  while (index < utterance.words.length) {
+    const affirmationEnd = skipPhrase(utterance, index, 'affirmation');
+    const negationEnd = skipPhrase(utterance, index, 'negation');
+    const phraseEnd = Math.max(affirmationEnd, negationEnd);
+    if (phraseEnd > index) answers.push(affirmationEnd > negationEnd);
+    else if (!utterance.words[index]?.isFiller) return null;
+    index = Math.max(phraseEnd, index + 1);
+  }
+  return answers.length > 0 ? answers.every(Boolean) : null;
+}
