@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Provider } from '@/domain/providers/provider';
+import { useFormat } from '@/src/i18n/useFormat';
+import { AppText } from '../ui/AppText';
+import { Icon, IconCircle } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+import { ProviderPills } from './ProviderPills';
+
+interface ProviderOverviewProps {
+  provider: Provider;
+  distanceKm?: number;
+}
+
+/** The content of a provider's card. */
+export function ProviderOverview({ provider, distanceKm }: ProviderOverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  const locationParts = [`${provider.town}, ${provider.state}`];
+  // Distances run between ZIP centers, so a shop in the searched ZIP is at zero.
+  if (distanceKm !== undefined)
+    locationParts.push(distanceKm < 1 ? t('providers.search.nearby') : formatDistance(distanceKm));
+
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <IconCircle name={provider.hasBays ? 'tool' : 'truck'} />
+        <View className="flex-1">
+          <AppText variant="subheading">{provider.name}</AppText>
+          <AppText variant="detail" tone="muted">
+            {locationParts.join(' · ')}
+          </AppText>
+          <AppText variant="detail">
+            {provider.kinds.map((kind) => t(`common.workKind.${kind}`)).join(' · ')}
+          </AppText>
+        </View>
+        <Icon name="chevron-right" tone="muted" />
+      </View>
+      <ProviderPills provider={provider}>
+        <Pill
+          icon="map"
+          label={t('providers.coverage.count', { count: provider.coverageZipCount })}
+        />
+      </ProviderPills>
+    </>
+  );
+}

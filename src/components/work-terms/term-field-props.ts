@@ -1,0 +1,6 @@
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+
+export interface TermFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
