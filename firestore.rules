@@ -233,7 +233,7 @@ service cloud.firestore {
         function getOwnerKeys() {
           return [
             'id', 'shopId', 'category', 'sizePattern', 'zips', 'basePriceCents', 'perKmCents',
-            'maxKm', 'durationMin', 'guaranteeMonths', 'enabled'
+            'maxKm', 'durationMin', 'guaranteeMonths', 'note', 'enabled'
           ];
         }
 
@@ -243,6 +243,7 @@ service cloud.firestore {
             && data.id == ruleId
             && data.shopId == shopId
             && isText(data.sizePattern, 40)
+            && isText(data.note, 300)
             && isZipList(data.zips)
             && isCents(data.basePriceCents)
             && isNumberInRange(data.perKmCents, 0, 100000)

@@ -122,6 +122,7 @@ export function listSampleServices(shopIndex: number): Omit<ServicePage, 'shopId
 
 export function getSampleRuleTerms({
   category,
+  title,
   priceCents,
   durationMin,
   guaranteeMonths,
@@ -130,6 +131,7 @@ export function getSampleRuleTerms({
     category,
     sizePattern: ANY_SIZE_PATTERN,
     zips: [],
+    note: title,
     basePriceCents: priceCents,
     perKmCents: 150 / convertMilesToKm(1),
     maxKm: convertMilesToKm(25),

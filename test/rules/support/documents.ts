@@ -25,6 +25,7 @@ export const AUTO_QUOTE_RULE = {
   ...WORK_TERMS,
   id: 'rule',
   sizePattern: '',
+  note: '',
   zips: ['78704'],
   basePriceCents: 19_900,
   perKmCents: 62.1,
