@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@/domain/jobs/job';
 import { getPaymentState } from '@/domain/payments/payment-state';
+import { OtherVisitBalances } from '@/src/components/payments/OtherVisitBalances';
 import { PaidCard } from '@/src/components/payments/PaidCard';
 import { PaymentMethods } from '@/src/components/payments/PaymentMethods';
 import {
@@ -52,7 +53,8 @@ export function TakePaymentScreen({ route }: StaticScreenProps<{ jobId: string }
             )
           }
         >
-          <Balance job={job} />
+          <OtherVisitBalances job={job} />
+          <Balance key={job.id} job={job} />
           <ReceiptButton job={job} />
         </Screen>
       )}

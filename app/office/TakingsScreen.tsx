@@ -55,6 +55,7 @@ function ShopTakings({ shop }: { shop: Shop }): ReactNode {
       <RadioChips
         label={t('payments.takings.period')}
         isLabelHidden
+        isStretched
         options={TAKINGS_PERIODS.map((value) => ({
           value,
           label: t(`payments.takings.periods.${value}`),

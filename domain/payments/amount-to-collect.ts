@@ -5,3 +5,11 @@ import { getPaymentState } from './payment-state';
 export function getCentsToCollect(job: Job): number {
   return getPaymentState(job) === 'due' ? job.agreedPriceCents : 0;
 }
+
+/** Returns the other jobs of `job`'s visit that have money to collect. */
+export function listOtherDueJobs(job: Job, jobs: Job[]): Job[] {
+  const visitId = job.parentJobId ?? job.id;
+  return jobs
+    .filter(({ id, parentJobId }) => id !== job.id && (parentJobId ?? id) === visitId)
+    .filter((other) => getCentsToCollect(other) > 0);
+}
