@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { getLocalDate, type LocalDate } from '@/domain/common/local-date';
@@ -14,9 +14,11 @@ import {
 import { getOpeningRange } from '@/domain/scheduling/opening-hours';
 import type { Shop } from '@/domain/shops/shop';
 import { callServer } from '@/src/api/call-server';
+import { TimeGrid } from '@/src/components/scheduling/TimeGrid';
 import { ErrorAlert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
+import { Field } from '@/src/components/ui/Field';
 import { FormRadioChips, FormTextField } from '@/src/components/ui/FormFields';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { showToast } from '@/src/components/ui/Toast';
@@ -32,7 +34,7 @@ const DEFAULT_DURATION_MIN = 60;
 
 function BlockTimeForm({ shop, chosenDate }: { shop: Shop; chosenDate?: LocalDate }): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration, formatInstant, formatLocalDate } = useFormat();
+  const { formatDuration, formatLocalDate } = useFormat();
   const goBack = useGoBack();
   const now = useNow(MINUTE_MS);
   const { timeZone } = shop.location;
@@ -44,7 +46,7 @@ function BlockTimeForm({ shop, chosenDate }: { shop: Shop; chosenDate?: LocalDat
   const [blockId] = useState(createId);
   const form = useZodForm(blockTermsSchema, {
     resource: resources[0] ?? 'all',
-    slotStart: null,
+    slotStart: starts[0] ?? now,
     durationMin: DEFAULT_DURATION_MIN,
     note: '',
   });
@@ -89,11 +91,14 @@ function BlockTimeForm({ shop, chosenDate }: { shop: Shop; chosenDate?: LocalDat
         }))}
         isStretched
       />
-      <FormRadioChips
+      <Controller
         control={control}
         name="slotStart"
-        label={t('dispatch.block.from')}
-        options={starts.map((value) => ({ value, label: formatInstant(value, 'time', timeZone) }))}
+        render={({ field: { value, onChange } }) => (
+          <Field label={t('dispatch.block.from')}>
+            <TimeGrid slotStarts={starts} timeZone={timeZone} value={value} onChange={onChange} />
+          </Field>
+        )}
       />
       <FormRadioChips
         control={control}
@@ -103,6 +108,7 @@ function BlockTimeForm({ shop, chosenDate }: { shop: Shop; chosenDate?: LocalDat
           ...DURATIONS_MIN.map((value) => ({ value, label: formatDuration(value) })),
           { value: MAX_BLOCK_MIN, label: t('dispatch.block.untilClosing') },
         ]}
+        isStretched
       />
       <FormTextField control={control} name="note" label={t('dispatch.block.note')} />
     </Screen>

@@ -24,11 +24,7 @@ export const MAX_BLOCK_MIN = DAY_MS / MINUTE_MS;
 
 export const blockTermsSchema = z.object({
   resource: z.enum(BLOCK_RESOURCES),
-  slotStart: z
-    .number()
-    .nullable()
-    .pipe(z.number('dispatch.errors.chooseStart'))
-    .pipe(instantSchema),
+  slotStart: instantSchema,
   durationMin: z.number().int().min(1).max(MAX_BLOCK_MIN),
   note: z.string().trim().max(MAX_NAME_LENGTH),
 });

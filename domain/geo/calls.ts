@@ -12,11 +12,6 @@ const zipAreaSchema = z.custom<ZipArea>();
 const zipListSchema = z.array(zipSchema).max(MAX_COVERAGE_ZIPS);
 
 export const geoCalls = {
-  findZip: {
-    access: 'user',
-    input: z.object({ zip: zipSchema }),
-    output: z.object({ area: zipAreaSchema.nullable() }),
-  },
   findZips: {
     access: 'user',
     input: z.object({ zips: zipListSchema }),

@@ -27,7 +27,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const FIT_PADDING_PX = 48;
 const MAX_FIT_ZOOM = 13;
 /** Far enough out for a lone pin to have named places around it. */
-const SINGLE_POINT_ZOOM = 11;
+export const SINGLE_POINT_ZOOM = 11;
 const UNITED_STATES: MapCamera = { center: { lat: 39, lon: -97 }, zoom: 3 };
 const SCALE_STEPS_MILES = [2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2];
 const MIN_SCALE_MILES = 0.1;

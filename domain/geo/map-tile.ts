@@ -25,6 +25,8 @@ export type TileKey = z.output<typeof tileKeySchema>;
 export interface MapLabel extends Pixel {
   kind: 'city' | 'town' | 'zip';
   text: string;
+  /** The town that a ZIP belongs to. */
+  town?: string;
 }
 
 /** The outline map's background. Each string is SVG path data. */

@@ -1,4 +1,5 @@
 import type { BoundingBox } from 'lineclip';
+import type { ZipArea } from '@/domain/geo/distance';
 import { unprojectPixel } from '@/domain/geo/map-camera';
 import { MAX_TILE_LEVEL, type MapLabel, type MapTile, type TileKey } from '@/domain/geo/map-tile';
 import type { UserContext } from '../core/context';
@@ -16,6 +17,7 @@ import { listTowns, listZipAreasInBounds, type GeoBounds } from './zip-table';
 
 /** Past this many, ZIP areas are specks that would only make the tile heavy. */
 const MAX_DRAWN_ZIPS = 3000;
+const NEIGHBOR_MARGIN_DEGREES = 1.5;
 const MAX_TOWNS = 300;
 const MIN_COUNTY_LEVEL = 7;
 /** A town with at least this share of the largest town's ZIPs is labelled as a city. */
@@ -43,9 +45,9 @@ function listTownLabels(bounds: GeoBounds, key: TileKey): MapLabel[] {
 // Inside a city every ZIP has the same town, so the numbers are the only landmarks.
 function listZipLabels(cells: ZipCell[], key: TileKey): MapLabel[] {
   if (key.level < MAX_TILE_LEVEL) return [];
-  return cells.flatMap(({ zips: [zip, ...otherZips], center }) =>
+  return cells.flatMap(({ zips: [zip, ...otherZips], town, center }) =>
     zip && otherZips.length === 0
-      ? { kind: 'zip' as const, text: zip, ...convertToTileUnits(center, key) }
+      ? { kind: 'zip' as const, text: zip, town, ...convertToTileUnits(center, key) }
       : [],
   );
 }
@@ -59,6 +61,19 @@ function encodeCells(cells: ZipCell[], key: TileKey): string {
   return encodeRings(rings, key);
 }
 
+/** Keeps the areas that shape the cells of `zips`, since dividing the whole country costs 40 MB. */
+function selectAreasAround(areas: ZipArea[], zips: Set<string>): ZipArea[] {
+  const chosenAreas = areas.filter(({ zip }) => zips.has(zip));
+  const lats = chosenAreas.map(({ lat }) => lat);
+  const lons = chosenAreas.map(({ lon }) => lon);
+  return listZipAreasInBounds({
+    north: Math.max(...lats) + NEIGHBOR_MARGIN_DEGREES,
+    south: Math.min(...lats) - NEIGHBOR_MARGIN_DEGREES,
+    east: Math.max(...lons) + NEIGHBOR_MARGIN_DEGREES,
+    west: Math.min(...lons) - NEIGHBOR_MARGIN_DEGREES,
+  });
+}
+
 export async function getMapTile(
   _context: UserContext,
   { key, highlightedZips }: HandlerInput<'getMapTile'>,
@@ -67,9 +82,9 @@ export async function getMapTile(
   const bounds = getGeoBounds(box);
   const areas = listZipAreasInBounds(bounds);
   const drawsZips = areas.length <= MAX_DRAWN_ZIPS;
-  const cells = drawsZips || highlightedZips.length > 0 ? createZipCells(areas, box) : [];
-  const drawnCells = drawsZips ? cells : [];
   const highlighted = new Set(highlightedZips);
+  const cells = createZipCells(drawsZips ? areas : selectAreasAround(areas, highlighted), box);
+  const drawnCells = drawsZips ? cells : [];
   const highlightedCells = cells.filter(({ zips }) => zips.some((zip) => highlighted.has(zip)));
   const bands = BAND_MIN_SPACINGS_KM.map((_, index) =>
     drawnCells.filter((cell) => getBandIndex(cell) === index),

@@ -7,13 +7,6 @@ import { findNearestZipArea, findZipArea, listZipAreasWithin } from './zip-table
 /** A point farther than this from every ZIP's centre is taken to be abroad. */
 const MAX_NEAREST_ZIP_KM = 100;
 
-export async function findZip(
-  _context: UserContext,
-  { zip }: HandlerInput<'findZip'>,
-): Promise<HandlerOutput<'findZip'>> {
-  return { area: findZipArea(zip) };
-}
-
 export async function findZips(
   _context: UserContext,
   { zips }: HandlerInput<'findZips'>,

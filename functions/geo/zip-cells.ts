@@ -7,6 +7,7 @@ import { getWorldPoint, type WorldPoint } from './tile-paths';
 export interface ZipCell {
   /** Post office boxes share a centre with the street ZIP around them. */
   zips: string[];
+  town: string;
   center: WorldPoint;
   ring: WorldPoint[];
   /** The median distance to the neighbouring centres. ZIPs lie closer where more people live. */
@@ -38,6 +39,7 @@ export function createZipCells(areas: ZipArea[], box: BoundingBox): ZipCell[] {
     const neighbors = [...delaunay.neighbors(index)].flatMap((other) => sites[other] ?? []);
     return {
       zips,
+      town: area.town,
       center: getWorldPoint(area),
       // The last vertex repeats the first.
       ring: voronoi.cellPolygon(index)?.slice(0, -1) ?? [],

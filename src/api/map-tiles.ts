@@ -8,6 +8,13 @@ export async function loadMapTile(key: TileKey, highlightedZips: string[] = []):
   const savedTile = highlightedZips.length === 0 ? await findSavedTile(key) : null;
   if (savedTile && isSameTile(savedTile.key, key)) return savedTile;
   const tile = await callServer('getMapTile', { key, highlightedZips });
-  saveTile(tile).catch(reportError);
+  await saveTile(tile).catch(reportError);
   return tile;
+}
+
+/** Fetches only the tiles that no saved one of the same level covers, which is about one a city. */
+export async function prefetchMapTiles(keys: TileKey[]): Promise<void> {
+  for (const key of keys) {
+    if ((await findSavedTile(key))?.key.level !== key.level) await loadMapTile(key);
+  }
 }

@@ -6,6 +6,13 @@ import { MAPBOX_STYLE_URL, MAPBOX_ZOOM_OFFSET, type MapboxMapProps } from './map
 import { MapDrawing } from './MapDrawing';
 import { DestinationLines, LeaderLines, MarkerBadges, placeMarkers } from './MarkerLayers';
 
+// mapbox-gl 2.15 has this option, but its published types omit it.
+declare module 'mapbox-gl' {
+  interface MapboxOptions {
+    performanceMetricsCollection?: boolean;
+  }
+}
+
 /**
  * Uses mapbox-gl itself, because @rnmapbox/maps' wrapper around it reports no load failure and
  * never releases its WebGL context.

@@ -10,13 +10,14 @@ import type { MapMarker } from './map-content';
 
 const TARGET_PX = 44;
 const CAPTION_FONT_SIZE = 12;
+const CAPTION_PADDING_PX = 12;
 const CAPTION_OVERHANG_PX = 14;
 const MAX_CAPTION_WIDTH_PX = 128;
 const TARGET_CLASSES = 'h-[44px] w-[44px] items-center justify-center';
 
 /** Returns the room that a marker takes. Its caption adds `overhangPx` below the tap target. */
 export function measureMarker({ caption }: MapMarker): Size & { overhangPx: number } {
-  const captionWidth = estimateTextWidth(caption ?? '', CAPTION_FONT_SIZE);
+  const captionWidth = estimateTextWidth(caption ?? '', CAPTION_FONT_SIZE) + CAPTION_PADDING_PX;
   const overhangPx = caption ? CAPTION_OVERHANG_PX : 0;
   return {
     width: Math.max(TARGET_PX, Math.min(MAX_CAPTION_WIDTH_PX, captionWidth)),

@@ -17,7 +17,7 @@ const TILE_SQUARE = {
   height: 2 * RADIUS_UNITS,
 };
 /** Each denser band is this much lighter, so that cities stand out as they do from the air at night. */
-const BAND_OPACITY_STEP = 0.028;
+const BAND_OPACITY_STEP = 0.034;
 
 /** Water, land, ZIP areas and borders. */
 export function OutlineTerrain({ tile, camera }: { tile: MapTile; camera: MapCamera }): ReactNode {
@@ -31,7 +31,7 @@ export function OutlineTerrain({ tile, camera }: { tile: MapTile; camera: MapCam
           <Path d={tile.land} clipRule="evenodd" />
         </ClipPath>
       </Defs>
-      <Rect {...TILE_SQUARE} fill={colors.info} fillOpacity={0.16} />
+      <Rect {...TILE_SQUARE} fill={colors.info} fillOpacity={0.11} />
       <Path
         d={tile.land}
         fill={colors.surface}
@@ -47,8 +47,8 @@ export function OutlineTerrain({ tile, camera }: { tile: MapTile; camera: MapCam
             d={band}
             fill={colors.text}
             fillOpacity={index * BAND_OPACITY_STEP}
-            stroke={colors.border}
-            strokeOpacity={0.55}
+            stroke={colors.outline}
+            strokeOpacity={0.28}
           />
         ))}
         <Path
@@ -56,7 +56,7 @@ export function OutlineTerrain({ tile, camera }: { tile: MapTile; camera: MapCam
           fill={colors.accent}
           fillOpacity={0.2}
           stroke={colors.accent}
-          strokeOpacity={0.4}
+          strokeOpacity={0.28}
         />
       </G>
       <Path

@@ -1,0 +1,169 @@
+import { describe, expect, test } from 'vitest';
+import { buildProfile } from '@/dev/sample-data/build-records';
+import { insertFitter, insertJob, insertShop } from '@/dev/sample-data/insert-records';
+import { DAY_MS, HOUR_MS } from '@/domain/common/time';
+import { getBlockedTimesPath } from '@/domain/dispatch/blocked-time';
+import { getConflictNotesPath } from '@/domain/jobs/conflict-note';
+import { deleteOldPositions } from '@/functions/dispatch/delete-old-positions';
+import { findFreeUnit } from '@/functions/scheduling/availability';
+import { createTestServer, TEST_START_TIME } from '../support/server';
+
+const NOON = TEST_START_TIME + 3 * HOUR_MS;
+const BLOCK = { blockId: 'walk-in', resource: 'bay', slotStart: NOON, durationMin: 60, note: '' };
+
+const server = createTestServer();
+const { context } = server;
+
+async function insertOffice(jobOverrides = {}) {
+  const { shop, admin } = await insertShop(context);
+  const fitter = await insertFitter(context, shop.id);
+  const addJob = (overrides) => insertJob(context, { shop, customer: buildProfile() }, overrides);
+  const job = await addJob(jobOverrides);
+  const assign = (fitterId, jobId = job.id) => server.call(admin, 'assignJob', { jobId, fitterId });
+  return { shop, admin, fitter, job, addJob, assign };
+}
+
+function readJob({ id }) {
+  return server.readDocument(`jobs/${id}`);
+}
+
+async function isBookable(shop, installPlace, slotStart = NOON) {
+  const need = { installPlace, zip: '78745', durationMin: 60, slotStart };
+  return (await findFreeUnit(context, shop, need)) !== null;
+}
+
+describe('assignJob', () => {
+  test('gives the job to the fitter', async () => {
+    const { fitter, job, assign } = await insertOffice();
+    await assign(fitter.id);
+    expect(await readJob(job)).toMatchObject({ fitterId: fitter.id, fitterName: 'Sam Tran' });
+  });
+
+  test('notifies the fitter once when the call is repeated', async () => {
+    const { fitter, assign } = await insertOffice();
+    await assign(fitter.id);
+    server.clock.now += 1;
+    await assign(fitter.id);
+    expect(await server.readCollection(`profiles/${fitter.id}/notices`)).toMatchObject([
+      { kind: 'job_assigned' },
+    ]);
+  });
+
+  test('moves open extra work with its booking, and leaves completed work as it was', async () => {
+    const { fitter, job, addJob, assign } = await insertOffice();
+    const openWork = await addJob({ parentJobId: job.id });
+    const doneWork = await addJob({ parentJobId: job.id, status: 'completed', fitterId: 'first' });
+    await assign(fitter.id);
+    expect((await readJob(openWork)).fitterId).toBe(fitter.id);
+    expect((await readJob(doneWork)).fitterId).toBe('first');
+  });
+
+  test('moves a booking with its extra work', async () => {
+    const { fitter, job, addJob, assign } = await insertOffice();
+    await assign(fitter.id, (await addJob({ parentJobId: job.id })).id);
+    expect((await readJob(job)).fitterId).toBe(fitter.id);
+  });
+
+  test("unassigning removes the previous fitter's position from the job", async () => {
+    const { job, assign } = await insertOffice({ fitterId: 'first', status: 'en_route' });
+    await context.db.doc(`jobs/${job.id}/positions/first`).set({ at: server.clock.now });
+    await assign(null);
+    expect(await readJob(job)).toMatchObject({ fitterId: null, fitterName: '' });
+    expect(await server.readCollection(`jobs/${job.id}/positions`)).toEqual([]);
+  });
+
+  test('refuses a closed job', async () => {
+    const { fitter, assign } = await insertOffice({ status: 'cancelled' });
+    await expect(assign(fitter.id)).rejects.toThrow('dispatch.errors.jobClosed');
+  });
+
+  test("refuses another shop's fitter", async () => {
+    const [office, otherOffice] = await Promise.all([insertOffice(), insertOffice()]);
+    await expect(office.assign(otherOffice.fitter.id)).rejects.toThrow('dispatch.errors.notMember');
+  });
+
+  test("refuses another shop's job", async () => {
+    const [office, otherOffice] = await Promise.all([insertOffice(), insertOffice()]);
+    await expect(office.assign(office.fitter.id, otherOffice.job.id)).rejects.toThrow(
+      'common.errors.notFound',
+    );
+  });
+
+  test('refuses a fitter who takes a job for themselves', async () => {
+    const { fitter, job } = await insertOffice();
+    await expect(
+      server.call(fitter, 'assignJob', { jobId: job.id, fitterId: fitter.id }),
+    ).rejects.toThrow('common.errors.forbidden');
+  });
+});
+
+describe('blockTime', () => {
+  test('takes the bay and leaves the van', async () => {
+    const { shop, admin } = await insertShop(context);
+    await server.call(admin, 'blockTime', BLOCK);
+    expect([await isBookable(shop, 'shop'), await isBookable(shop, 'home')]).toEqual([false, true]);
+  });
+
+  test('takes one bay when the call is repeated', async () => {
+    const { shop, admin } = await insertShop(context, { bayCount: 2 });
+    await server.call(admin, 'blockTime', BLOCK);
+    await server.call(admin, 'blockTime', BLOCK);
+    expect(await isBookable(shop, 'shop')).toBe(true);
+  });
+
+  test('refuses a bay when none is free', async () => {
+    const { admin } = await insertShop(context);
+    await server.call(admin, 'blockTime', BLOCK);
+    await expect(server.call(admin, 'blockTime', { ...BLOCK, blockId: 'second' })).rejects.toThrow(
+      'dispatch.errors.noFreeUnit.bay',
+    );
+  });
+
+  test('blocking everything takes every bay and van', async () => {
+    const { shop, admin } = await insertShop(context, { bayCount: 3, vanCount: 3 });
+    await server.call(admin, 'blockTime', { ...BLOCK, resource: 'all' });
+    expect([await isBookable(shop, 'shop'), await isBookable(shop, 'home')]).toEqual([
+      false,
+      false,
+    ]);
+  });
+
+  test('a block until closing leaves the next morning free', async () => {
+    const { shop, admin } = await insertShop(context);
+    await server.call(admin, 'blockTime', { ...BLOCK, durationMin: 24 * 60 });
+    expect(await isBookable(shop, 'shop', TEST_START_TIME + DAY_MS)).toBe(true);
+  });
+
+  test('refuses time that has passed', async () => {
+    const { admin } = await insertShop(context);
+    await expect(
+      server.call(admin, 'blockTime', { ...BLOCK, slotStart: NOON - DAY_MS }),
+    ).rejects.toThrow('dispatch.errors.blockInPast');
+  });
+
+  test('unblocking frees the time, and can be repeated', async () => {
+    const { shop, admin } = await insertShop(context);
+    await server.call(admin, 'blockTime', BLOCK);
+    await server.call(admin, 'unblockTime', { blockId: BLOCK.blockId });
+    await server.call(admin, 'unblockTime', { blockId: BLOCK.blockId });
+    expect(await isBookable(shop, 'shop')).toBe(true);
+    expect(await server.readCollection(getBlockedTimesPath(shop.id))).toEqual([]);
+  });
+});
+
+test("clearConflictNote deletes only the caller's own shop's note", async () => {
+  const { shop, admin } = await insertShop(context);
+  const paths = [shop.id, 'other-shop'].map((shopId) => `${getConflictNotesPath(shopId)}/note`);
+  await Promise.all(paths.map((path) => context.db.doc(path).set({ id: 'note' })));
+  await server.call(admin, 'clearConflictNote', { noteId: 'note' });
+  expect(await Promise.all(paths.map(server.readDocument))).toEqual([undefined, { id: 'note' }]);
+});
+
+test('the sweep deletes positions older than a shift', async () => {
+  const { now } = server.clock;
+  await context.db.doc('jobs/finished/positions/sam').set({ at: now - DAY_MS });
+  await context.db.doc('shops/open/positions/sam').set({ at: now - HOUR_MS });
+  await deleteOldPositions(context);
+  expect(await server.readCollection('jobs/finished/positions')).toEqual([]);
+  expect(await server.readCollection('shops/open/positions')).toHaveLength(1);
+});
