@@ -16,7 +16,7 @@ import { ReviewPrompt } from '@/src/components/reviews/ReviewPrompt';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import { useSeenNotices } from '@/src/hooks/useNotices';
+import { useSeenTarget } from '@/src/hooks/useNotices';
 import { useFormat } from '@/src/i18n/useFormat';
 
 function Booking({ job }: { job: Job }): ReactNode {
@@ -51,7 +51,7 @@ function Booking({ job }: { job: Job }): ReactNode {
 export function BookingView({ jobId }: { jobId: string }): ReactNode {
   const { t } = useTranslation();
   const job = useLiveDocument(JOBS_PATH, jobId);
-  useSeenNotices(({ kind, targetId }) => kind !== 'message' && targetId === jobId);
+  useSeenTarget('job', jobId);
   return (
     <LoadedScreen source={job} title={t('booking.title')}>
       {(data) => <Booking key={jobId} job={data} />}

@@ -4,8 +4,9 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { readBookingItem, type CheckoutParams } from '@/domain/bookings/checkout-form';
 import { countTires, getTireName } from '@/domain/tires/tire-set';
 import { CarSection } from '@/src/components/bookings/checkout/CarSection';
@@ -53,7 +54,11 @@ function Checkout(source: CheckoutSource): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const checkout = useCheckoutForm(source);
-  const submit = useSubmitBooking(checkout, useOpenBooking());
+  const scrollRef = useRef<ScrollView>(null);
+  const submit = useSubmitBooking(checkout, {
+    onBooked: useOpenBooking(),
+    onCardError: () => scrollRef.current?.scrollToEnd(),
+  });
   const { street, accessNotes } = checkout.form.formState.dirtyFields;
   const { title, category, tires, durationMin } = source.preview.work.terms;
   const tireTitle = tires[0] && `${countTires(tires)} × ${getTireName(tires[0])}`;
@@ -64,15 +69,16 @@ function Checkout(source: CheckoutSource): ReactNode {
       title={t('booking.checkout.title')}
       detail={`${workTitle} · ${formatDuration(durationMin)}`}
       hasUnsavedChanges={Boolean(street ?? accessNotes) && !submit.isPending}
+      scrollRef={scrollRef}
       footer={<CheckoutFooter {...checkout} submit={submit} />}
     >
       <PlaceSection {...checkout} />
       <TimeSection {...checkout} />
       <CarSection {...checkout} />
-      <PaymentSection {...checkout} />
       <Section title={t('booking.price')}>
         <PriceBreakdown lines={checkout.priceLines} totalCents={checkout.totalCents} />
       </Section>
+      <PaymentSection {...checkout} />
       <AppText variant="detail" tone="muted">
         {t('booking.checkout.terms')}
       </AppText>

@@ -124,16 +124,16 @@ export function createServiceWork(shop: Shop, page: ServicePage): BookableWork {
   };
 }
 
-/** A quote is the whole price for the request's place and ZIP. Its tires come from no listed stock. */
+/** A quote is the whole price for the request's place and ZIP. */
 export function createQuotedWork(request: Request, quote: Quote): BookableWork {
-  const tireTexts = request.tires.map(({ quantity, tireSize }) => `${quantity} × ${tireSize}`);
   return {
     terms: {
       ...DEFAULT_TERMS,
       requestId: request.id,
       quoteId: quote.id,
       category: request.category,
-      description: [request.summary, ...tireTexts, quote.note].filter(Boolean).join('\n'),
+      description: [request.summary, quote.note].filter(Boolean).join('\n'),
+      tires: request.tires.map((tire) => ({ ...tire, priceId: '', brand: '', model: '' })),
       durationMin: quote.durationMin,
       guaranteeMonths: quote.guaranteeMonths,
     },

@@ -5,7 +5,6 @@ import type { Instant } from '../common/time';
 import { zipSchema } from '../geo/zip';
 import type { Card } from '../payments/card';
 import { PAYMENT_MODES } from '../payments/job-payment';
-import type { RequestCategory } from '../requests/categories';
 import type { SlotDay } from '../scheduling/slots';
 import { INSTALL_PLACES, type InstallPlace } from '../shops/shop';
 import { readChosenTires, type OfferParams } from '../tires/search-params';
@@ -21,14 +20,6 @@ export type CheckoutParams = Partial<OfferParams> & {
   servicePageId?: string;
   requestId?: string;
 };
-
-const WHEELS_OFF_CATEGORIES: RequestCategory[] = [
-  'tire_replacement',
-  'flat_repair',
-  'wheel_service',
-  'brakes',
-  'steering_suspension',
-];
 
 const fieldsSchema = z.object({
   installPlace: z.enum(INSTALL_PLACES),
@@ -124,8 +115,4 @@ export function getCheckoutDefaults(
 export function pickSlot(days: SlotDay[], preferredSlot: Instant | null): Instant | null {
   const slotStarts = days.flatMap((day) => day.slotStarts);
   return slotStarts.find((start) => start >= (preferredSlot ?? 0)) ?? slotStarts[0] ?? null;
-}
-
-export function needsWheelLockKey(category: RequestCategory): boolean {
-  return WHEELS_OFF_CATEGORIES.includes(category);
 }

@@ -14,6 +14,7 @@ export interface PriceLine {
 }
 
 export interface BookedTire {
+  /** Empty, like `brand` and `model`, for a quoted tire, which comes from no listed stock. */
   priceId: string;
   tireSize: string;
   brand: string;

@@ -6,7 +6,7 @@ export type MyJobsEntry = { id: string; isActive: boolean; at: Instant } & (
   { kind: 'booking'; job: Job } | { kind: 'request'; request: Request }
 );
 
-export interface HistoryPage {
+interface HistoryPage {
   /** Newest first. */
   entries: MyJobsEntry[];
   hasMore: boolean;

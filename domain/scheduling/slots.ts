@@ -2,7 +2,13 @@ import { addLocalDays, getLocalDate, type LocalDate } from '../common/local-date
 import { MINUTE_MS, type Instant } from '../common/time';
 import { getDrivingMinutes, type GeoPoint, type ZipArea } from '../geo/distance';
 import type { InstallPlace, ShopSettings } from '../shops/shop';
-import { getSlotRange, type Reservation, type Resource, type TimeRange } from './calendar';
+import {
+  getSlotRange,
+  listWeekIds,
+  type Reservation,
+  type Resource,
+  type TimeRange,
+} from './calendar';
 import { getOpeningRange, type OpeningSettings } from './opening-hours';
 
 export const BOOKING_HORIZON_DAYS = 28;
@@ -51,6 +57,10 @@ function hasConflict(reservation: Reservation, visit: Visit, range: TimeRange): 
 /** Widens `range` to hold every reservation that can conflict with work inside it. */
 export function addDriveMargin({ start, end }: TimeRange): TimeRange {
   return { start: start - MAX_DRIVE_MIN * MINUTE_MS, end: end + MAX_DRIVE_MIN * MINUTE_MS };
+}
+
+export function listSlotWeekIds(slotStart: Instant, { durationMin }: Visit): string[] {
+  return listWeekIds(addDriveMargin(getSlotRange({ slotStart, durationMin })));
 }
 
 /** Yields, day by day, the starts that hours, closures and notice allow, whether free or not. */
@@ -124,6 +134,27 @@ export function listFreeDays(
       slotStarts: slotStarts.filter((start) => allocateUnit(settings, reservations, visit, start)),
     }))
     .filter(({ slotStarts }) => slotStarts.length > 0);
+}
+
+/** Finds the earliest free slot, or stops at the first slot that needs a week not yet loaded. */
+export function scanForEarliestSlot(
+  settings: SlotSettings,
+  reservationsByWeek: Map<string, Reservation[]>,
+  visit: Visit,
+  now: Instant,
+): { slotStart: Instant | null; missingWeekIds: string[] } {
+  const reservations = [...reservationsByWeek.values()].flat();
+  for (const { slotStarts } of generateOpenDays(settings, visit, now)) {
+    for (const slotStart of slotStarts) {
+      const weekIds = listSlotWeekIds(slotStart, visit);
+      const missingWeekIds = weekIds.filter((weekId) => !reservationsByWeek.has(weekId));
+      if (missingWeekIds.length > 0) return { slotStart: null, missingWeekIds };
+      if (allocateUnit(settings, reservations, visit, slotStart)) {
+        return { slotStart, missingWeekIds };
+      }
+    }
+  }
+  return { slotStart: null, missingWeekIds: [] };
 }
 
 /** Notice protects a shop from customers' choices, so a time that the shop chose needs none. */

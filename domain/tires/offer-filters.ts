@@ -15,7 +15,7 @@ export interface OfferFilters {
   runFlat: boolean | null;
 }
 
-export interface FilterChoices {
+interface FilterChoices {
   brands: string[];
   seasons: Season[];
   loadIndexes: number[];

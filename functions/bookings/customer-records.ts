@@ -1,7 +1,7 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { PROFILES_PATH, type Address, type Profile } from '@/domain/account/profile';
 import type { BookableWork } from '@/domain/bookings/bookable-work';
-import { findSavedVehicle } from '@/domain/bookings/match-vehicle';
+import { canSaveVehicle, findSavedVehicle } from '@/domain/bookings/unsaved-vehicle';
 import { DomainError } from '@/domain/common/domain-error';
 import { MAX_VEHICLES } from '@/domain/common/limits';
 import type { Job } from '@/domain/jobs/job';
@@ -62,12 +62,10 @@ export function updateCustomerRecords(
 ): void {
   const profileReference = getReference(db, PROFILES_PATH, uid);
   const vehicleReference = getReference(db, getVehiclesPath(uid), job.vehicleId);
-  // The Garage needs a tire size, which a repair request may lack.
-  const canSaveVehicle = job.vehicle.tireSize !== '' && vehicles.length < MAX_VEHICLES;
 
   if (vehicles.some(({ id }) => id === job.vehicleId)) {
     transaction.update(vehicleReference, { activeJobIds: FieldValue.arrayUnion(job.id) });
-  } else if (canSaveVehicle) {
+  } else if (canSaveVehicle(job.vehicle) && vehicles.length < MAX_VEHICLES) {
     const vehicle = { ...job.vehicle, id: job.vehicleId, ownerId: uid, activeJobIds: [job.id] };
     transaction.create(vehicleReference, vehicle);
     transaction.update(profileReference, {

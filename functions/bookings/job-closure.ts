@@ -18,9 +18,10 @@ export async function prepareJobClosure(
   outcome: 'completed' | 'cancelled',
 ): Promise<() => void> {
   const vehicleReference = getReference(context.db, getVehiclesPath(job.customerId), job.vehicleId);
+  const listedTires = job.tires.filter(({ priceId }) => priceId);
   const [vehicle, prices] = await Promise.all([
     findDocument(vehicleReference, transaction),
-    findTirePrices(context, job.shopId, job.tires, transaction),
+    findTirePrices(context, job.shopId, listedTires, transaction),
   ]);
   const isCompleted = outcome === 'completed';
   // The van's next drive starts at this job, so the calendar still needs it.
@@ -31,7 +32,7 @@ export async function prepareJobClosure(
     if (!job.parentJobId && !keepsReservation) {
       removeReservation(context, transaction, job.shopId, { id: job.id, ...getSlotRange(job) });
     }
-    job.tires.forEach(({ quantity }, index) => {
+    listedTires.forEach(({ quantity }, index) => {
       const price = prices[index];
       const deltas = { stockDelta: isCompleted ? -quantity : 0, reservedDelta: -quantity };
       if (price) adjustStock(context, transaction, price, deltas);

@@ -1,19 +1,19 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Instant } from '@/domain/common/time';
-import { getSlotRange, listWeekIds, type Reservation } from '@/domain/scheduling/calendar';
+import type { Reservation } from '@/domain/scheduling/calendar';
 import {
-  addDriveMargin,
   allocateUnit,
-  generateOpenDays,
   isOpenSlot,
+  listSlotWeekIds,
+  scanForEarliestSlot,
   type Visit,
 } from '@/domain/scheduling/slots';
 import type { InstallPlace, Shop } from '@/domain/shops/shop';
 import type { ServerContext } from '../core/context';
 import { requireZipArea } from '../shops/shop-location';
-import { readReservations } from './calendar';
+import { readReservations, readWeeks } from './calendar';
 
-export interface SlotNeed {
+interface SlotNeed {
   installPlace: InstallPlace;
   /** The customer's ZIP. Ignored for work at the shop. */
   zip: string;
@@ -31,30 +31,40 @@ export function resolveVisit(shop: Shop, { installPlace, zip, durationMin }: Slo
   return { installPlace, site, durationMin };
 }
 
-function listSlotWeekIds(slotStart: Instant, { durationMin }: Visit): string[] {
-  return listWeekIds(addDriveMargin(getSlotRange({ slotStart, durationMin })));
+/**
+ * Finds the earliest slot of each of `shops`. Each round reads the next weeks that any of them needs
+ * in one round trip. A shop that would need more than `maxWeekCount` gets null.
+ */
+export async function findEarliestSlots(
+  context: ServerContext,
+  shops: Shop[],
+  need: SlotNeed,
+  maxWeekCount: number,
+): Promise<(Instant | null)[]> {
+  const now = context.getNow();
+  const calendars = shops.map((shop) => ({ shop, weeks: new Map<string, Reservation[]>() }));
+  while (true) {
+    const scans = calendars.map(({ shop, weeks }) => ({
+      shopId: shop.id,
+      weeks,
+      ...scanForEarliestSlot(shop, weeks, resolveVisit(shop, need), now),
+    }));
+    const reads = scans
+      .filter(({ weeks, missingWeekIds }) => weeks.size + missingWeekIds.length <= maxWeekCount)
+      .flatMap((scan) => scan.missingWeekIds.map((weekId) => ({ ...scan, weekId })));
+    if (reads.length === 0) return scans.map(({ slotStart }) => slotStart);
+    const results = await readWeeks(context, reads);
+    reads.forEach(({ weeks, weekId }, index) => weeks.set(weekId, results[index] ?? []));
+  }
 }
 
-/** Reads calendar weeks only as it reaches them, and returns null rather than exceed `maxWeekCount`. */
 export async function findEarliestSlot(
   context: ServerContext,
   shop: Shop,
   need: SlotNeed,
-  maxWeekCount: number = Infinity,
 ): Promise<Instant | null> {
-  const visit = resolveVisit(shop, need);
-  const loadedWeekIds: string[] = [];
-  const reservations: Reservation[] = [];
-  for (const { slotStarts } of generateOpenDays(shop, visit, context.getNow())) {
-    for (const slotStart of slotStarts) {
-      const weekIds = listSlotWeekIds(slotStart, visit).filter((id) => !loadedWeekIds.includes(id));
-      loadedWeekIds.push(...weekIds);
-      if (loadedWeekIds.length > maxWeekCount) return null;
-      reservations.push(...(await readReservations(context, shop.id, weekIds)));
-      if (allocateUnit(shop, reservations, visit, slotStart)) return slotStart;
-    }
-  }
-  return null;
+  const [slotStart] = await findEarliestSlots(context, [shop], need, Infinity);
+  return slotStart ?? null;
 }
 
 /** The free-slot check. Returns what to pass to `addReservation`, or null if the slot is closed or taken. */

@@ -13,16 +13,28 @@ const WEEK_RETENTION_MS = 35 * DAY_MS;
 
 type ReservationKey = TimeRange & { id: string };
 
-/** Reads the reservations of the weeks in `weekIds`, as returned by `listWeekIds`. */
-export async function readReservations(
+/** Reads the reservations of each of `weeks`, in order and in one round trip. */
+export async function readWeeks(
   { db }: ServerContext,
+  weeks: { shopId: string; weekId: string }[],
+  transaction?: Transaction,
+): Promise<Reservation[][]> {
+  const references = weeks.map(({ shopId, weekId }) =>
+    getReference(db, getCalendarsPath(shopId), weekId),
+  );
+  const documents = await findDocuments(references, transaction);
+  return documents.map((document) => Object.values(document?.reservations ?? {}));
+}
+
+/** Reads one shop's reservations in `weekIds`, as returned by `listWeekIds`. */
+export async function readReservations(
+  context: ServerContext,
   shopId: string,
   weekIds: string[],
   transaction?: Transaction,
 ): Promise<Reservation[]> {
-  const references = weekIds.map((weekId) => getReference(db, getCalendarsPath(shopId), weekId));
-  const weeks = await findDocuments(references, transaction);
-  return weeks.flatMap((week) => Object.values(week?.reservations ?? {}));
+  const weeks = weekIds.map((weekId) => ({ shopId, weekId }));
+  return (await readWeeks(context, weeks, transaction)).flat();
 }
 
 function writeReservation(

@@ -1,5 +1,5 @@
 import { formatAddress } from '@/domain/bookings/address';
-import { getDrivingKm, type ZipArea } from '@/domain/geo/distance';
+import { getDrivingKm } from '@/domain/geo/distance';
 import { queryShopsCoveringZip } from '@/domain/shops/queries';
 import {
   getShopSummary,
@@ -8,14 +8,13 @@ import {
   SHOPS_PATH,
   type Shop,
 } from '@/domain/shops/shop';
-import { createTireOffer, sortOffers, type TireOffer } from '@/domain/tires/tire-offer';
-import type { TirePrice } from '@/domain/tires/tire-price';
-import { getFittingDurationMin, listTireSets } from '@/domain/tires/tire-set';
+import { createTireOffer, sortOffers } from '@/domain/tires/tire-offer';
+import { getFittingDurationMin, listTireSets, type OfferedTire } from '@/domain/tires/tire-set';
 import type { ServerContext, UserContext } from '../core/context';
 import { findDocuments, getReference, requireDocument, runQuery } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { listBlockedShopIds } from '../moderation/block-check';
-import { findEarliestSlot, resolveVisit } from '../scheduling/availability';
+import { findEarliestSlots, resolveVisit } from '../scheduling/availability';
 import { requireZipArea } from '../shops/shop-location';
 import { getPriceGroupReference } from './stock';
 
@@ -48,47 +47,47 @@ async function listEligibleShops(context: UserContext, search: TireSearch): Prom
   );
 }
 
-async function listShopOffers(
-  context: ServerContext,
-  { tires, zip, installPlace }: TireSearch,
-  area: ZipArea,
-  shop: Shop,
-  prices: TirePrice[],
-): Promise<TireOffer[]> {
-  const tireSets = listTireSets(prices, tires);
-  if (tireSets.length === 0) return [];
-  const need = { installPlace, zip, durationMin: getFittingDurationMin(tires) };
-  const terms = {
-    shop: getShopSummary(shop),
-    shopAddress: formatAddress(shop.location.street, shop.location),
-    installPlace,
-    calloutCents: shop.calloutCents,
-    distanceKm: getDrivingKm(shop.location, area),
-    earliestSlot: await findEarliestSlot(context, shop, need, MAX_CALENDAR_WEEKS),
-    timeZone: resolveVisit(shop, need).site.timeZone,
-  };
-  return tireSets.map((tireSet) => createTireOffer(terms, tireSet));
+/** Reads the prices of all `shops` in one round trip, and keeps the shops that have `tires`. */
+async function listStockedShops(
+  { db }: ServerContext,
+  shops: Shop[],
+  tires: TireSearch['tires'],
+): Promise<(Shop & { tireSets: OfferedTire[][] })[]> {
+  const groups = await findDocuments(
+    shops.flatMap(({ id }) =>
+      tires.map(({ tireSize }) => getPriceGroupReference(db, id, tireSize)),
+    ),
+  );
+  return shops
+    .map((shop) => {
+      const prices = groups.flatMap((group) =>
+        group?.shopId === shop.id ? Object.values(group.prices) : [],
+      );
+      return { ...shop, tireSets: listTireSets(prices, tires) };
+    })
+    .filter(({ tireSets }) => tireSets.length > 0);
 }
 
 export async function searchTires(
   context: UserContext,
   search: TireSearch,
 ): Promise<HandlerOutput<'searchTires'>> {
-  const area = requireZipArea(search.zip);
-  const shops = await listEligibleShops(context, search);
-  const priceGroups = await findDocuments(
-    shops.flatMap(({ id }) =>
-      search.tires.map(({ tireSize }) => getPriceGroupReference(context.db, id, tireSize)),
-    ),
-  );
-  const offersByShop = await Promise.all(
-    shops.map((shop) => {
-      const prices = priceGroups.flatMap((group) =>
-        group?.shopId === shop.id ? Object.values(group.prices) : [],
-      );
-      return listShopOffers(context, search, area, shop, prices);
-    }),
-  );
-  const offers = sortOffers(offersByShop.flat(), 'price');
-  return { offers: offers.slice(0, MAX_OFFERS), totalCount: offers.length };
+  const { tires, zip, installPlace } = search;
+  const area = requireZipArea(zip);
+  const need = { installPlace, zip, durationMin: getFittingDurationMin(tires) };
+  const shops = await listStockedShops(context, await listEligibleShops(context, search), tires);
+  const earliestSlots = await findEarliestSlots(context, shops, need, MAX_CALENDAR_WEEKS);
+  const offers = shops.flatMap((shop, index) => {
+    const terms = {
+      shop: getShopSummary(shop),
+      shopAddress: formatAddress(shop.location.street, shop.location),
+      installPlace,
+      calloutCents: shop.calloutCents,
+      distanceKm: getDrivingKm(shop.location, area),
+      earliestSlot: earliestSlots[index] ?? null,
+      timeZone: resolveVisit(shop, need).site.timeZone,
+    };
+    return shop.tireSets.map((tireSet) => createTireOffer(terms, tireSet));
+  });
+  return { offers: sortOffers(offers, 'price').slice(0, MAX_OFFERS), totalCount: offers.length };
 }

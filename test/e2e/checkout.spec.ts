@@ -71,3 +71,16 @@ test('sold-out tires lead back to the offers that are left', async ({ openApp, s
   await pressButton(page, 'See other offers');
   await expect(page.getByRole('button', { name: /installed/ })).toHaveText([/Primacy/]);
 });
+
+test('a booking whose reply is lost is found by the retry', async ({ openApp, server }) => {
+  const { customer } = await insertMarket(server);
+  const page = await openApp(customer);
+  await openTireCheckout(page, /Pilot Sport/);
+  await chooseLaterDay(page);
+  await chooseOption(page, /^Pay on the day/);
+  await page.route('**/api', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await pressButton(page, 'Book for $735.00');
+  await expect(findText(page, /couldn't reach/)).toBeVisible();
+  await confirmBooking(page, '$735.00');
+  expect(await server.readCollection('jobs')).toHaveLength(1);
+});

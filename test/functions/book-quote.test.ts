@@ -22,7 +22,7 @@ function sendQuote(admin) {
   });
 }
 
-async function createQuotedRequest() {
+async function createQuotedRequest(overrides = {}) {
   await server.call(market.customer, 'createRequest', {
     requestId: item.requestId,
     category: 'brakes',
@@ -39,6 +39,7 @@ async function createQuotedRequest() {
     targetShopId: null,
     vehicleId: market.vehicle.id,
     unsavedVehicle: null,
+    ...overrides,
   });
   await sendQuote(market.admin);
 }
@@ -74,6 +75,16 @@ test('a quote does not cover an address in another ZIP', async () => {
   await expect(bookJob(server, market, { item, address })).rejects.toThrow(
     'booking.errors.zipNotCovered',
   );
+});
+
+test('quoted tires of an unsearchable size are booked without saving a car', async () => {
+  const tires = [{ tireSize: '35x12.50R17', quantity: 4 }];
+  await createQuotedRequest({ category: 'tire_replacement', tires, vehicleId: null });
+  const job = await bookJob(server, market, { item, vehicleId: null });
+  expect(job.tires).toMatchObject([{ quantity: 4 }]);
+  expect(await server.readCollection(`profiles/${job.customerId}/vehicles`)).toEqual([
+    market.vehicle,
+  ]);
 });
 
 test('two quotes accepted at once give one booking', async () => {

@@ -22,6 +22,14 @@ async function searchOffers(server, { customer }, overrides = {}) {
   return offers;
 }
 
+function blockDays({ context }, shop, dayCount) {
+  const range = { start: TEST_START_TIME, end: TEST_START_TIME + dayCount * DAY_MS };
+  const block = { id: 'block', ...range, resource: 'all', unitIndex: null, point: null };
+  return context.db.runTransaction(async (transaction) =>
+    addReservation(context, transaction, shop.id, block),
+  );
+}
+
 test('a size and a ZIP+4 as typed find the offer with its installed total', async () => {
   const server = createTestServer();
   const search = { tires: [{ tireSize: '225 45 17', quantity: 4 }], zip: '78745-1234' };
@@ -50,6 +58,18 @@ test('the earliest slot moves once it is booked', async () => {
   expect(offer.earliestSlot).toBe(job.slotStart + HOUR_MS);
 });
 
+test('each shop gets its own earliest slot, in this week or the next', async () => {
+  const server = createTestServer();
+  const market = await insertMarket(server);
+  const { shop: busyShop } = await insertMarket(server, { price: { unitPrice: 20_000 } });
+  await blockDays(server, busyShop, 8);
+  const offers = await searchOffers(server, market);
+  expect(offers.map(({ earliestSlot }) => earliestSlot - TEST_START_TIME)).toEqual([
+    HOUR_MS,
+    8 * DAY_MS,
+  ]);
+});
+
 test('a staggered set has both prices and one callout', async () => {
   const server = createTestServer();
   const market = await insertMarket(server);
@@ -63,14 +83,9 @@ test('a staggered set has both prices and one callout', async () => {
 
 test('a staggered search of a fully booked shop reads four documents besides the shop', async () => {
   const server = createTestServer();
-  const { context } = server;
   const market = await insertMarket(server);
-  await insertTirePrices(context, market.shop.id, [{ tireSize: '255/40R17' }]);
-  const range = { start: TEST_START_TIME, end: TEST_START_TIME + 30 * DAY_MS };
-  const block = { id: 'block', ...range, resource: 'all', unitIndex: null, point: null };
-  await context.db.runTransaction(async (transaction) =>
-    addReservation(context, transaction, market.shop.id, block),
-  );
+  await insertTirePrices(server.context, market.shop.id, [{ tireSize: '255/40R17' }]);
+  await blockDays(server, market.shop, 30);
   const getAll = vi.spyOn(Firestore.prototype, 'getAll');
   onTestFinished(() => getAll.mockRestore());
 

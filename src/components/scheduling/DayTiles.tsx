@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { isRightToLeft } from '@/domain/common/languages';
 import type { LocalDate } from '@/domain/common/local-date';
+import { useLanguage } from '@/src/i18n/language';
 import { useFormat } from '@/src/i18n/useFormat';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
@@ -16,8 +18,16 @@ interface DayTilesProps {
 export function DayTiles({ dates, value, onChange }: DayTilesProps): ReactNode {
   const { t } = useTranslation();
   const { formatLocalDate } = useFormat();
+  const scrollRef = useRef<ScrollView>(null);
+  // Each platform counts a right-to-left scroll offset differently.
+  const canScrollToTile = !isRightToLeft(useLanguage());
+
+  function scrollToTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - 2 * layout.width), animated: false });
+  }
+
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled">
+    <ScrollView ref={scrollRef} horizontal keyboardShouldPersistTaps="handled">
       <View role="radiogroup" aria-label={t('booking.slots.day')} className="flex-row gap-2 pb-2">
         {dates.map((date) => {
           const isSelected = date === value;
@@ -27,6 +37,7 @@ export function DayTiles({ dates, value, onChange }: DayTilesProps): ReactNode {
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(date)}
+              onLayout={(event) => isSelected && canScrollToTile && scrollToTile(event)}
               className={`min-w-[76px] items-center rounded-lg border px-3 py-2 ${isSelected ? 'border-accent bg-accent/12' : 'border-border bg-card'}`}
             >
               <AppText variant="detail" tone={isSelected ? 'accent' : 'muted'} isBold>

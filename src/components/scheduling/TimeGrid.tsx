@@ -15,14 +15,14 @@ interface TimeGridProps {
   onChange: (slotStart: Instant) => unknown;
 }
 
-/** One day's times in three columns. The first rows stand for the rest until more are asked for. */
+/** One day's times in three columns. Later ones are shown on request, or when one of them is chosen. */
 export function TimeGrid({ slotStarts, timeZone, value, onChange }: TimeGridProps): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
-  const [isExpanded, setIsExpanded] = useState(
-    value !== null && slotStarts.indexOf(value) >= COLLAPSED_SLOT_COUNT,
-  );
-  const shownStarts = isExpanded ? slotStarts : slotStarts.slice(0, COLLAPSED_SLOT_COUNT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isLateValue = value !== null && slotStarts.indexOf(value) >= COLLAPSED_SLOT_COUNT;
+  const shownStarts =
+    isExpanded || isLateValue ? slotStarts : slotStarts.slice(0, COLLAPSED_SLOT_COUNT);
   return (
     <>
       <View

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { needsWheelLockKey } from '@/domain/bookings/checkout-form';
 import { WHEEL_LOCK_ANSWERS } from '@/domain/bookings/job-booking';
+import { canSaveVehicle } from '@/domain/bookings/unsaved-vehicle';
+import { needsWheelLockKey } from '@/domain/bookings/wheel-locks';
 import { getVehicleTitle } from '@/domain/vehicles/vehicle';
 import { useFormat } from '@/src/i18n/useFormat';
-import { Button } from '../../ui/Button';
 import { RadioChips } from '../../ui/Chips';
 import { FormRadioChips, FormTextField } from '../../ui/FormFields';
 import { Section } from '../../ui/Section';
 import { useVehicleOptions } from '../useVehicleOptions';
+import { AddCarButton } from './AddCarButton';
 import type { CheckoutForm } from './useCheckoutForm';
 
 function CarChoice({
@@ -21,7 +21,6 @@ function CarChoice({
 }: CheckoutForm): ReactNode {
   const { t } = useTranslation();
   const { formatCode } = useFormat();
-  const navigation = useNavigation();
   // A quote, or a search by car or plate, was for one car, so no other is offered.
   const isCarFixed = Boolean(params.requestId ?? params.vehicleId ?? params.plate);
   const newCarTitle =
@@ -33,28 +32,20 @@ function CarChoice({
     label: newCarTitle ? formatCode(newCarTitle) : t('booking.checkout.newCar'),
   };
   const options = [...useVehicleOptions(vehicles), ...(work.vehicle ? [newCarOption] : [])];
-  const isCarSaved = vehicleId === null && Boolean(work.vehicle?.tireSize);
+  const willSaveCar = vehicleId === null && work.vehicle !== null && canSaveVehicle(work.vehicle);
   return (
     <>
       {options.length > 0 && (
         <RadioChips
           label={t('booking.car')}
           isLabelHidden
-          hint={isCarSaved ? t('booking.checkout.savesCar') : undefined}
+          hint={willSaveCar ? t('booking.checkout.savesCar') : undefined}
           options={options.filter(({ value }) => !isCarFixed || value === vehicleId)}
           value={vehicleId}
           onChange={(id) => form.setValue('vehicleId', id)}
         />
       )}
-      {!work.vehicle && (
-        <Button
-          label={t('garage.add')}
-          icon="plus"
-          variant="secondary"
-          size="small"
-          onPress={() => navigation.navigate('Vehicle', {})}
-        />
-      )}
+      {!work.vehicle && <AddCarButton variant="secondary" size="small" />}
     </>
   );
 }

@@ -4,12 +4,15 @@ import type { Action } from '@/src/hooks/useAction';
 import { useFormat } from '@/src/i18n/useFormat';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { AddCarButton } from './AddCarButton';
 import { CheckoutRefusal } from './CheckoutRefusal';
 import type { CheckoutForm } from './useCheckoutForm';
 
 /** Keeps the time, place and total that a tap will book in view, wherever the form is scrolled. */
 export function CheckoutFooter({
   params,
+  preview,
+  vehicleId,
   installPlace,
   slots,
   slotStart,
@@ -18,6 +21,16 @@ export function CheckoutFooter({
 }: CheckoutForm & { submit: Action }): ReactNode {
   const { t } = useTranslation();
   const { formatInstant, formatMoney } = useFormat();
+  if (vehicleId === null && preview.work.vehicle === null) {
+    return (
+      <>
+        <AppText variant="detail" className="text-center">
+          {t('booking.errors.vehicleRequired')}
+        </AppText>
+        <AddCarButton />
+      </>
+    );
+  }
   return (
     <>
       <CheckoutRefusal error={submit.error} params={params} />

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { readBookingItem, type CheckoutValues } from '@/domain/bookings/checkout-form';
 import type { CallInput } from '@/domain/calls';
-import { DomainError, hasErrorCode } from '@/domain/common/domain-error';
+import { DomainError } from '@/domain/common/domain-error';
 import { callServer } from '@/src/api/call-server';
-import { UNREACHABLE_CODE } from '@/src/api/errors';
 import { refreshCall } from '@/src/api/query-client';
 import type { Action } from '@/src/hooks/useAction';
 import { useFormAction } from '@/src/hooks/useZodForm';
@@ -14,6 +13,16 @@ import type { CheckoutForm } from './useCheckoutForm';
 type BookingInput = CallInput<'createBooking'>;
 
 const CALLS_SHOWING_TERMS = ['previewBooking', 'listSlots', 'searchTires'] as const;
+
+interface BookingCallbacks {
+  onBooked: (jobId: string) => void;
+  /** The card is missing or was refused. */
+  onCardError: () => void;
+}
+
+function isCardError({ code }: DomainError): boolean {
+  return code === 'booking.errors.cardRequired' || code.startsWith('payments.');
+}
 
 async function resolvePlace({
   installPlace,
@@ -50,20 +59,24 @@ async function createBookingInput(
 
 export function useSubmitBooking(
   checkout: CheckoutForm,
-  onBooked: (jobId: string) => void,
+  { onBooked, onCardError }: BookingCallbacks,
 ): Action {
   // One key for every attempt, so that a retry after a lost reply finds the same job.
   const [key] = useState(createId);
+
+  async function handleRefusal(error: DomainError): Promise<void> {
+    if (isCardError(error)) return onCardError();
+    // The price, slots or stock on screen are out of date.
+    if (error.code.startsWith('booking.')) await Promise.all(CALLS_SHOWING_TERMS.map(refreshCall));
+  }
+
   return useFormAction(checkout.form, async (values) => {
-    const input = await createBookingInput(checkout, values);
     try {
+      const input = await createBookingInput(checkout, values);
       const { jobId } = await callServer('createBooking', { ...input, key });
       onBooked(jobId);
     } catch (error) {
-      // After a refusal, the price, slots or stock on screen may be out of date.
-      if (!hasErrorCode(error, UNREACHABLE_CODE)) {
-        await Promise.all(CALLS_SHOWING_TERMS.map(refreshCall));
-      }
+      if (error instanceof DomainError) await handleRefusal(error);
       throw error;
     }
   });
