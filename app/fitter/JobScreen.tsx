@@ -22,7 +22,7 @@ import { SyncBanner } from '@/src/components/offline/SyncBanner';
 import { SyncIndicator } from '@/src/components/offline/SyncIndicator';
 import { ShopPaymentPanel } from '@/src/components/payments/ShopPaymentPanel';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
-import { useSeenNotices } from '@/src/hooks/useNotices';
+import { useSeenTarget } from '@/src/hooks/useNotices';
 import { useFormat } from '@/src/i18n/useFormat';
 import { useFitterJob } from '@/src/offline/useFitterJobs';
 import { useEditAuthor } from '@/src/offline/useOutbox';
@@ -87,7 +87,7 @@ export function JobView({ jobId, onOpenJob }: JobViewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const job = useFitterJob(jobId);
-  useSeenNotices((notice) => notice.kind !== 'message' && notice.targetId === jobId);
+  useSeenTarget('job', jobId);
   const navigateToJob = (id: string): void => navigation.navigate('Job', { jobId: id });
   return (
     <LoadedScreen source={job} title={t('fitter.job.title')}>

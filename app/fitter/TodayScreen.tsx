@@ -37,7 +37,7 @@ export function TodayScreen(): ReactNode {
         header={
           jobs && plan && <DayOverview jobs={jobs} plan={plan} now={now} onOpenJob={openDetail} />
         }
-        // With saved jobs to show, an outage is the banner's news and not an error.
+        // While saved jobs are shown, the banner reports an outage instead of an error alert.
         source={{ data: plan && listDayRows(plan), error: plan && isOffline ? null : error, retry }}
         getKey={(row) => row.key}
         getItemType={(row) => row.type}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { KIND_BY_CATEGORY, type RequestCategory } from '../requests/categories';
+import { needsWheelLockKey } from '../bookings/wheel-locks';
 import { getAnswerSchema, MAX_DOT_NUMBERS, WHEELS } from './answers';
 import type { Job } from './job';
 import type { JobChange } from './job-edit';
@@ -10,9 +10,7 @@ export type JobFormId = (typeof JOB_FORM_IDS)[number];
 
 export type FormAnswers = Record<string, string>;
 
-const WHEEL_OFF_CATEGORIES: RequestCategory[] = ['brakes', 'steering_suspension'];
-
-/** A quoted tire job lists no tires, so it is asked for a full set. */
+/** A tire job booked from a service page lists no tires, so it is asked for a full set. */
 function countNewTires(job: Job): number {
   const bookedCount = job.tires.reduce((total, tire) => total + tire.quantity, 0);
   if (bookedCount > 0) return Math.min(bookedCount, MAX_DOT_NUMBERS);
@@ -26,11 +24,8 @@ export function listFormKeys(job: Job, formId: JobFormId): string[] {
     case 'sidewall':
       if (tireCount === 0) return [];
       return job.vehicle.rearTireSize ? ['sidewallSize', 'rearSidewallSize'] : ['sidewallSize'];
-    case 'wheelLock': {
-      const removesWheels =
-        KIND_BY_CATEGORY[job.category] === 'tire' || WHEEL_OFF_CATEGORIES.includes(job.category);
-      return removesWheels ? ['wheelLockConsent', 'wheelLockSignature'] : [];
-    }
+    case 'wheelLock':
+      return needsWheelLockKey(job.category) ? ['wheelLockConsent', 'wheelLockSignature'] : [];
     case 'dotNumbers':
       return Array.from({ length: tireCount }, (_, index) => `dotNumber_${index + 1}`);
     case 'readings':

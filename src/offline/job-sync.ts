@@ -7,7 +7,7 @@ import { reportError } from '../services/crash-reports';
 import { keepNewestCopies } from './keep-newest-copies';
 import type { Outbox } from './outbox';
 import { listWaitingJobIds } from './outbox-entry';
-import { restoreSavedJobs, saveJobs, useSavedJobs, type JobsOwner } from './saved-jobs';
+import { readSavedJobs, saveJobs, useSavedJobs, type JobsOwner } from './saved-jobs';
 
 /** Keeps a member's saved jobs current, and tells the outbox what became of its edits. */
 class JobSync {
@@ -34,6 +34,11 @@ class JobSync {
     this.isStopped = true;
     this.stopOutboxWatch();
     this.listeners.forEach((stopListener) => stopListener());
+  }
+
+  async restoreJobs(): Promise<void> {
+    const savedJobs = await readSavedJobs(this.owner);
+    if (!this.isStopped) useSavedJobs.setState(({ jobs }) => ({ jobs: jobs ?? savedJobs }));
   }
 
   async refresh(): Promise<void> {
@@ -102,7 +107,7 @@ let currentSync: JobSync | null = null;
 export function startJobSync(owner: JobsOwner, outbox: Outbox): Unsubscribe {
   const sync = new JobSync(owner, outbox);
   currentSync = sync;
-  restoreSavedJobs(owner).catch(reportError);
+  sync.restoreJobs().catch(reportError);
   void sync.refresh();
   return () => {
     sync.stop();

@@ -68,9 +68,15 @@ export class Outbox {
     });
   }
 
-  queuePhoto(job: Job, photo: LocalPhoto, stage: PhotoStage): Promise<void> {
+  /** Takes over the photo's files, and deletes them if the entry cannot be stored. */
+  async queuePhoto(job: Job, photo: LocalPhoto, stage: PhotoStage): Promise<void> {
     const fields = { jobId: job.id, jobReference: job.reference, photo, stage };
-    return this.queueEntries(() => [{ ...this.createBaseEntry(), kind: 'photo', ...fields }]);
+    try {
+      await this.queueEntries(() => [{ ...this.createBaseEntry(), kind: 'photo', ...fields }]);
+    } catch (error) {
+      await this.services.deletePhoto(photo).catch(this.services.reportError);
+      throw error;
+    }
   }
 
   queueMessage(threadId: string, body: string): Promise<void> {

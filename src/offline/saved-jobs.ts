@@ -28,11 +28,10 @@ const INITIAL_STATE: SavedJobsState = { jobs: undefined, error: null, isStorageF
 
 export const useSavedJobs = create<SavedJobsState>(() => INITIAL_STATE);
 
-export async function restoreSavedJobs({ uid, shopId }: JobsOwner): Promise<void> {
+export async function readSavedJobs({ uid, shopId }: JobsOwner): Promise<Job[] | undefined> {
   const json = await AsyncStorage.getItem(STORAGE_KEY);
   const stored = json ? (JSON.parse(json) as StoredJobs) : null;
-  if (stored?.uid !== uid || stored.shopId !== shopId) return;
-  useSavedJobs.setState(({ jobs }) => ({ jobs: jobs ?? stored.jobs }));
+  return stored?.uid === uid && stored.shopId === shopId ? stored.jobs : undefined;
 }
 
 /** Shows `jobs`, and stores those that are due soon or have unsent work for an offline start. */
