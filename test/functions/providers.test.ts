@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { buildProfile } from '@/dev/sample-data/build-records';
 import { insertShop } from '@/dev/sample-data/insert-records';
+import { getBlocksPath } from '@/domain/moderation/block';
+import { getPartyKey } from '@/domain/moderation/party';
 import { createTestServer } from '../support/server';
 
 async function findNames(server, zip) {
@@ -29,6 +31,19 @@ test('omits a shop that is suspended or cannot be paid', async () => {
   await insertShop(server.context, { name: 'Card only', payOnDayAllowed: false });
   await insertShop(server.context, { name: 'Suspended', suspended: true });
   expect(await findNames(server, '78745')).toEqual(['Cash']);
+});
+
+test('omits a shop that the driver blocked', async () => {
+  const server = createTestServer();
+  const customer = buildProfile();
+  const { shop } = await insertShop(server.context);
+  const owner = { type: 'user', id: customer.id };
+  const target = { type: 'shop', id: shop.id };
+  await server.context.db
+    .doc(`${getBlocksPath(owner)}/${getPartyKey(target)}`)
+    .set({ owner, target, partyKeys: [owner, target].map(getPartyKey), at: server.clock.now });
+  const { providers } = await server.call(customer, 'findProviders', { zip: '78745' });
+  expect(providers).toEqual([]);
 });
 
 test('reports a ZIP that does not exist', async () => {

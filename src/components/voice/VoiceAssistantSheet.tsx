@@ -58,7 +58,8 @@ export function VoiceAssistantSheet({
       onClose={onClose}
     >
       <VoiceResponse dialog={dialog} />
-      <VoiceChoices dialog={dialog} />
+      {/* The transcript takes their room, so that the held button stays on a small screen. */}
+      {!speech.isListening && <VoiceChoices dialog={dialog} />}
       <View className="flex-row gap-2">
         <TextField
           label={fieldLabel}
