@@ -12,12 +12,13 @@ import { RequestDetails } from '@/src/components/requests/RequestDetails';
 import { RequestStatusAlert } from '@/src/components/requests/RequestStatusAlert';
 import { RequestTimeline } from '@/src/components/requests/RequestTimeline';
 import { ResendButtons } from '@/src/components/requests/ResendButtons';
-import { Alert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
 import { ConfirmButton } from '@/src/components/ui/Confirm';
+import { Pill } from '@/src/components/ui/Pill';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { useLiveDocument } from '@/src/hooks/useLive';
+import { useSeenNotices } from '@/src/hooks/useNotices';
 import { useNow } from '@/src/hooks/useNow';
 
 function RequestContent({ request }: { request: Request }): ReactNode {
@@ -46,10 +47,12 @@ function RequestContent({ request }: { request: Request }): ReactNode {
         )
       }
     >
-      {isLive && request.urgent && <Alert tone="danger" message={t('assistant.unsafe')} />}
+      {isLive && request.urgent && (
+        <Pill icon="alert-triangle" tone="danger" label={t('leads.urgent')} />
+      )}
       <RequestStatusAlert request={request} status={status} />
       <PhotoUploadStatus requestId={request.id} />
-      {request.firstQuotedAt !== null && <QuoteList request={request} now={now} />}
+      <QuoteList request={request} now={now} />
       {isLive && <RecipientList request={request} now={now} />}
       <RequestTimeline request={request} status={status} />
       <Section title={t('requests.details.title')}>
@@ -71,6 +74,7 @@ function RequestContent({ request }: { request: Request }): ReactNode {
 export function RequestView({ requestId }: { requestId: string }): ReactNode {
   const { t } = useTranslation();
   const request = useLiveDocument(REQUESTS_PATH, requestId);
+  useSeenNotices(({ kind, targetId }) => kind !== 'message' && targetId === requestId);
   return (
     <LoadedScreen source={request} title={t('requests.title')}>
       {(data) => <RequestContent request={data} />}

@@ -18,6 +18,7 @@ import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { showToast } from '@/src/components/ui/Toast';
 import { useLiveDocument } from '@/src/hooks/useLive';
+import { useSeenNotices } from '@/src/hooks/useNotices';
 import { useQuoteEditor } from '@/src/hooks/useQuoteEditor';
 
 function LeadContent({ lead }: { lead: Lead }): ReactNode {
@@ -31,7 +32,6 @@ function LeadContent({ lead }: { lead: Lead }): ReactNode {
     <Screen
       eyebrow={t(`leads.status.${status}`)}
       title={t(`common.category.${lead.category}`)}
-      hasUnsavedChanges={editor.hasUnsavedChanges}
       footer={
         jobId ? (
           <Button
@@ -82,6 +82,7 @@ function LeadContent({ lead }: { lead: Lead }): ReactNode {
 export function LeadView({ requestId }: { requestId: string }): ReactNode {
   const { t } = useTranslation();
   const lead = useLiveDocument(getLeadsPath(useShopId()), requestId);
+  useSeenNotices(({ kind, targetId }) => kind !== 'message' && targetId === requestId);
   return (
     <LoadedScreen source={lead} title={t('leads.title')}>
       {(data) => <LeadContent lead={data} />}

@@ -9,6 +9,7 @@ import {
   type AssistantStep,
   type AssistantSummary,
   type AssistantTurn,
+  type QuestionId,
 } from './summary';
 import { triageEvidence } from './triage-text';
 
@@ -16,6 +17,8 @@ export interface AssistantTurnInput {
   /** Everything that the driver has typed or dictated, oldest first. */
   messages: readonly string[];
   answers: AssistantAnswers;
+  /** Follow-ups that the driver answered in their own words, which are among `messages`. */
+  typedQuestionIds?: readonly QuestionId[];
   chosenCategory?: RequestCategory | null;
   language: Language;
 }
@@ -24,6 +27,7 @@ export interface AssistantTurnInput {
 export function runAssistantTurn({
   messages,
   answers,
+  typedQuestionIds = [],
   chosenCategory,
   language,
 }: AssistantTurnInput): AssistantTurn {
@@ -35,7 +39,7 @@ export function runAssistantTurn({
     answers,
   };
   const isCategorySettled = Boolean(chosenCategory) || isConfident;
-  const questionId = selectFollowUp(evidence, summary, isCategorySettled);
+  const questionId = selectFollowUp(evidence, summary, isCategorySettled, typedQuestionIds);
 
   let nextStep: AssistantStep = { type: 'confirm' };
   if (questionId)

@@ -187,8 +187,10 @@ export function selectFollowUp(
   evidence: Evidence,
   summary: AssistantSummary,
   isCategorySettled: boolean,
+  typedQuestionIds: readonly QuestionId[],
 ): QuestionId | null {
-  if (Object.keys(summary.answers).length >= MAX_FOLLOW_UPS) return null;
+  const askedQuestionIds = new Set([...Object.keys(summary.answers), ...typedQuestionIds]);
+  if (askedQuestionIds.size >= MAX_FOLLOW_UPS) return null;
   const followUp = FOLLOW_UPS.find(({ questionId, categories, triggers, answeredBy }) => {
     // While the category is a guess, only a symptom in the text justifies a question.
     if (!isCategorySettled && !triggers) return false;
@@ -198,7 +200,7 @@ export function selectFollowUp(
       return false;
     if (questionId === 'tire_quantity' && findTireQuantity(evidence) !== null) return false;
     if (summary.symptoms.some((symptom) => answeredBy.includes(symptom))) return false;
-    return !summary.answers[questionId] && !isMentioned(evidence, answeredBy);
+    return !askedQuestionIds.has(questionId) && !isMentioned(evidence, answeredBy);
   });
   return followUp?.questionId ?? null;
 }

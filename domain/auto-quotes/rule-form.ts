@@ -4,9 +4,9 @@ import { amountSchema, formatAmountInput } from '../common/amount';
 import { normalizeDigits } from '../common/normalize-digits';
 import { allowBlank } from '../common/schemas';
 import { convertKmToMiles, convertMilesToKm } from '../geo/distance';
-import { categorySchema, durationMinSchema, guaranteeMonthsSchema } from '../providers/work-terms';
+import { categorySchema } from '../providers/work-terms';
 import { KIND_BY_CATEGORY, type RequestCategory } from '../requests/categories';
-import { DEFAULT_WORK_TERMS, quotedCentsSchema } from '../requests/quote-form';
+import { DEFAULT_WORK_TERMS, quotedCentsSchema, quoteTermsSchema } from '../requests/quote-form';
 import { DEFAULT_RADIUS_MILES, formatZipList, zipListSchema } from '../shops/coverage';
 import { ANY_SIZE_PATTERN, sizePatternSchema } from '../tires/size-pattern';
 import type { RuleTerms } from './rule';
@@ -41,8 +41,7 @@ const ruleFieldsSchema = z
       0,
     ),
     maxMiles: milesSchema,
-    durationMin: durationMinSchema,
-    guaranteeMonths: guaranteeMonthsSchema,
+    ...quoteTermsSchema.pick({ durationMin: true, guaranteeMonths: true, note: true }).shape,
   })
   .transform(({ basePrice, perMilePrice, maxMiles, ...terms }): RuleTerms => ({
     ...terms,
@@ -82,5 +81,6 @@ export function getRuleFormValues(terms: RuleTerms | null): RuleFormValues {
     maxMiles: String(Math.round(convertKmToMiles(terms.maxKm))),
     durationMin: terms.durationMin,
     guaranteeMonths: terms.guaranteeMonths,
+    note: terms.note,
   };
 }

@@ -16,6 +16,8 @@ export interface RuleTerms {
   maxKm: number;
   durationMin: number;
   guaranteeMonths: number;
+  /** What the price covers. It may be empty. */
+  note: string;
 }
 
 export interface AutoQuoteRule extends RuleTerms {
@@ -48,6 +50,7 @@ export function serializeTerms(terms: RuleTerms): string {
     terms.maxKm,
     terms.durationMin,
     terms.guaranteeMonths,
+    terms.note,
   ]);
 }
 

@@ -11,19 +11,24 @@ export type ConversationEntry =
 interface ConversationDigest {
   transcript: string;
   answers: AssistantAnswers;
+  typedQuestionIds: QuestionId[];
   chosenCategory: RequestCategory | null;
 }
 
 export function digestConversation(entries: ConversationEntry[]): ConversationDigest {
-  const texts: string[] = [];
+  const messages = entries.filter((entry) => entry.type === 'message');
   const answers: AssistantAnswers = {};
   let chosenCategory: RequestCategory | null = null;
   for (const entry of entries) {
-    if (entry.type === 'message') texts.push(entry.text);
-    else if (entry.type === 'answer') answers[entry.questionId] = entry.answerId;
-    else chosenCategory = entry.category;
+    if (entry.type === 'answer') answers[entry.questionId] = entry.answerId;
+    if (entry.type === 'category') chosenCategory = entry.category;
   }
-  return { transcript: texts.join('\n'), answers, chosenCategory };
+  return {
+    transcript: messages.map(({ text }) => text).join('\n'),
+    answers,
+    typedQuestionIds: messages.flatMap(({ questionId }) => questionId ?? []),
+    chosenCategory,
+  };
 }
 
 /** Returns how many characters the next message may have. */

@@ -46,15 +46,17 @@ export function getRequestFormValues(
   const vehicle = selectVehicle(draft, sources);
   const sizeLists = [findTireSizes(transcript), vehicle ? listVehicleTireSizes(vehicle) : []];
   const sizes = sizeLists.find((list) => list.length > 0) ?? [''];
+  const findings = sources.turn?.summary ?? EMPTY_SUMMARY;
+  const needsMobileVisit = findings.urgent || findings.symptoms.includes('no_start');
   return {
-    ...(sources.turn?.summary ?? EMPTY_SUMMARY),
+    ...findings,
     requestId: draft.requestId,
     summary: transcript.slice(0, MAX_MESSAGE_LENGTH),
     transcript,
     tires: createRequestedTires(sizes, sources.turn?.tireQuantity ?? null),
     unsavedVehicle: { year: '', make: '', model: '' },
     zip: sources.savedZip ?? '',
-    installPlace: 'shop',
+    installPlace: needsMobileVisit ? 'home' : 'shop',
     targetShopId: null,
     ...draft.overrides,
     vehicleId: vehicle?.id ?? null,

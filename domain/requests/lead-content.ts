@@ -1,5 +1,4 @@
-import { getFirstName } from '../account/profile';
-import { maskContacts } from '../chat/mask-contacts';
+import { getMaskedFirstName, maskContacts } from '../chat/mask-contacts';
 import type { Instant } from '../common/time';
 import { getDrivingKm } from '../geo/distance';
 import type { Shop } from '../shops/shop';
@@ -35,7 +34,7 @@ function maskVehicle({
 /** Masking is the costly part of a lead, so a fan-out does it once for all shops. */
 export function maskRequestContent(request: Request): MaskedContent {
   return {
-    customerFirstName: getFirstName(maskContacts(request.customerName)),
+    customerFirstName: getMaskedFirstName(request.customerName),
     summary: maskContacts(request.summary),
     transcript: maskContacts(request.transcript),
     tires: request.tires.map(({ tireSize, quantity }) => ({

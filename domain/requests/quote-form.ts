@@ -7,7 +7,7 @@ import type { Quote } from './quote';
 
 const MAX_NOTE_LENGTH = 300;
 
-export const DEFAULT_WORK_TERMS = { durationMin: 60, guaranteeMonths: 12 };
+export const DEFAULT_WORK_TERMS = { durationMin: 60, guaranteeMonths: 12, note: '' };
 
 export const quotedCentsSchema = centsSchema.min(1, 'leads.form.priceRequired');
 
@@ -28,7 +28,7 @@ export type QuoteFormValues = z.input<typeof quoteFormSchema>;
 
 /** Starts from the shop's earlier quote, where it has one. */
 export function getQuoteFormValues(quote: Quote | null, now: Instant): QuoteFormValues {
-  if (!quote) return { ...DEFAULT_WORK_TERMS, priceCents: '', slotStart: null, note: '' };
+  if (!quote) return { ...DEFAULT_WORK_TERMS, priceCents: '', slotStart: null };
   return {
     priceCents: formatAmountInput(quote.priceCents),
     durationMin: quote.durationMin,

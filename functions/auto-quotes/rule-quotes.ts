@@ -2,6 +2,7 @@ import { evaluateRule, selectRule, type RuleSubject } from '@/domain/auto-quotes
 import { queryEnabledRules } from '@/domain/auto-quotes/queries';
 import type { AutoQuoteRule } from '@/domain/auto-quotes/rule';
 import type { RuleOutcome } from '@/domain/auto-quotes/rule-test';
+import { maskContacts } from '@/domain/chat/mask-contacts';
 import { getDrivingKm } from '@/domain/geo/distance';
 import { createQuote, type Quote } from '@/domain/requests/quote';
 import { findShopMismatch } from '@/domain/requests/recipients';
@@ -50,7 +51,7 @@ async function createRuleQuote(
     slotStart: outcome.slotStart,
     durationMin: rule.durationMin,
     guaranteeMonths: rule.guaranteeMonths,
-    note: '',
+    note: maskContacts(rule.note),
     source: 'rule',
     sentAt: context.getNow(),
   });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { hasErrorCode } from '@/domain/common/domain-error';
 import { canQuoteLead, type Lead } from '@/domain/requests/lead';
@@ -17,19 +17,30 @@ export interface QuoteEditor {
   control: Control<QuoteFormValues, unknown, QuoteTerms>;
   /** True for a new lead, and for another while its quote is being revised. */
   isEditing: boolean;
-  hasUnsavedChanges: boolean;
   startEditing: () => void;
   stopEditing: () => void;
   send: Action;
 }
 
+// A tablet swaps leads without a navigation that could ask first, so unsent forms are kept.
+const unsentValuesByLead = new Map<string, QuoteFormValues>();
+
 export function useQuoteEditor(lead: Lead, onSent: () => void): QuoteEditor {
-  const [initialValues] = useState(() => getQuoteFormValues(lead.quote, Date.now()));
+  const leadKey = `${lead.shopId} ${lead.id}`;
+  const [initialValues] = useState(
+    () => unsentValuesByLead.get(leadKey) ?? getQuoteFormValues(lead.quote, Date.now()),
+  );
   const form = useZodForm(quoteFormSchema, initialValues);
-  const [isRevising, setIsRevising] = useState(false);
+  const [isRevising, setIsRevising] = useState(() => unsentValuesByLead.has(leadKey));
   const { isDirty } = form.formState;
   // A colleague's quote does not close a form that is half filled in.
   const isEditing = canQuoteLead(lead) && (lead.status === 'open' || isRevising || isDirty);
+
+  const keepUnsentValues = useEffectEvent(() => {
+    if (isDirty || isRevising) unsentValuesByLead.set(leadKey, form.getValues());
+    else unsentValuesByLead.delete(leadKey);
+  });
+  useEffect(() => () => keepUnsentValues(), []);
 
   const send = useFormAction(form, async (terms) => {
     try {
@@ -55,7 +66,6 @@ export function useQuoteEditor(lead: Lead, onSent: () => void): QuoteEditor {
   return {
     control: form.control,
     isEditing,
-    hasUnsavedChanges: isEditing && isDirty,
     startEditing: () => setRevising(true),
     stopEditing: () => setRevising(false),
     send,

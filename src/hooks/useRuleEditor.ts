@@ -30,6 +30,12 @@ export function useRuleEditor(key: RuleKey, rule: AutoQuoteRule | null): RuleEdi
   const { isDirty } = form.formState;
 
   async function saveRule(onSaved: () => unknown): Promise<void> {
+    // An untouched form must not switch the rule off, or undo another admin's edit.
+    if (rule && !isDirty) {
+      form.reset(getRuleFormValues(rule));
+      await onSaved();
+      return;
+    }
     await form.handleSubmit(async (terms) => {
       await (rule ? updateRule(rule, terms) : addRule(key, terms));
       form.reset(getRuleFormValues(terms));

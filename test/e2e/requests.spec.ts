@@ -62,7 +62,7 @@ test('acceptance 4: a request by voice with two photos reaches the covering shop
   await addPhotos(page, 2);
   await expectNoAxeViolations(page);
   await pressButton(page, 'Review request');
-  await expect(findText(page, '1 shop will get this request.')).toBeVisible();
+  await expect(findText(page, 'At home · 78745 · Goes to 1 shop')).toBeVisible();
   await expectNoAxeViolations(page);
   await pressButton(page, 'Send request');
   await expect(findText(page, 'Waiting for quotes')).toBeVisible();
@@ -251,4 +251,29 @@ test('a customer with no car and no microphone types a request, and its draft su
   expect(await server.readCollection('requests')).toMatchObject([
     { summary: 'It just feels off', category: 'other', vehicle: { make: 'Toyota' } },
   ]);
+});
+
+test('an expired request is sent again, and its shop keeps a half-written quote and then passes', async ({
+  openApp,
+  server,
+}) => {
+  const { customer } = await insertCustomer(server.context);
+  const { admin } = await insertShop(server.context);
+  await sendRequest(server, customer, { category: 'inspection', summary: 'Yearly check' });
+  const requestId = await sendRequest(server, customer);
+  await server.context.db.doc(`requests/${requestId}`).update({ expiresAt: 0, nextLapseAt: 0 });
+  const page = await openApp(customer, { path: `/requests/${requestId}` });
+  await pressButton(page, 'Send again');
+  await expect(findText(page, 'No quote yet')).toBeVisible();
+
+  const tabletPage = await openApp(admin, {
+    path: '/leads',
+    viewport: { width: 1024, height: 768 },
+  });
+  await fillField(tabletPage, 'Total price ($)', '260');
+  await pressButton(tabletPage, /Inspection/);
+  await pressButton(tabletPage, /Brakes/);
+  await expect(tabletPage.getByRole('textbox', { name: 'Total price ($)' })).toHaveValue('260');
+  await pressButton(tabletPage, 'Pass');
+  await expect(findText(page, 'No shop that got this request can take the job.')).toBeVisible();
 });

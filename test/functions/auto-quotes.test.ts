@@ -51,7 +51,12 @@ test('a request gets the price and slot that the test of its text showed', async
   });
   expect(outcome.priceCents - outcome.travelCents).toBe(30_000);
   expect(quotes).toMatchObject([
-    { source: 'rule', priceCents: outcome.priceCents, slotStart: outcome.slotStart },
+    {
+      source: 'rule',
+      note: 'Front pads',
+      priceCents: outcome.priceCents,
+      slotStart: outcome.slotStart,
+    },
   ]);
 });
 

@@ -65,6 +65,7 @@ export async function insertRule({ db }, shopId, { isTested = true, ...overrides
     maxKm: 40,
     durationMin: 60,
     guaranteeMonths: 12,
+    note: 'Front pads',
     enabled: isTested,
     ...overrides,
   };

@@ -7,6 +7,7 @@ import { hasConversation, undoLastEntry } from '@/domain/requests/draft';
 import { COLUMN_CLASSES } from '@/src/constants/theme';
 import type { Loadable } from '@/src/hooks/loadable';
 import type { DraftEditor } from '@/src/hooks/useRequestDraft';
+import { Bubble } from '../chat/Bubble';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { FindingsList } from '../requests/FindingsList';
 import { Alert } from '../ui/Alert';
@@ -15,7 +16,6 @@ import { IconButton } from '../ui/IconButton';
 import { Loaded } from '../ui/Loaded';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { AssistantBubble } from './AssistantBubble';
 import { AssistantComposer } from './AssistantComposer';
 import { AssistantPrompt } from './AssistantPrompt';
 import { ConversationHistory } from './ConversationHistory';
@@ -70,10 +70,21 @@ export function AssistantChat({
   const { draft, updateDraft } = editor;
   const hasEntries = draft.entries.length > 0;
   const step = turn.data?.nextStep;
-  const questionId = step?.type === 'question' ? step.questionId : null;
 
   function addEntry(entry: ConversationEntry): void {
     updateDraft(({ entries }) => ({ entries: [...entries, entry] }));
+  }
+
+  function sendMessage(text: string): void {
+    if (step?.type !== 'question') return addEntry({ type: 'message', questionId: null, text });
+    // Typing or saying an offered answer is the same as tapping it.
+    const { questionId, answerIds } = step;
+    const answerId = answerIds.find(
+      (id) => t(`triage.answers.${id}`).toLowerCase() === text.toLowerCase(),
+    );
+    addEntry(
+      answerId ? { type: 'answer', questionId, answerId } : { type: 'message', questionId, text },
+    );
   }
 
   function scrollToLatest(): void {
@@ -94,12 +105,7 @@ export function AssistantChat({
           {hasConversation(draft) && <RestartButton onRestart={editor.restartDraft} />}
         </>
       }
-      footer={
-        <AssistantComposer
-          editor={editor}
-          onSend={(text) => addEntry({ type: 'message', questionId, text })}
-        />
-      }
+      footer={<AssistantComposer editor={editor} onSend={sendMessage} />}
     >
       <ScrollView
         ref={scrollView}
@@ -111,7 +117,7 @@ export function AssistantChat({
         <View className={`gap-3 pb-4 pt-1 ${COLUMN_CLASSES}`}>
           <ScreenHeader eyebrow={t('assistant.eyebrow')} title={t('assistant.title')} />
           {hasEntries ? (
-            <AssistantBubble text={t('assistant.greeting')} />
+            <Bubble variant="other" text={t('assistant.greeting')} />
           ) : (
             <AssistantPrompt step={null} onReply={addEntry} />
           )}

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { AssistantStep } from '@/domain/assistant/summary';
 import type { ConversationEntry } from '@/domain/requests/conversation';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { Bubble } from '../chat/Bubble';
 import { Chip } from '../ui/Chips';
-import { AssistantBubble } from './AssistantBubble';
 
 const EXAMPLES = ['brakes', 'start', 'flat', 'oil'] as const;
 
@@ -58,7 +58,7 @@ export function AssistantPrompt({ step, onReply }: AssistantPromptProps): ReactN
   useAnnouncement(text);
   return (
     <>
-      <AssistantBubble text={text} />
+      <Bubble variant="other" text={text} />
       {replies.length > 0 && (
         <View role="group" aria-label={text} className="flex-row flex-wrap gap-2">
           {replies.map(({ label, entry }) => (

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConversationEntry } from '@/domain/requests/conversation';
-import { AssistantBubble } from './AssistantBubble';
+import { Bubble } from '../chat/Bubble';
 
 /** Each of the customer's replies, under the question that it answered. */
 export function ConversationHistory({ entries }: { entries: ConversationEntry[] }): ReactNode {
@@ -21,8 +21,8 @@ export function ConversationHistory({ entries }: { entries: ConversationEntry[] 
     const questionText = getQuestionText(entry);
     return (
       <Fragment key={index}>
-        {questionText ? <AssistantBubble text={questionText} /> : null}
-        <AssistantBubble text={getReplyText(entry)} isOwn />
+        {questionText ? <Bubble variant="other" text={questionText} /> : null}
+        <Bubble variant="own" text={getReplyText(entry)} />
       </Fragment>
     );
   });

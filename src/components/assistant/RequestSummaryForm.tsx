@@ -9,12 +9,14 @@ import { Alert, ErrorAlert } from '../ui/Alert';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormFields';
 import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
 import { CategoryField } from '../work-terms/CategoryField';
 import { DraftPhotoPicker } from './DraftPhotoPicker';
+import { RecipientPreview } from './RecipientPreview';
 import { RequestedTireFields } from './RequestedTireFields';
 import { RequestVehicleFields } from './RequestVehicleFields';
 import { RestartButton } from './RestartButton';
-import { RecipientCount, RoutingFields } from './RoutingFields';
+import { RoutingFields } from './RoutingFields';
 import { SymptomFields } from './SymptomFields';
 
 /** The editable summary, which sends the request. */
@@ -43,7 +45,7 @@ export function RequestSummaryForm({
       actions={turn && <RestartButton onRestart={editor.restartDraft} />}
       footer={
         <>
-          {send.error ? <ErrorAlert error={send.error} /> : <RecipientCount control={control} />}
+          {send.error ? <ErrorAlert error={send.error} /> : <RecipientPreview control={control} />}
           <Button
             label={t('assistant.summary.send')}
             icon="send"
@@ -60,12 +62,15 @@ export function RequestSummaryForm({
         control={control}
         name="summary"
         label={t(isForNewTires ? 'assistant.summary.notes' : 'assistant.summary.description')}
+        hint={turn ? t('assistant.summary.transcriptHint') : undefined}
         multiline
       />
       {turn && <SymptomFields control={control} foundFaultCodes={turn.summary.faultCodes} />}
-      <DraftPhotoPicker editor={editor} />
       <RequestVehicleFields form={form} vehicles={sources.vehicles} />
       <RoutingFields form={form} />
+      <Section title={t('photos.title')}>
+        <DraftPhotoPicker editor={editor} />
+      </Section>
     </Screen>
   );
 }

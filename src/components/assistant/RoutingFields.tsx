@@ -1,17 +1,12 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { requestRoutingSchema } from '@/domain/requests/request-form';
 import { SHOPS_PATH, type InstallPlace } from '@/domain/shops/shop';
 import { useProfile } from '@/src/auth/useSession';
-import { useCallQuery } from '@/src/hooks/useCallQuery';
 import { useLiveDocument } from '@/src/hooks/useLive';
 import type { RequestForm } from '@/src/hooks/useRequestForm';
 import { useShortlistedShops } from '@/src/hooks/useShortlist';
-import { describeError } from '@/src/i18n/error-messages';
 import { PlaceChips } from '../bookings/PlaceChips';
-import { Alert } from '../ui/Alert';
-import { AppText } from '../ui/AppText';
 import { FormRadioChips, FormTextField } from '../ui/FormFields';
 import { Section } from '../ui/Section';
 
@@ -71,19 +66,5 @@ export function RoutingFields({ form }: { form: RequestForm }): ReactNode {
       />
       <TargetShopField form={form} />
     </Section>
-  );
-}
-
-/** Says how many shops the form would reach, or why none, before it is sent. */
-export function RecipientCount({ control }: { control: RequestForm['control'] }): ReactNode {
-  const { t } = useTranslation();
-  const routing = requestRoutingSchema.safeParse(useWatch({ control }));
-  const { data, error } = useCallQuery('countRecipients', routing.data ?? null);
-  if (error) return <Alert tone="warning" message={describeError(error)} />;
-  if (!data) return null;
-  return (
-    <AppText variant="detail" tone="muted" aria-live="polite" className="text-center">
-      {t('assistant.summary.shopCount', { count: data.shopCount })}
-    </AppText>
   );
 }

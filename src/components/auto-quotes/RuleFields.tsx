@@ -36,6 +36,7 @@ export function RuleFields({
         hint={t('leads.rule.priceHint')}
         inputMode="decimal"
       />
+      <FormTextField control={control} name="note" label={t('leads.form.note')} />
       <FormTextField
         control={control}
         name="perMilePrice"

@@ -16,9 +16,9 @@ import { Touchable } from '../ui/Touchable';
 
 function TermRow({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="max-w-full flex-row items-center gap-2">
       <Icon name={icon} size={16} tone="muted" />
-      <AppText className="flex-1">{text}</AppText>
+      <AppText className="shrink">{text}</AppText>
     </View>
   );
 }
@@ -59,12 +59,13 @@ export function QuoteCard({ quote, isCheapest, isEarliest }: QuoteCardProps): Re
         {isCheapest && <Pill tone="accent" label={t('requests.quotes.lowestPrice')} />}
         {isEarliest && <Pill tone="info" label={t('requests.quotes.earliestSlot')} />}
         <ShopPills shop={shop} />
-        {quote.source === 'rule' && <Pill icon="zap" label={t('requests.quotes.instant')} />}
       </PillRow>
       <View className="gap-1">
         <TermRow icon="calendar" text={`${slot} · ${formatDuration(quote.durationMin)}`} />
-        <TermRow icon="award" text={formatGuarantee(quote.guaranteeMonths)} />
-        <TermRow icon="map-pin" text={formatDistance(quote.distanceKm)} />
+        <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+          <TermRow icon="award" text={formatGuarantee(quote.guaranteeMonths)} />
+          <TermRow icon="map-pin" text={formatDistance(quote.distanceKm)} />
+        </View>
       </View>
       {quote.note ? <AppText tone="muted">{quote.note}</AppText> : null}
       <View className="flex-row flex-wrap gap-2">

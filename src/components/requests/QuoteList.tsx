@@ -47,6 +47,7 @@ export function QuoteList({ request, now }: { request: Request; now: Instant }):
   const [sortOrder, setSortOrder] = useState<(typeof SORT_ORDERS)[number]>('price');
   const source = useLiveQuery(QUERY_BY_SORT_ORDER[sortOrder](request.id));
   const rivals = listLiveQuotes(request, now);
+  if (request.firstQuotedAt === null) return null;
 
   /** True where no live quote beats `quote` on `field` and at least one is worse. */
   function isBest(quote: Quote, field: 'priceCents' | 'slotStart'): boolean {

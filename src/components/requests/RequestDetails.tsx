@@ -47,10 +47,8 @@ export function RequestDetails({ work, town }: RequestDetailsProps): ReactNode {
             label: t('common.workKind.tire'),
             value: isTireWork ? tireTexts.map(formatCode).join(' + ') : null,
           },
-          {
-            label: t('requests.details.place'),
-            value: `${t(`common.atPlace.${work.installPlace}`)} · ${formatCode(`${town} ${work.zip}`)}`,
-          },
+          { label: t('requests.details.place'), value: t(`common.atPlace.${work.installPlace}`) },
+          { label: t('common.zip'), value: formatCode(`${work.zip} · ${town}`) },
         ]}
       />
       {hasOwnTranscript && !isTranscriptShown && (
