@@ -15,6 +15,7 @@ interface Index {
 const EXPIRING_COLLECTIONS = [
   'blockedTimes',
   'calendars',
+  'edits',
   'invites',
   'notices',
   'payLinks',
