@@ -9,7 +9,7 @@ export interface NumberFormat {
   observedSeparator?: DecimalSeparator;
 }
 
-export type StockResult = { stock: number } | { problem: 'missing' | 'invalid' | 'ambiguous' };
+type StockResult = { stock: number } | { problem: 'missing' | 'invalid' | 'ambiguous' };
 
 const BLANK_CELL = /^(?:\$? ?[-–—]*|#?n\/?a|null|nan)$/i;
 const OUT_OF_STOCK = /^(?:out(?: of stock)?|sold out|oos|no?|none|false|back ?order(?:ed)?|нет)$/i;

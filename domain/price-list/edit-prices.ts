@@ -5,7 +5,7 @@ import type { PriceListRow } from './price-list-row';
 import { getTireKey } from './tire-key';
 
 /** A price as an admin saves it. A null `stock` keeps the stored count, which jobs also change. */
-export type PriceEdit = Omit<PriceListRow, 'stock'> & { id: string; stock: number | null };
+type PriceEdit = Omit<PriceListRow, 'stock'> & { id: string; stock: number | null };
 
 function createTirePrice(row: PriceListRow, id: string, shopId: string): TirePrice {
   return { ...row, id, shopId, fittingFee: row.fittingFee ?? 0, reserved: 0 };

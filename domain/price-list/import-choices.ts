@@ -30,7 +30,7 @@ export const importChoicesSchema = z
 
 export type ImportChoices = z.output<typeof importChoicesSchema>;
 
-export interface SheetOption {
+interface SheetOption {
   index: number;
   name: string;
   rowCount: number;

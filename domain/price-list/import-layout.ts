@@ -2,7 +2,7 @@ import type { CollectionPath } from '../common/collections';
 import type { ImportChoices } from './import-choices';
 
 /** The choices that a shop last made for files with one set of headers. */
-export interface ImportLayout {
+interface ImportLayout {
   /** From `getLayoutKey`. */
   id: string;
   choices: ImportChoices;

@@ -36,7 +36,7 @@ export const priceListRowSchema = z.object({
 
 export type PriceListRow = z.output<typeof priceListRowSchema>;
 
-export type SkipReason =
+type SkipReason =
   /** A section title or a repeat of the header. */
   | 'heading'
   | 'total'

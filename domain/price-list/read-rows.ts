@@ -11,7 +11,7 @@ import type { Sheet } from './sheet';
 import { getTireKey } from './tire-key';
 import { createBrandFinder, type BrandFinder } from './tire-names';
 
-export interface AcceptedRow {
+interface AcceptedRow {
   rowNumber: number;
   row: PriceListRow;
 }

@@ -13,7 +13,7 @@ export function isLowOnStock(price: TirePrice): boolean {
   return getAvailableStock(price) < FULL_SET_COUNT;
 }
 
-export interface IndexedPrice {
+interface IndexedPrice {
   price: TirePrice;
   /** Size, brand and model in lower case. */
   searchText: string;

@@ -1,7 +1,7 @@
 import { TIRE_SEASONS, type TireSeason } from './price-list-row';
 
 /** The load index and speed rating that follow a size on a sidewall: `94W`, `121/118S`. */
-export interface ServiceDescription {
+interface ServiceDescription {
   loadIndex: string | null;
   speedRating: string | null;
   remainingText: string;

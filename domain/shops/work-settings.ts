@@ -12,7 +12,7 @@ const MAX_CLOSED_DATES = 366;
 const MAX_NOTICE_MIN = 7 * MINUTES_PER_DAY;
 
 /** When, where and on what terms a shop works. */
-export type WorkSettings = Omit<ShopSettings, 'coverageZips'>;
+type WorkSettings = Omit<ShopSettings, 'coverageZips'>;
 
 export const DEFAULT_WORK_SETTINGS: WorkSettings = {
   mobile: true,
