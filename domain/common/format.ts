@@ -1,5 +1,5 @@
 import { convertKmToMiles } from '../geo/distance';
-import type { Language } from './languages';
+import { isRightToLeft, type Language } from './languages';
 import type { LocalDate } from './local-date';
 import type { Instant } from './time';
 
@@ -28,7 +28,11 @@ export interface Formatter {
 function createFormatter(language: Language): Formatter {
   // Latin digits match what is printed on tires, plates and US receipts.
   const locale = `${language}-US-u-nu-latn`;
-  const moneyFormat = new Intl.NumberFormat(locale, { style: 'currency', currency: 'USD' });
+  // Arabic's own pattern for dollars mixes directions, which reorders a minus sign.
+  const moneyFormat = new Intl.NumberFormat(isRightToLeft(language) ? 'en-US' : locale, {
+    style: 'currency',
+    currency: 'USD',
+  });
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -41,7 +45,7 @@ function createFormatter(language: Language): Formatter {
   }
 
   return {
-    formatMoney: (cents) => moneyFormat.format(cents / 100),
+    formatMoney: (cents) => isolateLeftToRight(moneyFormat.format(cents / 100), language),
     formatNumber: (value) => numberFormat.format(value),
     formatMiles: (km) => numberFormat.format(convertKmToMiles(km)),
     formatInstant,
@@ -58,5 +62,5 @@ export function getFormatter(language: Language): Formatter {
 
 /** Keeps a size, plate or phone number in its own order inside right-to-left text. */
 export function isolateLeftToRight(text: string, language: Language): string {
-  return language === 'ar' ? `\u2066${text}\u2069` : text;
+  return isRightToLeft(language) ? `\u2066${text}\u2069` : text;
 }
