@@ -159,6 +159,14 @@ test("clearConflictNote deletes only the caller's own shop's note", async () => 
   expect(await Promise.all(paths.map(server.readDocument))).toEqual([undefined, { id: 'note' }]);
 });
 
+test('clearConflictNote deletes the photo stored under the note', async () => {
+  const { shop, admin } = await insertShop(context);
+  const photoPath = `${getConflictNotesPath(shop.id)}/note/photos/0`;
+  await context.db.doc(photoPath).set({ id: '0' });
+  await server.call(admin, 'clearConflictNote', { noteId: 'note' });
+  expect(await server.readDocument(photoPath)).toBeUndefined();
+});
+
 test('the sweep deletes positions older than a shift', async () => {
   const { now } = server.clock;
   await context.db.doc('jobs/finished/positions/sam').set({ at: now - DAY_MS });
