@@ -8,6 +8,7 @@ import { ChatActions, ChatHeading } from '@/src/components/chat/ChatHeader';
 import { Conversation } from '@/src/components/chat/Conversation';
 import { Banner } from '@/src/components/ui/Banner';
 import { ScreenFrame } from '@/src/components/ui/ScreenFrame';
+import { useSeenTarget } from '@/src/hooks/useNotices';
 import { useSeenThread, useThread } from '@/src/hooks/useThread';
 
 type ChatParams = { threadId: string };
@@ -17,6 +18,7 @@ export function ChatView({ threadId }: ChatParams): ReactNode {
   const { t } = useTranslation();
   const thread = useThread(threadId);
   useSeenThread(thread.data);
+  useSeenTarget('thread', threadId);
   const canWrite = !thread.error || hasErrorCode(thread.error, UNREACHABLE_CODE);
   const isMasked = thread.data?.jobId === null && !thread.data.isClosed;
 

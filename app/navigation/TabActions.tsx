@@ -13,8 +13,7 @@ export function TabActions(): ReactNode {
   const navigation = useNavigation();
   const isCustomerHome = useIsCustomerHome();
   const unreadMessageCount = useUnreadMessageCount();
-  // Messages have a badge of their own.
-  const unreadNotices = useUnreadNotices().filter(({ kind }) => kind !== 'message');
+  const unreadNotices = useUnreadNotices();
   return (
     <View className="flex-row gap-1.5">
       {isCustomerHome && (

@@ -1,5 +1,5 @@
 import {
-  TARGET_BY_NOTICE_KIND,
+  isNoticeAbout,
   type Notice,
   type NoticeKind,
   type NoticeTarget,
@@ -39,8 +39,6 @@ export function isNoticeShownBy(notice: Notice, route: OpenRoute | undefined): b
   if (!route) return false;
   if (route.name === TAB_BY_NOTICE_KIND[notice.kind]) return true;
   const { jobId, requestId, threadId } = route.params ?? {};
-  // A screen without an ID is about the user's own shop.
-  const shownId = jobId ?? requestId ?? threadId ?? notice.shopId;
-  const isSameTarget = TARGET_BY_ROUTE_NAME[route.name] === TARGET_BY_NOTICE_KIND[notice.kind];
-  return isSameTarget && shownId === notice.targetId;
+  const target = TARGET_BY_ROUTE_NAME[route.name];
+  return target !== undefined && isNoticeAbout(notice, target, jobId ?? requestId ?? threadId);
 }

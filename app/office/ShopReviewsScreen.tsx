@@ -12,6 +12,7 @@ import { ListScreen } from '@/src/components/ui/ListScreen';
 import { PillRow } from '@/src/components/ui/Pill';
 import { useBlocks } from '@/src/hooks/useBlocks';
 import { useLiveQuery } from '@/src/hooks/useLive';
+import { useSeenTarget } from '@/src/hooks/useNotices';
 import { useShop } from '@/src/hooks/useShop';
 
 const PAGE_SIZE = 30;
@@ -22,6 +23,7 @@ export function ShopReviewsScreen(): ReactNode {
   const reviews = useLiveQuery(queryReviews(useShopId(), PAGE_SIZE));
   const blocks = useBlocks().data;
   const [answeredReview, setAnsweredReview] = useState<Review | null>(null);
+  useSeenTarget('reviews');
 
   return (
     <>

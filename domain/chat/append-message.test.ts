@@ -39,3 +39,8 @@ test('a phone number that straddles the end of the preview is masked whole', () 
   const { thread } = appendMessage({ ...THREAD, jobId: null }, buildMessage({ body }), NOW);
   expect(thread.lastMessage.excerpt).not.toMatch(/\d/);
 });
+
+test('an unmasked message cannot reverse its own text', () => {
+  const { message } = appendMessage(THREAD, buildMessage({ body: 'Pay \u202e005$' }), NOW);
+  expect(message.body).toBe('Pay 005$');
+});

@@ -128,6 +128,10 @@ describe('maskContacts', () => {
     expect(maskContacts(text)).toBe(expected);
   });
 
+  it('drops the override that would show a reversed address the right way round', () => {
+    expect(maskContacts('\u202emoc.elpmaxe@mas')).toBe('moc.elpmaxe@mas');
+  });
+
   it('masks any US number in its usual groups', () => {
     fc.assert(
       fc.property(

@@ -1,5 +1,7 @@
+import { getFirstName } from '@/domain/account/profile';
 import { normalizeDigits } from '@/domain/common/normalize-digits';
 
+import { removeDirectionOverrides } from './direction-overrides';
 import { findEmails } from './find-emails';
 import { findPhones } from './find-phones';
 import type { TextSpan } from './text-span';
@@ -38,8 +40,9 @@ function findContacts(original: string): TextSpan[] {
     .sort((a, b) => a.start - b.start);
 }
 
-/** Replaces each phone number and email address with `CONTACT_MASK` and changes nothing else. */
-export function maskContacts(text: string): string {
+/** Replaces each phone number and email address with `CONTACT_MASK` and drops direction overrides. */
+export function maskContacts(input: string): string {
+  const text = removeDirectionOverrides(input);
   let masked = '';
   let offset = 0;
   for (const { start, end } of findContacts(text)) {
@@ -47,4 +50,9 @@ export function maskContacts(text: string): string {
     offset = Math.max(offset, end);
   }
   return masked + text.slice(offset);
+}
+
+/** A name is free text too, so it can hold a phone number or an email address. */
+export function getMaskedFirstName(fullName: string): string {
+  return getFirstName(maskContacts(fullName));
 }

@@ -64,8 +64,9 @@ function draftJobNotices(event: JobEvent): NoticeDraft[] {
     }
     case 'reminder':
     case 'fitter_on_the_way':
-      return [draftForCustomer(event.kind, slotStart)];
     case 'job_completed':
+      // These describe the visit, which extra work shares with its parent job.
+      return job.parentJobId ? [] : [draftForCustomer(event.kind, slotStart)];
     case 'review_reply':
       return [draftForCustomer(event.kind)];
     case 'extra_work_offered':

@@ -59,3 +59,14 @@ export interface Notice {
 export function getNoticesPath(uid: string): CollectionPath<Notice> {
   return `profiles/${uid}/notices`;
 }
+
+/** False for the notice of a shop that the reader has since left. */
+export function isNoticeCurrent(notice: Notice, readerShopId: string | null): boolean {
+  return notice.shopId === null || notice.shopId === readerShopId;
+}
+
+/** Without `targetId`, any record of the `target` type matches. */
+export function isNoticeAbout(notice: Notice, target: NoticeTarget, targetId?: string): boolean {
+  const isSameRecord = targetId === undefined || targetId === notice.targetId;
+  return TARGET_BY_NOTICE_KIND[notice.kind] === target && isSameRecord;
+}

@@ -1,5 +1,4 @@
-import { getFirstName } from '../account/profile';
-import { maskContacts } from '../chat/mask-contacts';
+import { getMaskedFirstName, maskContacts } from '../chat/mask-contacts';
 import type { Thread } from '../chat/thread';
 import type { GeoPoint } from '../geo/distance';
 import type { Job } from '../jobs/job';
@@ -20,7 +19,7 @@ export const ANONYMOUS_REVIEW_FIELDS: Partial<Review> = { author: null, text: ''
 export function getAnonymousJobFields(job: Job, zipCenter: GeoPoint): Partial<Job> {
   const { lat, lon } = zipCenter;
   return {
-    customer: { name: getFirstName(maskContacts(job.customer.name)), phone: '', email: '' },
+    customer: { name: getMaskedFirstName(job.customer.name), phone: '', email: '' },
     vehicle: { ...job.vehicle, plate: '', plateRegion: '' },
     description: '',
     accessNotes: '',

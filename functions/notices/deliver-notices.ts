@@ -5,7 +5,7 @@ import {
   type Delivery,
   type NoticeChannel,
 } from '@/domain/notices/delivery';
-import type { Notice } from '@/domain/notices/notice';
+import { isNoticeCurrent, type Notice } from '@/domain/notices/notice';
 import { queryQueuedDeliveries } from '@/domain/notices/queries';
 import type { ServerContext } from '../core/context';
 import { findDocuments, getReference, runQuery } from '../core/database';
@@ -55,7 +55,7 @@ async function attemptDeliveries(context: ServerContext, deliveries: Delivery[])
   );
   const attempts = deliveries.flatMap((delivery, index) => {
     const profile = profiles[index];
-    if (!profile) return [];
+    if (!profile || !isNoticeCurrent(delivery.notice, profile.shopId)) return [];
     return delivery.channels.map((channel) =>
       sendByChannel(context, profile, delivery.notice, channel).catch((error: unknown) => {
         logFailure(`Notice delivery by ${channel}`, error);

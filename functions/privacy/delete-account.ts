@@ -3,7 +3,6 @@ import { queryUpcomingBookings } from '@/domain/bookings/queries';
 import { DomainError } from '@/domain/common/domain-error';
 import { queryFitterActiveJobs, queryShopActiveJobs } from '@/domain/jobs/queries';
 import { queryMembers } from '@/domain/members/queries';
-import { getShopPositionsPath } from '@/domain/positions/position';
 import { findDeletionBlocker, type AccountSnapshot } from '@/domain/privacy/deletion-blocker';
 import { queryJobPage } from '@/domain/privacy/queries';
 import { getVerificationDocumentPath } from '@/domain/verification/verification';
@@ -36,7 +35,6 @@ async function leaveShop(
   isOnlyMember: boolean,
 ): Promise<void> {
   const { db, uid } = context;
-  await getReference(db, getShopPositionsPath(shopId), uid).delete();
   if (isOnlyMember) await db.recursiveDelete(db.doc(getVerificationDocumentPath(shopId)));
   await removeMember(context, { shopId, uid, canCloseShop: true });
 }

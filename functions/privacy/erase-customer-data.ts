@@ -12,11 +12,13 @@ import {
 import { queryRequestPage, queryThreadPage } from '@/domain/privacy/queries';
 import type { Request } from '@/domain/requests/request';
 import { getReviewsPath } from '@/domain/reviews/review';
+import { getSlotRange } from '@/domain/scheduling/calendar';
 import type { UserContext } from '../core/context';
 import { buildQuery, getReference, runQuery } from '../core/database';
 import { cancelRequest } from '../requests/cancel-request';
 import { findLeads, getLeadReference, getRequestReference } from '../requests/references';
 import { requireZipArea } from '../shops/shop-location';
+import { removeReservation } from '../scheduling/calendar';
 import { deleteSubcollections } from './delete-subcollections';
 import { listAllRecords, listJobReviews } from './list-records';
 
@@ -44,16 +46,20 @@ async function eraseThread({ db }: UserContext, thread: Thread): Promise<void> {
   await Promise.all(notices.docs.map(({ ref }) => ref.delete()));
 }
 
-async function anonymizeJobs({ db, getNow }: UserContext, jobs: Job[]): Promise<void> {
-  const batch = db.batch();
-  for (const job of jobs) {
-    const fields = getAnonymousJobFields(job, requireZipArea(job.zip));
-    batch.update(getReference(db, JOBS_PATH, job.id), { ...fields, updatedAt: getNow() });
-  }
-  for (const { id, shopId } of await listJobReviews(db, jobs)) {
-    batch.update(getReference(db, getReviewsPath(shopId), id), ANONYMOUS_REVIEW_FIELDS);
-  }
-  await batch.commit();
+async function anonymizeJobs(context: UserContext, jobs: Job[]): Promise<void> {
+  const { db, getNow } = context;
+  const reviews = await listJobReviews(db, jobs);
+  await db.runTransaction(async (transaction) => {
+    for (const job of jobs) {
+      const fields = getAnonymousJobFields(job, requireZipArea(job.zip));
+      transaction.update(getReference(db, JOBS_PATH, job.id), { ...fields, updatedAt: getNow() });
+      // A van's reservation holds the coordinates of the customer's address.
+      removeReservation(context, transaction, job.shopId, { id: job.id, ...getSlotRange(job) });
+    }
+    for (const { id, shopId } of reviews) {
+      transaction.update(getReference(db, getReviewsPath(shopId), id), ANONYMOUS_REVIEW_FIELDS);
+    }
+  });
 }
 
 async function eraseBlocks({ db, uid }: UserContext): Promise<void> {

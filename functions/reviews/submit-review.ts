@@ -1,5 +1,4 @@
-import { getFirstName } from '@/domain/account/profile';
-import { maskContacts } from '@/domain/chat/mask-contacts';
+import { getMaskedFirstName, maskContacts } from '@/domain/chat/mask-contacts';
 import { DomainError } from '@/domain/common/domain-error';
 import { JOBS_PATH, type Job } from '@/domain/jobs/job';
 import { getMembersPath } from '@/domain/members/member';
@@ -34,7 +33,7 @@ export async function submitReview(
     id: jobId,
     shopId: job.shopId,
     shopName: job.shopName,
-    author: { id: uid, firstName: getFirstName(maskContacts(job.customer.name)) },
+    author: { id: uid, firstName: getMaskedFirstName(job.customer.name) },
     category: job.category,
     rating,
     text: maskContacts(text),

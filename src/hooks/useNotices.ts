@@ -1,7 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatNoticeValues } from '@/domain/notices/format-values';
-import type { Notice } from '@/domain/notices/notice';
+import {
+  isNoticeAbout,
+  isNoticeCurrent,
+  type Notice,
+  type NoticeTarget,
+} from '@/domain/notices/notice';
 import { getNoticeLink } from '@/domain/notices/notice-link';
 import { queryNotices, queryUnreadNotices } from '@/domain/notices/queries';
 import { markNoticesRead } from '../api/notices';
@@ -12,11 +18,10 @@ import type { Notification } from '../services/notification-service';
 import { useIsAppActive } from './useIsAppActive';
 import { useLiveQuery, type LiveList } from './useLive';
 
-/** Leaves out the notices of a shop that the user has left, whose screens they cannot open. */
 function useNoticeQuery(createQuery: typeof queryNotices): LiveList<Notice> {
   const { id, shopId } = useProfile();
   const notices = useLiveQuery(createQuery(id));
-  const data = notices.data?.filter((notice) => notice.shopId === null || notice.shopId === shopId);
+  const data = notices.data?.filter((notice) => isNoticeCurrent(notice, shopId));
   return { ...notices, data };
 }
 
@@ -40,6 +45,12 @@ export function useSeenNotices(isSeen: (notice: Notice) => boolean): void {
   useEffect(() => {
     if (canMark && seenKey) void markSeenNotices();
   }, [canMark, seenKey]);
+}
+
+/** For a view that can be a tablet's detail pane, where the route does not name what is shown. */
+export function useSeenTarget(target: NoticeTarget, targetId?: string): void {
+  const isFocused = useIsFocused();
+  useSeenNotices((notice) => isFocused && isNoticeAbout(notice, target, targetId));
 }
 
 export function useDescribeNotice(): (notice: Notice) => Notification {

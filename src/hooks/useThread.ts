@@ -8,7 +8,6 @@ import type { Loadable } from './loadable';
 import { useCallQuery } from './useCallQuery';
 import { useIsAppActive } from './useIsAppActive';
 import { useLiveDocument } from './useLive';
-import { useSeenNotices } from './useNotices';
 
 /** Listens to a thread, and has the server create it on first use. */
 export function useThread(threadId: string): Loadable<Thread> {
@@ -26,7 +25,7 @@ function useOwnUnreadCount(thread: Thread | undefined): number {
   return Math.max(getUnreadCount(thread, getChatSide(thread, id)), shopCount);
 }
 
-/** Marks the thread and its notice as read for as long as it is on screen. */
+/** Marks the thread as read for as long as it is on screen. */
 export function useSeenThread(thread: Thread | undefined): void {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
@@ -39,5 +38,4 @@ export function useSeenThread(thread: Thread | undefined): void {
     // After a failure the thread just stays unread until the next message or visit.
     if (threadId && shouldMark) callServer('markThreadRead', { threadId }).catch(() => {});
   }, [threadId, shouldMark, messageCount]);
-  useSeenNotices(({ kind, targetId }) => isFocused && kind === 'message' && targetId === threadId);
 }

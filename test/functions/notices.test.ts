@@ -120,6 +120,14 @@ describe('sender faults', () => {
     expect(await server.readInbox(customer.phone)).toHaveLength(1);
   });
 
+  test("the sweep does not mail a shop's notice to a member who has left", async () => {
+    const { job, admin } = await insertJobChat(server);
+    await sendNotice({ ...server.context, mail: FAILING_MAIL }, { kind: 'booking_made', job });
+    await server.context.db.doc(`profiles/${admin.id}`).update({ shopId: null });
+    await sendQueuedDeliveries(server.context);
+    expect(await server.readInbox(admin.email)).toEqual([]);
+  });
+
   test('the sweep drops a delivery that has gone stale', async () => {
     const { job, customer } = await insertJobChat(server);
     await sendNotice({ ...server.context, mail: FAILING_MAIL }, { kind: 'fitter_on_the_way', job });

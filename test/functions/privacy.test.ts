@@ -15,7 +15,7 @@ beforeEach(() => {
 async function insertCustomerHistory() {
   const chat = await insertRequestChat(server);
   const { customer, admin, threadId } = chat;
-  const job = await bookRequest(server, chat);
+  const job = await bookRequest(server, chat, { point: { lat: 30.21234, lon: -97.79123 } });
   await sendMessage(server, customer, threadId, `My number is ${customer.phone}`);
   const cashReport = { fitterId: admin.id, at: server.clock.now };
   await server.context.db.doc(`jobs/${job.id}`).update({ status: 'completed', cashReport });
@@ -92,10 +92,10 @@ describe('export', () => {
 });
 
 describe("a customer's deletion", () => {
-  test('leaves no phone, email, surname, street or plate in any document', async () => {
+  test('leaves no phone, email, surname, address or plate in any document', async () => {
     const { customer, admin, threadId } = await insertCustomerHistory();
     await server.call(admin, 'blockAuthor', { content: { type: 'thread', threadId } });
-    const pattern = new RegExp(`5125550142|${customer.email}|Reyes|Manchaca|LUG2254`);
+    const pattern = new RegExp(`5125550142|${customer.email}|Reyes|Manchaca|LUG2254|30\\.21234`);
     expect(await findMatchingPaths(server.context.db, pattern)).not.toEqual([]);
     await server.call(customer, 'deleteAccount');
     expect(await findMatchingPaths(server.context.db, pattern)).toEqual([]);

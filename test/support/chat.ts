@@ -46,7 +46,7 @@ export async function insertRequestChat(server) {
 }
 
 /** Has the chat's shop quote and its customer accept. Returns the job. */
-export async function bookRequest(server, { shop, admin, customer, requestId }) {
+export async function bookRequest(server, { shop, admin, customer, requestId }, overrides) {
   const need = { installPlace: 'home', zip: '78745', durationMin: 60 };
   const { days } = await server.call(admin, 'listSlots', {
     ...need,
@@ -62,7 +62,11 @@ export async function bookRequest(server, { shop, admin, customer, requestId }) 
     slotStart,
     note: '',
   });
-  return bookJob(server, { shop, customer }, { item: { kind: 'quote', requestId }, slotStart });
+  return bookJob(
+    server,
+    { shop, customer },
+    { item: { kind: 'quote', requestId }, slotStart, ...overrides },
+  );
 }
 
 export function sendMessage(server, sender, threadId, body, messageId = randomUUID()) {

@@ -43,7 +43,7 @@ export function Conversation({ threadId, thread }: ConversationProps): ReactNode
     <View className="flex-1 overflow-hidden">
       <View className={`gap-3 ${COLUMN_CLASSES}`}>
         {failedSource ? <LoadFailure source={failedSource} /> : !isLoaded && <Skeleton />}
-        {isLoaded && !failedSource && rows.length === 0 && (
+        {isLoaded && !failedSource && rows.length === 0 && !thread.data?.isClosed && (
           <EmptyState
             icon="message-circle"
             title={t('chat.empty')}

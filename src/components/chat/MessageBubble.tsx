@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DomainError } from '@/domain/common/domain-error';
-import { TINT_CLASSES } from '@/src/constants/theme';
 import { useAction } from '@/src/hooks/useAction';
 import { describeError } from '@/src/i18n/error-messages';
 import { useFormat } from '@/src/i18n/useFormat';
@@ -13,6 +12,7 @@ import { Alert } from '../ui/Alert';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chips';
 import { Icon } from '../ui/Icon';
+import { Bubble } from './Bubble';
 import type { MessageRow } from './message-rows';
 
 function MessageStatus({ row }: { row: MessageRow }): ReactNode {
@@ -57,17 +57,10 @@ function MessageRefusal({ id, refusal }: { id: string; refusal: Refusal }): Reac
 }
 
 export function MessageBubble({ row }: { row: MessageRow }): ReactNode {
-  const isFilled = row.isOwnSide && row.delivery !== 'waiting';
-  const outlineClasses = row.isOwnSide ? TINT_CLASSES.accent : 'border-border bg-card';
+  const ownVariant = row.delivery === 'waiting' ? 'unsent' : 'own';
   return (
     <View className={`gap-1 ${row.isOwnSide ? 'items-end' : 'items-start'}`}>
-      <View
-        className={`max-w-[85%] rounded-2xl border px-3.5 py-2.5 ${isFilled ? 'border-accent bg-accent' : outlineClasses}`}
-      >
-        <AppText selectable tone={isFilled ? 'onAccent' : 'neutral'}>
-          {row.body}
-        </AppText>
-      </View>
+      <Bubble text={row.body} variant={row.isOwnSide ? ownVariant : 'other'} />
       {row.refusal ? (
         <MessageRefusal key={row.id} id={row.id} refusal={row.refusal} />
       ) : (

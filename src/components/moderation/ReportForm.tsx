@@ -7,29 +7,24 @@ import { createId } from '@/src/services/create-id';
 import { ErrorAlert } from '../ui/Alert';
 import { Button } from '../ui/Button';
 import { FormRadioChips, FormTextField } from '../ui/FormFields';
-import { Sheet } from '../ui/Sheet';
 import { showToast } from '../ui/Toast';
 
-interface ReportSheetProps {
+interface ReportFormProps {
   content: ContentLocator;
-  onClose: () => void;
+  onSent: () => void;
 }
 
-export function ReportSheet({ content, onClose }: ReportSheetProps): ReactNode {
+export function ReportForm({ content, onSent }: ReportFormProps): ReactNode {
   const { t } = useTranslation();
   const [reportId] = useState(createId);
   const form = useZodForm(reportFormSchema, { reason: 'abuse', comment: '' });
   const send = useFormAction(form, async (values) => {
     await callServer('reportContent', { ...values, reportId, content });
     showToast(t('chat.moderation.reported'));
-    onClose();
+    onSent();
   });
   return (
-    <Sheet
-      title={t('chat.moderation.report')}
-      hasUnsavedChanges={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <>
       <FormRadioChips
         control={form.control}
         name="reason"
@@ -52,6 +47,6 @@ export function ReportSheet({ content, onClose }: ReportSheetProps): ReactNode {
         isPending={send.isPending}
         onPress={send.run}
       />
-    </Sheet>
+    </>
   );
 }

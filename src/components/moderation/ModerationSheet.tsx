@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ContentLocator } from '@/domain/moderation/report';
+import { callServer } from '@/src/api/call-server';
+import { useAction } from '@/src/hooks/useAction';
+import { ErrorAlert } from '../ui/Alert';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+import { showToast } from '../ui/Toast';
+import { ReportForm } from './ReportForm';
+
+export interface ModerationSheetProps {
+  content: ContentLocator;
+  authorName: string;
+  onClose: () => void;
+}
+
+/** The steps share one sheet, as iOS cannot present a modal while it dismisses another. */
+export function ModerationSheet({
+  content,
+  authorName: name,
+  onClose,
+}: ModerationSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<'menu' | 'report' | 'block'>('menu');
+  const block = useAction(async () => {
+    await callServer('blockAuthor', { content });
+    showToast(t('chat.moderation.blocked'));
+    onClose();
+  });
+  const blockEffect = t(`chat.moderation.blockEffect.${content.type}`);
+  const titles = {
+    menu: t('chat.moderation.open'),
+    report: t('chat.moderation.report'),
+    block: t('chat.moderation.blockTitle', { name }),
+  };
+
+  return (
+    <Sheet title={titles[step]} hasUnsavedChanges={step === 'report'} onClose={onClose}>
+      {step === 'menu' && (
+        <>
+          <ListRow
+            icon="flag"
+            title={titles.report}
+            detail={t('chat.moderation.reportDetail', { name })}
+            onPress={() => setStep('report')}
+          />
+          <ListRow
+            icon="slash"
+            iconTone="danger"
+            title={t('chat.moderation.block')}
+            detail={blockEffect}
+            onPress={() => setStep('block')}
+          />
+        </>
+      )}
+      {step === 'report' && <ReportForm content={content} onSent={onClose} />}
+      {step === 'block' && (
+        <>
+          <AppText tone="muted">{blockEffect}</AppText>
+          <ErrorAlert error={block.error} />
+          <Button
+            label={t('chat.moderation.block')}
+            icon="slash"
+            variant="danger"
+            isPending={block.isPending}
+            onPress={block.run}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
