@@ -20,6 +20,10 @@ export function listHolds(ledger: Ledger): Attempt[] {
   return ledger.attempts.filter((attempt) => attempt.state === 'held' && isLiveAttempt(attempt));
 }
 
+export function isCapturing(ledger: Ledger): boolean {
+  return listHolds(ledger).some(({ intent }) => intent === 'capture');
+}
+
 // Returning a second payment of the same balance refunds none of the agreed price.
 function getRefundFields(ledger: Ledger): Pick<JobPayment, 'refundedCents' | 'pendingRefundCents'> {
   if (ledger.entries.length === 0) return { refundedCents: 0, pendingRefundCents: 0 };
@@ -46,6 +50,7 @@ export function getJobPaymentFields(
   const isOwed = !isSettled(ledger) && ledger.jobState !== 'cancelled';
   return {
     paymentStatus: getPaymentStatus(ledger),
+    isBeingCharged: isCapturing(ledger),
     paymentProblem: isOwed ? ledger.problem : null,
     ...getRefundFields(ledger),
     // From here on, the ledger's reconcileAt carries any retry.

@@ -1,7 +1,7 @@
 import type { Instant } from '../common/time';
 import { getLapseProblem } from './apply-gateway-payment';
 import { updateAttempt } from './attempts';
-import { isLiveAttempt, isSettled, listHolds } from './balance';
+import { isCapturing, isLiveAttempt, isSettled, listHolds } from './balance';
 import type { Attempt, Ledger } from './ledger';
 import { getRemainingCents, listPayments } from './refunds';
 import { getReconcileTime } from './settlement-steps';
@@ -44,9 +44,10 @@ function releaseExpiredAttempts(ledger: Ledger, now: Instant): Ledger {
 
 /** Picks at most one hold to charge: a card in the app on completion, any other at once. */
 function chooseCapture(ledger: Ledger): Ledger {
-  const holds = listHolds(ledger);
-  if (holds.some(({ intent }) => intent === 'capture')) return ledger;
-  const hold = holds.find(({ method }) => method !== 'card' || ledger.jobState === 'completed');
+  if (isCapturing(ledger)) return ledger;
+  const hold = listHolds(ledger).find(
+    ({ method }) => method !== 'card' || ledger.jobState === 'completed',
+  );
   return hold ? updateAttempt(ledger, hold.id, { intent: 'capture' }) : ledger;
 }
 

@@ -9,6 +9,8 @@ export type PaymentProblem = DeclineReason | 'holdLapsed';
 export interface JobPayment {
   paymentMode: PaymentMode;
   paymentStatus: PaymentStatus;
+  /** True from the decision to capture a hold until the processor answers. */
+  isBeingCharged: boolean;
   /** Why the last card did not cover the balance. */
   paymentProblem: PaymentProblem | null;
   /** The part of the agreed price that went back to the customer. */
@@ -25,6 +27,7 @@ export function createJobPayment(paymentMode: PaymentMode): JobPayment {
   return {
     paymentMode,
     paymentStatus: paymentMode === 'in_app' ? 'authorized' : 'unpaid',
+    isBeingCharged: false,
     paymentProblem: null,
     refundedCents: 0,
     pendingRefundCents: 0,

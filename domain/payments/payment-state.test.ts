@@ -39,3 +39,8 @@ test("a visit's other balances are its unpaid linked jobs", () => {
   expect(listOtherDueJobs(job, jobs)).toEqual([unpaidExtra]);
   expect(listOtherDueJobs(unpaidExtra, jobs)).toEqual([job]);
 });
+
+test('a tap that is being captured does not read as a hold until completion', () => {
+  const job = buildJob({ paymentStatus: 'authorized', isBeingCharged: true });
+  expect(getPaymentState(job)).toBe('charging');
+});

@@ -23,7 +23,7 @@ export function getPaymentState(job: Job): PaymentState {
   if (job.cashReport) return 'cashWaiting';
   if (paymentStatus === 'unpaid') return status === 'cancelled' ? 'cancelled' : 'due';
   if (status === 'cancelled') return 'releasing';
-  return status === 'completed' ? 'charging' : 'held';
+  return status === 'completed' || job.isBeingCharged ? 'charging' : 'held';
 }
 
 export function getRefundableCents(job: Job): number {

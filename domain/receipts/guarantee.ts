@@ -1,5 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { getLocalDate, type LocalDate } from '../common/local-date';
 import type { Instant } from '../common/time';
 import type { Job } from '../jobs/job';
@@ -12,6 +13,6 @@ export function findCompletionTime({ statusHistory }: Job): Instant | null {
 export function findGuaranteeEndDate(job: Job): LocalDate | null {
   const completedAt = findCompletionTime(job);
   if (completedAt === null || job.guaranteeMonths === 0) return null;
-  const end = addMonths(new TZDate(completedAt, job.timeZone), job.guaranteeMonths);
-  return getLocalDate(end.getTime(), job.timeZone);
+  const completionDay = parseISO(getLocalDate(completedAt, job.timeZone));
+  return lightFormat(addMonths(completionDay, job.guaranteeMonths), 'yyyy-MM-dd');
 }

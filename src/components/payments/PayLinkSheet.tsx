@@ -13,7 +13,6 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Sheet } from '../ui/Sheet';
-import { showToast } from '../ui/Toast';
 import { PaymentProblemAlert } from './PaymentStateAlert';
 
 interface PayLinkSheetProps {
@@ -28,9 +27,9 @@ export function PayLinkSheet({ job, method, onClose }: PayLinkSheetProps): React
   // With one key for the sheet's lifetime, a refetch returns the same link and sends nothing more.
   const [key] = useState(createId);
   const link = useCallQuery('createPayLink', { jobId: job.id, key, method });
-  const copy = useAction(async (url: string) => {
-    if (await setStringAsync(url)) showToast(t('payments.take.linkCopied'));
-  });
+  // On a phone a toast would appear behind the sheet, so the button itself confirms.
+  const [isCopied, setIsCopied] = useState(false);
+  const copy = useAction(async (url: string) => setIsCopied(await setStringAsync(url)));
   const title = t(`payments.method.${method}`);
 
   return (
@@ -59,8 +58,8 @@ export function PayLinkSheet({ job, method, onClose }: PayLinkSheetProps): React
             </AppText>
             <ErrorAlert error={copy.error} />
             <Button
-              label={t('payments.take.copyLink')}
-              icon="copy"
+              label={t(isCopied ? 'payments.take.linkCopied' : 'payments.take.copyLink')}
+              icon={isCopied ? 'check' : 'copy'}
               variant="secondary"
               onPress={() => copy.run(url)}
             />
