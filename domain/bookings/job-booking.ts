@@ -13,7 +13,7 @@ export interface PriceLine {
   unitCents: number;
 }
 
-export interface BookedTire {
+interface BookedTire {
   /** Empty, like `brand` and `model`, for a quoted tire, which comes from no listed stock. */
   priceId: string;
   tireSize: string;

@@ -22,7 +22,7 @@ export interface Reservation extends TimeRange {
 }
 
 /** A reservation is stored in each week that it overlaps. */
-export interface CalendarWeek {
+interface CalendarWeek {
   id: string;
   reservations: Record<string, Reservation>;
   /** Read by Firestore's TTL policy. */

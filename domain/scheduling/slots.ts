@@ -18,8 +18,7 @@ const MIN_DRIVE_MIN = 10;
 // Bounds how far around a slot the calendar is read.
 const MAX_DRIVE_MIN = 6 * 60;
 
-export type SlotSettings = OpeningSettings &
-  Pick<ShopSettings, 'noticeMin' | 'bayCount' | 'vanCount'>;
+type SlotSettings = OpeningSettings & Pick<ShopSettings, 'noticeMin' | 'bayCount' | 'vanCount'>;
 
 /** The work that a slot is looked for. */
 export interface Visit {
@@ -64,7 +63,7 @@ export function listSlotWeekIds(slotStart: Instant, { durationMin }: Visit): str
 }
 
 /** Yields, day by day, the starts that hours, closures and notice allow, whether free or not. */
-export function* generateOpenDays(
+function* generateOpenDays(
   settings: SlotSettings,
   { site, durationMin }: Visit,
   now: Instant,

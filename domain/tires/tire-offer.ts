@@ -8,7 +8,7 @@ export const OFFER_SORTS = ['price', 'slot'] as const;
 export type OfferSort = (typeof OFFER_SORTS)[number];
 
 /** What all of one shop's offers in a search have in common. */
-export interface OfferTerms {
+interface OfferTerms {
   shop: ShopSummary;
   shopAddress: string;
   installPlace: InstallPlace;

@@ -5,7 +5,6 @@ import type { UserContext } from '../core/context';
 import { findDocument, getReference } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { hashWithSecret } from '../core/hash';
-import { requireNotBlocked } from '../moderation/block-check';
 import { sendNotice } from '../notices/send-notice';
 import { holdCardForBooking, releaseBookingHold } from '../payments/booking-hold';
 import { prepareBooking } from './prepare-booking';
@@ -60,7 +59,6 @@ export async function createBooking(
   context: UserContext,
   input: BookingInput,
 ): Promise<HandlerOutput<'createBooking'>> {
-  await requireNotBlocked(context, context.uid, input.shopId);
   // The ID is derived, so that no caller can choose that of another's job, thread or ledger.
   const jobId = hashWithSecret(context, `job:${context.uid}:${input.key}`).slice(0, JOB_ID_LENGTH);
   const job = await (input.card

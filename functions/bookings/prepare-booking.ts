@@ -14,6 +14,7 @@ import { openJobThread } from '../chat/job-thread';
 import type { UserContext } from '../core/context';
 import { getReference, runQuery } from '../core/database';
 import type { HandlerInput } from '../core/handlers';
+import { requireNotBlocked } from '../moderation/block-check';
 import { findFreeUnit } from '../scheduling/availability';
 import { addReservation } from '../scheduling/calendar';
 import { readCustomerRecords, resolveJobVehicle, updateCustomerRecords } from './customer-records';
@@ -34,6 +35,7 @@ export async function prepareBooking(
     readCustomerRecords(context, transaction),
     // Two are enough to tell a one-person shop from a larger one.
     runQuery(context.db, queryMembers(shopId, 2), transaction),
+    requireNotBlocked(context, context.uid, shopId),
   ]);
   const { category, durationMin, requestId, tires } = work.terms;
 
