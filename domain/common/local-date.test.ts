@@ -14,6 +14,13 @@ test.each([
   expect(getInstant(date, 8 * 60, 'America/Chicago')).toBe(Date.parse(expected));
 });
 
+test.each([
+  ['skipped', '2027-03-14', 150, '2027-03-14T02:30-06:00'],
+  ['repeated', '2027-11-07', 90, '2027-11-07T01:30-05:00'],
+])('a %s time has the offset from before the clock change', (_kind, date, minute, expected) => {
+  expect(getInstant(date, minute, 'America/Chicago')).toBe(Date.parse(expected));
+});
+
 test('getWeekdayIndex counts from Sunday', () => {
   expect(getWeekdayIndex('2027-01-08')).toBe(5);
 });

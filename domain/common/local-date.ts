@@ -1,29 +1,31 @@
-import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
-import { DAY_MS, type Instant } from './time';
+import { DAY_MS, MINUTE_MS, type Instant } from './time';
+import { getZoneOffsetMs } from './zone-offset';
 
 /** A calendar day without a time zone, as `YYYY-MM-DD`. */
 export type LocalDate = string;
 
-export function getLocalDate(instant: Instant, timeZone: string): LocalDate {
-  return lightFormat(new TZDate(instant, timeZone), 'yyyy-MM-dd');
+function getUtcDate(instant: Instant): LocalDate {
+  return new Date(instant).toISOString().slice(0, 10);
 }
 
-/** Returns the instant at which clocks in `timeZone` show `minuteOfDay` on `date`. */
+export function getLocalDate(instant: Instant, timeZone: string): LocalDate {
+  return getUtcDate(instant + getZoneOffsetMs(instant, timeZone));
+}
+
+/**
+ * Returns the instant at which clocks in `timeZone` show `minuteOfDay` on `date`. A time that a
+ * clock change repeats or skips is read with the offset from before that change.
+ */
 export function getInstant(date: LocalDate, minuteOfDay: number, timeZone: string): Instant {
-  const day = new Date(date);
-  return new TZDate(
-    day.getUTCFullYear(),
-    day.getUTCMonth(),
-    day.getUTCDate(),
-    0,
-    minuteOfDay,
-    timeZone,
-  ).getTime();
+  const wallClockMs = Date.parse(date) + minuteOfDay * MINUTE_MS;
+  const previousOffsetMs = getZoneOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const offsetMs = getZoneOffsetMs(wallClockMs - previousOffsetMs, timeZone);
+  if (offsetMs === previousOffsetMs) return wallClockMs - offsetMs;
+  return wallClockMs - getZoneOffsetMs(wallClockMs - offsetMs, timeZone);
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
