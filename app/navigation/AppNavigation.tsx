@@ -1,7 +1,7 @@
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createURL } from 'expo-linking';
-import type { ReactNode } from 'react';
+import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
+import { useEffect, type ReactNode } from 'react';
 import { isRightToLeft } from '@/domain/common/languages';
 import { navigationTheme } from '@/src/constants/library-themes';
 import { useLanguage } from '@/src/i18n/language';
@@ -27,12 +27,17 @@ const DOCUMENT_TITLE = { formatter: (): string => 'Lugline' };
 export function AppNavigation(): ReactNode {
   const direction = isRightToLeft(useLanguage()) ? 'rtl' : 'ltr';
   const prefixes = [createURL('/'), getAppEntry().config.appUrl];
+
+  // The next account to sign in must not start at this one's last link.
+  useEffect(() => clearInitialURL, []);
+
   return (
     <Navigation
       theme={navigationTheme}
       direction={direction}
       documentTitle={DOCUMENT_TITLE}
-      linking={{ enabled: true, prefixes }}
+      // Unlike the default, getLinkingURL also returns a link that was tapped during sign-in.
+      linking={{ enabled: true, prefixes, getInitialURL: getLinkingURL }}
     />
   );
 }

@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { COLUMN_CLASSES } from '@/src/constants/theme';
 import type { Loadable } from '@/src/hooks/loadable';
+import { useFocusedInputScroll } from '@/src/hooks/useFocusedInputScroll';
 import { Loaded } from './Loaded';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -12,7 +13,7 @@ const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 interface ScreenProps extends PropsWithChildren, ScreenFrameProps, ScreenHeaderProps {
   hasUnsavedChanges?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A scrolling screen with a header. */
@@ -21,14 +22,22 @@ export function Screen({
   title,
   detail,
   hasUnsavedChanges = false,
-  scrollRef,
+  scrollRef: callerScrollRef,
   children,
   ...frameProps
 }: ScreenProps): ReactNode {
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollRef = callerScrollRef ?? ownScrollRef;
+  const { contentRef, scrollProps } = useFocusedInputScroll(scrollRef);
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView ref={scrollRef} tabIndex={SCROLL_TAB_INDEX} keyboardShouldPersistTaps="handled">
-        <View className={`gap-4 pb-8 pt-1 ${COLUMN_CLASSES}`}>
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={SCROLL_TAB_INDEX}
+        keyboardShouldPersistTaps="handled"
+        {...scrollProps}
+      >
+        <View ref={contentRef} collapsable={false} className={`gap-4 pb-8 pt-1 ${COLUMN_CLASSES}`}>
           <ScreenHeader eyebrow={eyebrow} title={title} detail={detail} />
           {children}
         </View>

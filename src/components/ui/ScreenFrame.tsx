@@ -1,12 +1,11 @@
 import { use, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { colors, COLUMN_CLASSES } from '@/src/constants/theme';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useIsWide } from '@/src/hooks/useIsWide';
+import { BackButton } from './BackButton';
 import { OfflineBanner } from './Banner';
-import { IconButton } from './IconButton';
 import { Logo } from './Logo';
 import { DetailPaneContext, TabActionsContext } from './screen-context';
 
@@ -24,15 +23,10 @@ export interface ScreenFrameProps {
 }
 
 function TopBar({ heading, actions, onBack }: ScreenFrameProps): ReactNode {
-  const { t } = useTranslation();
   const goBack = useGoBack();
   const tabActions = use(TabActionsContext);
   const isDetailPane = use(DetailPaneContext);
-  const leadingItem = tabActions ? (
-    <Logo />
-  ) : (
-    <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack ?? goBack} />
-  );
+  const leadingItem = tabActions ? <Logo /> : <BackButton onPress={onBack ?? goBack} />;
   return (
     <View className={`flex-row items-center gap-2 py-2.5 ${COLUMN_CLASSES}`}>
       {!isDetailPane && leadingItem}

@@ -1,50 +1,50 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal } from 'react-native';
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '@/src/constants/theme';
-import { SheetContent, type SheetProps } from './SheetContent';
+import type { SheetProps } from './SheetContent';
+import { SheetPanel } from './SheetPanel';
 
-/** A bottom sheet that is open while it is mounted. The Modal gives it Android's back button. */
-export function Sheet(props: SheetProps): ReactNode {
-  const { onClose, hasUnsavedChanges = false } = props;
-  const insets = useSafeAreaInsets();
+const NestedSheetContext = createContext<((sheet: SheetProps | null) => void) | null>(null);
+
+/** The Modal gives the uppermost sheet Android's back button. */
+function SheetModal(props: SheetProps): ReactNode {
+  const [nestedSheet, setNestedSheet] = useState<SheetProps | null>(null);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={(nestedSheet ?? props).onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <GestureHandlerRootView style={{ flex: 1 }}>
-          <BottomSheet
-            // By default the sheet is one accessibility element, which hides its controls.
-            accessible={false}
-            enablePanDownToClose={!hasUnsavedChanges}
-            onClose={onClose}
-            topInset={insets.top}
-            backgroundStyle={{ backgroundColor: colors.surface }}
-            handleIndicatorStyle={{ backgroundColor: colors.outline }}
-            backdropComponent={(backdropProps) => (
-              <BottomSheetBackdrop
-                {...backdropProps}
-                accessible={false}
-                appearsOnIndex={0}
-                disappearsOnIndex={-1}
-                opacity={0.7}
-                pressBehavior={hasUnsavedChanges ? 'none' : 'close'}
-              />
-            )}
+          <View
+            aria-hidden={nestedSheet !== null}
+            style={{ flex: 1, pointerEvents: nestedSheet ? 'none' : 'auto' }}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <SheetContent {...props} />
-            </BottomSheetScrollView>
-          </BottomSheet>
+            <NestedSheetContext value={setNestedSheet}>
+              <SheetPanel {...props} />
+            </NestedSheetContext>
+          </View>
+          {nestedSheet && <SheetPanel {...nestedSheet} />}
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. One inside another shares its Modal: when two
+ * stacked Modals unmount together, iOS dismisses only the upper, and the lower blocks every touch.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  const setNestedSheet = use(NestedSheetContext);
+
+  useLayoutEffect(() => {
+    setNestedSheet?.(props);
+    return () => setNestedSheet?.(null);
+  }, [setNestedSheet, props]);
+
+  return setNestedSheet ? null : <SheetModal {...props} />;
 }
