@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs';
 import { bundleFunctions } from './bundle-functions';
+import { writeLinkAssociations } from './native/write-link-associations';
 import { assertProductionModules, exportProductionApp } from './production-modules';
 import { runCommand, runScript } from './run-command';
 
@@ -15,4 +17,6 @@ runScript(async () => {
     FUNCTIONS_DIRECTORY,
   ]);
   await exportProductionApp('web');
+  if (existsSync('.env')) process.loadEnvFile();
+  writeLinkAssociations('build/web', process.env);
 });
