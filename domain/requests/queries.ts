@@ -6,17 +6,8 @@ import { getQuotesPath, type Quote } from './quote';
 import { REQUESTS_PATH, type Request } from './request';
 
 const PAGE_SIZE = 30;
+const QUOTE_PAGE_SIZE = 10;
 const SWEEP_BATCH_SIZE = 500;
-
-/** Newest first. */
-export function queryCustomerRequests(customerId: string): QuerySpec<Request> {
-  return {
-    path: REQUESTS_PATH,
-    where: [['customerId', '==', customerId]],
-    orderBy: [['sentAt', 'desc']],
-    limit: PAGE_SIZE,
-  };
-}
 
 /** Newest first. The limit leaves room for requests that lapsed since the last sweep. */
 export function queryOpenRequests(customerId: string): QuerySpec<Request> {
@@ -53,20 +44,34 @@ export function queryPendingFanOuts(): QuerySpec<Request> {
 
 type QuoteSortField = 'priceCents' | 'slotStart' | 'distanceKm';
 
-function querySortedQuotes(requestId: string, sortField: QuoteSortField): QuerySpec<Quote> {
-  return { path: getQuotesPath(requestId), orderBy: [[sortField, 'asc']], limit: PAGE_SIZE };
+function querySentQuotes(requestId: string, sortField: QuoteSortField): QuerySpec<Quote> {
+  return {
+    path: getQuotesPath(requestId),
+    where: [['status', '==', 'sent']],
+    orderBy: [[sortField, 'asc']],
+    limit: QUOTE_PAGE_SIZE,
+  };
 }
 
 export function queryCheapestQuotes(requestId: string): QuerySpec<Quote> {
-  return querySortedQuotes(requestId, 'priceCents');
+  return querySentQuotes(requestId, 'priceCents');
 }
 
 export function querySoonestQuotes(requestId: string): QuerySpec<Quote> {
-  return querySortedQuotes(requestId, 'slotStart');
+  return querySentQuotes(requestId, 'slotStart');
 }
 
 export function queryNearestQuotes(requestId: string): QuerySpec<Quote> {
-  return querySortedQuotes(requestId, 'distanceKm');
+  return querySentQuotes(requestId, 'distanceKm');
+}
+
+export function queryClosedQuotes(requestId: string): QuerySpec<Quote> {
+  return {
+    path: getQuotesPath(requestId),
+    where: [['status', 'in', ['accepted', 'declined', 'withdrawn']]],
+    orderBy: [['priceCents', 'asc']],
+    limit: QUOTE_PAGE_SIZE,
+  };
 }
 
 /** Newest first. */

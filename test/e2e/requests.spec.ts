@@ -149,6 +149,8 @@ test('acceptance 6: accepting one of two quotes declines the other and books its
   expect(await server.readCollection('jobs')).toMatchObject([
     { shopId: winner.shop.id, agreedPriceCents: 21_957 },
   ]);
+  await page.goto(`/requests/${requestId}`);
+  await expect(findText(page, '$240.00 · Declined')).toBeVisible();
   const rivalDocuments = await readAllowedDocuments(server, rival.admin);
   expect(JSON.stringify(rivalDocuments)).not.toMatch(/:21957|"threads\//);
 });

@@ -14,6 +14,9 @@ export function RequestedTireFields({ form }: { form: RequestForm }): ReactNode 
   const { fields, replace } = useFieldArray({ control, name: 'tires' });
   const isStaggered = fields.length > 1;
   const frontSizeLabel = t(isStaggered ? 'garage.size.front' : 'garage.size.label');
+  const frontQuantityLabel = t(
+    isStaggered ? 'assistant.summary.frontQuantity' : 'assistant.summary.quantity',
+  );
 
   function setStaggered(isOn: boolean): void {
     const tires = form.getValues('tires');
@@ -41,7 +44,7 @@ export function RequestedTireFields({ form }: { form: RequestForm }): ReactNode 
           <FormStepper
             control={control}
             name={`tires.${index}.quantity`}
-            label={t(index === 0 ? 'assistant.summary.quantity' : 'assistant.summary.rearQuantity')}
+            label={index === 0 ? frontQuantityLabel : t('assistant.summary.rearQuantity')}
             min={1}
             max={MAX_TIRE_QUANTITY}
           />

@@ -10,12 +10,11 @@ import { isQuoteLive, type Quote } from '@/domain/requests/quote';
 import type { Request } from '@/domain/requests/request';
 import { listLiveQuotes } from '@/domain/requests/request-state';
 import { useLiveQuery } from '@/src/hooks/useLive';
-import { useFormat } from '@/src/i18n/useFormat';
 import { Button } from '../ui/Button';
 import { RadioChips } from '../ui/Chips';
-import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
+import { ClosedQuoteList, ClosedQuoteRow } from './ClosedQuoteList';
 import { QuoteCard } from './QuoteCard';
 
 const SORT_ORDERS = ['price', 'slot', 'distance'] as const;
@@ -24,22 +23,6 @@ const QUERY_BY_SORT_ORDER = {
   slot: querySoonestQuotes,
   distance: queryNearestQuotes,
 };
-
-function ClosedQuoteRow({ quote }: { quote: Quote }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormat();
-  // A quote that is still marked as sent has lapsed since the last sweep.
-  const status = quote.status === 'sent' ? 'withdrawn' : quote.status;
-  const isAccepted = status === 'accepted';
-  return (
-    <ListRow
-      icon={isAccepted ? 'check' : 'x'}
-      iconTone={isAccepted ? 'success' : 'neutral'}
-      title={quote.shop.name}
-      detail={`${formatMoney(quote.priceCents)} · ${t(`requests.quotes.status.${status}`)}`}
-    />
-  );
-}
 
 /** The request's quotes as they arrive: live ones to compare, then closed ones. */
 export function QuoteList({ request, now }: { request: Request; now: Instant }): ReactNode {
@@ -73,29 +56,25 @@ export function QuoteList({ request, now }: { request: Request; now: Instant }):
         />
       )}
       <Loaded source={source} skeletonRows={2}>
-        {(quotes) => (
-          <>
-            {quotes
-              .filter((quote) => isQuoteLive(quote, now))
-              .map((quote) => (
-                <QuoteCard
-                  key={quote.id}
-                  quote={quote}
-                  isCheapest={isBest(quote, 'priceCents')}
-                  isEarliest={isBest(quote, 'slotStart')}
-                />
-              ))}
-            {quotes
-              .filter((quote) => !isQuoteLive(quote, now))
-              .map((quote) => (
-                <ClosedQuoteRow key={quote.id} quote={quote} />
-              ))}
-          </>
-        )}
+        {(quotes) =>
+          quotes.map((quote) =>
+            isQuoteLive(quote, now) ? (
+              <QuoteCard
+                key={quote.id}
+                quote={quote}
+                isCheapest={isBest(quote, 'priceCents')}
+                isEarliest={isBest(quote, 'slotStart')}
+              />
+            ) : (
+              <ClosedQuoteRow key={quote.id} quote={quote} />
+            ),
+          )
+        }
       </Loaded>
       {source.loadMore && (
         <Button label={t('requests.showMore')} variant="text" onPress={source.loadMore} />
       )}
+      <ClosedQuoteList requestId={request.id} />
     </Section>
   );
 }
