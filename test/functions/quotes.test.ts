@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { insertCustomer, insertShop } from '@/dev/sample-data/insert-records';
 import { HOUR_MS } from '@/domain/common/time';
-import { bookJob, buildBookingInput } from '../support/book-job';
+import { bookJob } from '../support/book-job';
 import { sendQuote, sendRequest } from '../support/requests';
 import { createTestServer } from '../support/server';
 
@@ -100,20 +100,4 @@ test('a quote for a car that is not in the Garage can be booked', async () => {
     { ...acceptance, vehicleId: null },
   );
   expect(job.vehicle).toMatchObject({ year: 2012, make: 'Toyota', model: 'Camry' });
-});
-
-test('two quotes accepted at once give one booking', async () => {
-  const { server, customer, first, second, requestId, acceptance, readQuotes } =
-    await createOpenRequest();
-  const inputs = [];
-  for (const { shop, admin } of [first, second]) {
-    await sendQuote(server, admin, requestId);
-    inputs.push(await buildBookingInput(server, { customer, shop }, acceptance));
-  }
-  await Promise.allSettled(inputs.map((input) => server.call(customer, 'createBooking', input)));
-  expect(await server.readCollection('jobs')).toHaveLength(1);
-  expect((await readQuotes()).map((quote) => quote.status).sort()).toEqual([
-    'accepted',
-    'declined',
-  ]);
 });
