@@ -15,9 +15,10 @@ export async function runCommand(
   command: string,
   commandArguments: string[],
   environment: Environment = {},
+  output: NodeJS.WriteStream = process.stdout,
 ): Promise<void> {
   const child = spawn(command, commandArguments, {
-    stdio: 'inherit',
+    stdio: ['inherit', output, 'inherit'],
     env: { ...process.env, ...environment },
   });
   const stopChild = (): boolean => child.kill();
@@ -28,8 +29,12 @@ export async function runCommand(
     throw new Error(`"${command} ${commandArguments[0]}" exited with code ${exitCode}.`);
 }
 
-export function runExpo(expoArguments: string[], environment: Environment = {}): Promise<void> {
-  return runCommand('expo', expoArguments, { ...EXPO_ENVIRONMENT, ...environment });
+export function runExpo(
+  expoArguments: string[],
+  environment: Environment = {},
+  output?: NodeJS.WriteStream,
+): Promise<void> {
+  return runCommand('expo', expoArguments, { ...EXPO_ENVIRONMENT, ...environment }, output);
 }
 
 /** Runs a script's main function. A failure prints one line and exits with code 1. */

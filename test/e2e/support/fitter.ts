@@ -28,11 +28,11 @@ export async function addJobNote(page, text) {
   await pressButton(page, 'Add note');
 }
 
-export async function addJobPhoto(page, groupName) {
+export async function addJobPhoto(page, groupName, file = 'assets/icon.png') {
   const fileChooser = page.waitForEvent('filechooser');
   const group = page.getByRole('group', { name: groupName });
   await group.getByRole('button', { name: 'Choose photos' }).click();
-  await (await fileChooser).setFiles('assets/icon.png');
+  await (await fileChooser).setFiles(file);
   await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
 }
 
