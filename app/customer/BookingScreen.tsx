@@ -22,7 +22,7 @@ import { useFormat } from '@/src/i18n/useFormat';
 function Booking({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
   const { formatCode, formatInstant } = useFormat();
-  const title = job.title || t(`common.category.${job.category}`);
+  const title = job.title || t(`shared.category.${job.category}`);
   return (
     <Screen
       eyebrow={`${formatCode(`#${job.reference}`)} · ${t(`common.jobStatus.${job.status}`)}`}

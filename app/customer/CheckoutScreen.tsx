@@ -62,7 +62,7 @@ function Checkout(source: CheckoutSource): ReactNode {
   const { street, accessNotes } = checkout.form.formState.dirtyFields;
   const { title, category, tires, durationMin } = source.preview.work.terms;
   const tireTitle = tires[0] && `${countTires(tires)} × ${getTireName(tires[0])}`;
-  const workTitle = tireTitle ?? (title || t(`common.category.${category}`));
+  const workTitle = tireTitle ?? (title || t(`shared.category.${category}`));
   return (
     <Screen
       eyebrow={source.preview.shop.name}

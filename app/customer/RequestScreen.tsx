@@ -33,7 +33,7 @@ function RequestContent({ request }: { request: Request }): ReactNode {
   return (
     <Screen
       eyebrow={t(`requests.status.${status}`)}
-      title={t(`common.category.${request.category}`)}
+      title={t(`shared.category.${request.category}`)}
       detail={t('requests.sentTo', { count: request.shopIds.length })}
       footer={
         jobId ? (

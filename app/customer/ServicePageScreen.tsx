@@ -42,7 +42,7 @@ function ServiceDetail({ shop, servicePage, zip }: ServiceDetailProps): ReactNod
 
   return (
     <Screen
-      eyebrow={t(`common.category.${servicePage.category}`)}
+      eyebrow={t(`shared.category.${servicePage.category}`)}
       title={servicePage.title}
       footer={footerByMode[mode]}
     >

@@ -60,7 +60,7 @@ function JobDetail({
   return (
     <Screen
       eyebrow={t('fitter.job.reference', { reference: formatCode(`#${job.reference}`) })}
-      title={job.title || t(`common.category.${job.category}`)}
+      title={job.title || t(`shared.category.${job.category}`)}
       detail={`${job.customer.name} · ${formatCode(getVehicleTitle(job.vehicle))}`}
       actions={<SyncIndicator />}
       banner={<SyncBanner />}

@@ -31,7 +31,7 @@ function LeadContent({ lead }: { lead: Lead }): ReactNode {
   return (
     <Screen
       eyebrow={t(`leads.status.${status}`)}
-      title={t(`common.category.${lead.category}`)}
+      title={t(`shared.category.${lead.category}`)}
       footer={
         jobId ? (
           <Button

@@ -33,7 +33,7 @@ function RuleForm({ ruleKey, rule }: { ruleKey: RuleKey; rule: AutoQuoteRule | n
   return (
     <Screen
       eyebrow={t('leads.rules.title')}
-      title={rule ? t(`common.category.${rule.category}`) : t('leads.rules.add')}
+      title={rule ? t(`shared.category.${rule.category}`) : t('leads.rules.add')}
       hasUnsavedChanges={editor.isDirty}
       footer={
         <>

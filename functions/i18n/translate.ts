@@ -1,6 +1,17 @@
 import { createInstance, type TOptions } from 'i18next';
-import { DEFAULT_LANGUAGE, type Language } from '@/domain/common/languages';
-import { en } from './locales/en';
+import { DEFAULT_LANGUAGE, LANGUAGES, type Language } from '@/domain/common/languages';
+import * as ar from './locales/ar';
+import * as de from './locales/de';
+import * as en from './locales/en';
+import * as es from './locales/es';
+import * as fr from './locales/fr';
+import * as it from './locales/it';
+import * as ko from './locales/ko';
+import * as pl from './locales/pl';
+import * as pt from './locales/pt';
+import * as ru from './locales/ru';
+import * as vi from './locales/vi';
+import * as zh from './locales/zh';
 
 type LeafKeys<T> = {
   [Key in keyof T & string]: T[Key] extends string
@@ -13,9 +24,13 @@ type LeafKeys<T> = {
 /** Returns plain text. Escape it before it goes into HTML. */
 export type Translate = (key: LeafKeys<typeof en>, params?: TOptions) => string;
 
+const STRINGS: Record<Language, object> = { en, es, zh, vi, ko, ru, ar, fr, pt, de, it, pl };
+
 const i18n = createInstance();
 void i18n.init({
-  resources: { en: { translation: en } },
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => [language, { translation: { ...STRINGS[language] } }]),
+  ),
   fallbackLng: DEFAULT_LANGUAGE,
   initAsync: false,
   interpolation: { escapeValue: false },

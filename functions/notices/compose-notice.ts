@@ -14,10 +14,10 @@ interface ComposedNotice {
 export function composeNotice(notice: Notice, language: Language, appUrl: string): ComposedNotice {
   const t = getTranslate(language);
   const params = formatNoticeValues(notice.values, language, (category) =>
-    t(`notices.category.${category}`),
+    t(`shared.category.${category}`),
   );
-  const title = t(`notices.kinds.${notice.kind}.title`, params);
-  const detail = t(`notices.kinds.${notice.kind}.detail`, params);
+  const title = t(`shared.notice.${notice.kind}.title`, params);
+  const detail = t(`shared.notice.${notice.kind}.detail`, params);
   const link = appUrl + getNoticeLink(notice);
   return {
     subject: title,

@@ -30,7 +30,7 @@ export function useNextJobSummary(currentJob: Job): () => string {
     const { slotStart, timeZone } = nextJob;
     const isToday = getLocalDate(slotStart, timeZone) === getLocalDate(now, timeZone);
     const summary = t('voice.next.job', {
-      work: nextJob.title || t(`common.category.${nextJob.category}`),
+      work: nextJob.title || t(`shared.category.${nextJob.category}`),
       name: nextJob.customer.name,
       time: formatInstant(slotStart, isToday ? 'time' : 'dayTime', timeZone),
       address: nextJob.address,

@@ -58,11 +58,11 @@ export function useDescribeNotice(): (notice: Notice) => Notification {
   const language = useLanguage();
   return (notice) => {
     const params = formatNoticeValues(notice.values, language, (category) =>
-      t(`common.category.${category}`),
+      t(`shared.category.${category}`),
     );
     return {
-      title: t(`notices.kinds.${notice.kind}.title`, params),
-      body: t(`notices.kinds.${notice.kind}.detail`, params),
+      title: t(`shared.notice.${notice.kind}.title`, params),
+      body: t(`shared.notice.${notice.kind}.detail`, params),
       link: getNoticeLink(notice),
     };
   };

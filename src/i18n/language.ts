@@ -22,8 +22,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 };
 
 async function loadLanguage(language: Language): Promise<void> {
-  const strings = await LOCALE_LOADERS[language]?.();
-  if (strings) i18n.addResourceBundle(language, 'translation', strings.default);
+  if (language === DEFAULT_LANGUAGE) return;
+  i18n.addResourceBundle(language, 'translation', await LOCALE_LOADERS[language]());
 }
 
 function getDeviceLanguage(): Language {

@@ -40,7 +40,7 @@ function TurnView({ turn: { summary, nextStep }, onReply, onReview }: TurnViewPr
             leadingRows={[
               {
                 label: t('providers.terms.category'),
-                value: t(`common.category.${summary.category}`),
+                value: t(`shared.category.${summary.category}`),
               },
             ]}
           />

@@ -37,7 +37,7 @@ function usePrompt(step: AssistantStep | null): Prompt {
       return {
         text: t('assistant.chooseCategory'),
         replies: [...new Set([...step.categories, 'other' as const])].map((category) => ({
-          label: t(`common.category.${category}`),
+          label: t(`shared.category.${category}`),
           entry: { type: 'category', category },
         })),
       };

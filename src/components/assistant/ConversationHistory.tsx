@@ -13,7 +13,7 @@ export function ConversationHistory({ entries }: { entries: ConversationEntry[] 
   }
 
   function getReplyText(entry: ConversationEntry): string {
-    if (entry.type === 'category') return t(`common.category.${entry.category}`);
+    if (entry.type === 'category') return t(`shared.category.${entry.category}`);
     return entry.type === 'answer' ? t(`triage.answers.${entry.answerId}`) : entry.text;
   }
 

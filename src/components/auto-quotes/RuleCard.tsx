@@ -30,7 +30,7 @@ export function RuleCard({
     <Card onPress={onPress}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <AppText variant="large" isBold className="shrink">
-          {t(`common.category.${rule.category}`)}
+          {t(`shared.category.${rule.category}`)}
         </AppText>
         <RuleStatePill rule={rule} />
       </View>

@@ -22,7 +22,7 @@ export function RuleTestOutcome({
 
   if ('mismatch' in outcome) {
     const message = t(`leads.test.mismatch.${outcome.mismatch}`, {
-      category: t(`common.category.${subject.category}`),
+      category: t(`shared.category.${subject.category}`),
       sizes: subject.vehicleTireSizes.map(formatCode).join(' + '),
       zip: subject.zip,
       distance,

@@ -26,7 +26,7 @@ export function ChatHeading({ thread }: { thread: Thread | undefined }): ReactNo
       </AppText>
       {thread && (
         <AppText variant="caption" tone="muted" numberOfLines={1}>
-          {t(`common.category.${thread.category}`)}
+          {t(`shared.category.${thread.category}`)}
         </AppText>
       )}
     </>

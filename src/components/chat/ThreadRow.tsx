@@ -41,7 +41,7 @@ export function ThreadRow({ thread, side, isSelected, onPress }: ThreadRowProps)
       <PillRow>
         <Pill
           icon={thread.jobId ? 'calendar' : 'inbox'}
-          label={t(`common.category.${thread.category}`)}
+          label={t(`shared.category.${thread.category}`)}
         />
         {unreadCount > 0 && <Pill tone="accent" label={t('chat.unread', { count: unreadCount })} />}
       </PillRow>

@@ -43,7 +43,7 @@ export function DispatchJobRow({
       >
         <View>
           <AppText isBold>{describeTimeRange(getSlotRange(job), job.timeZone)}</AppText>
-          <AppText>{`${job.customer.name} · ${job.title || t(`common.category.${job.category}`)}`}</AppText>
+          <AppText>{`${job.customer.name} · ${job.title || t(`shared.category.${job.category}`)}`}</AppText>
           <AppText variant="detail" tone="muted">
             {job.installPlace === 'shop' ? t('common.atPlace.shop') : job.address}
           </AppText>

@@ -49,7 +49,7 @@ export function JobCard({
           <AppText variant="large" isBold>
             {audience === 'shop' ? job.customer.name : job.shopName}
           </AppText>
-          <AppText>{`${job.title || t(`common.category.${job.category}`)} · ${formatCode(getVehicleTitle(job.vehicle))}`}</AppText>
+          <AppText>{`${job.title || t(`shared.category.${job.category}`)} · ${formatCode(getVehicleTitle(job.vehicle))}`}</AppText>
           <AppText variant="detail" tone="muted">
             {audience === 'shop' && job.installPlace === 'shop'
               ? t('common.atPlace.shop')

@@ -19,7 +19,7 @@ export function OtherVisitBalances({ job }: { job: Job }): ReactNode {
       icon="dollar-sign"
       iconTone="warning"
       title={t('payments.take.alsoDue', { amount: formatMoney(agreedPriceCents) })}
-      detail={title || t(`common.category.${category}`)}
+      detail={title || t(`shared.category.${category}`)}
       onPress={() => navigation.navigate('TakePayment', { jobId: id })}
     />
   ));

@@ -28,7 +28,7 @@ function ServiceRecord({ job }: { job: Job }): ReactNode {
   return (
     <Card onPress={() => navigation.navigate('Booking', { jobId: job.id })}>
       <View>
-        <AppText isBold>{job.title || t(`common.category.${job.category}`)}</AppText>
+        <AppText isBold>{job.title || t(`shared.category.${job.category}`)}</AppText>
         <AppText variant="detail" tone="muted">{`${completionDate} · ${job.shopName}`}</AppText>
       </View>
       <PillRow>

@@ -47,7 +47,7 @@ export function WorkCard({
         </View>
         <View>
           <AppText variant="large" isBold>
-            {t(`common.category.${work.category}`)}
+            {t(`shared.category.${work.category}`)}
           </AppText>
           <AppText>{formatCode(getVehicleTitle(work.vehicle))}</AppText>
           {work.summary ? (

@@ -60,7 +60,7 @@ export function ReviewCard({ review, blocks = [], children }: ReviewCardProps): 
             </AppText>
           </View>
           <AppText variant="detail" tone="muted">
-            {t(`common.category.${review.category}`)} · {formatInstant(review.createdAt, 'date')}
+            {t(`shared.category.${review.category}`)} · {formatInstant(review.createdAt, 'date')}
           </AppText>
         </View>
         {author && author.id !== reader.id && (

@@ -26,7 +26,7 @@ export function CategoryField<Values extends FieldValues, Output>(
   const category: RequestCategory | null = field.value;
   const label = t('providers.terms.category');
   const valueText = category
-    ? t(`common.category.${category}`)
+    ? t(`shared.category.${category}`)
     : t('providers.terms.chooseCategory');
 
   function chooseCategory(value: RequestCategory): void {
@@ -53,7 +53,7 @@ export function CategoryField<Values extends FieldValues, Output>(
               key={kind}
               label={t(`common.workKind.${kind}`)}
               options={REQUEST_CATEGORIES.filter((value) => KIND_BY_CATEGORY[value] === kind).map(
-                (value) => ({ value, label: t(`common.category.${value}`) }),
+                (value) => ({ value, label: t(`shared.category.${value}`) }),
               )}
               value={category}
               onChange={chooseCategory}

@@ -1,5 +1,4 @@
-import account from './account.json';
-import notices from './notices.json';
-import payments from './payments.json';
-
-export const en = { account, notices, payments };
+export { default as shared } from '@/domain/locales/en/shared.json';
+export { default as account } from './account.json';
+export { default as notices } from './notices.json';
+export { default as payments } from './payments.json';

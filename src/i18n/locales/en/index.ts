@@ -1,49 +1,24 @@
-import account from './account.json';
-import assistant from './assistant.json';
-import booking from './booking.json';
-import chat from './chat.json';
-import common from './common.json';
-import dispatch from './dispatch.json';
-import fitter from './fitter.json';
-import garage from './garage.json';
-import leads from './leads.json';
-import maps from './maps.json';
-import notices from './notices.json';
-import office from './office.json';
-import payments from './payments.json';
-import photos from './photos.json';
-import prices from './prices.json';
-import privacy from './privacy.json';
-import providers from './providers.json';
-import requests from './requests.json';
-import reviews from './reviews.json';
-import tires from './tires.json';
-import triage from './triage.json';
-import validation from './validation.json';
-import voice from './voice.json';
-
-export const en = {
-  account,
-  assistant,
-  booking,
-  chat,
-  common,
-  dispatch,
-  fitter,
-  garage,
-  leads,
-  maps,
-  notices,
-  office,
-  payments,
-  photos,
-  prices,
-  privacy,
-  providers,
-  requests,
-  reviews,
-  tires,
-  triage,
-  validation,
-  voice,
-};
+export { default as shared } from '@/domain/locales/en/shared.json';
+export { default as account } from './account.json';
+export { default as assistant } from './assistant.json';
+export { default as booking } from './booking.json';
+export { default as chat } from './chat.json';
+export { default as common } from './common.json';
+export { default as dispatch } from './dispatch.json';
+export { default as fitter } from './fitter.json';
+export { default as garage } from './garage.json';
+export { default as leads } from './leads.json';
+export { default as maps } from './maps.json';
+export { default as notices } from './notices.json';
+export { default as office } from './office.json';
+export { default as payments } from './payments.json';
+export { default as photos } from './photos.json';
+export { default as prices } from './prices.json';
+export { default as privacy } from './privacy.json';
+export { default as providers } from './providers.json';
+export { default as requests } from './requests.json';
+export { default as reviews } from './reviews.json';
+export { default as tires } from './tires.json';
+export { default as triage } from './triage.json';
+export { default as validation } from './validation.json';
+export { default as voice } from './voice.json';
