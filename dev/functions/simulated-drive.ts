@@ -1,5 +1,5 @@
-import type { GeoPoint } from '@/domain/geo/distance';
-import { getStraightLineKm } from '@/domain/geo/distance';
+import { Timestamp } from 'firebase-admin/firestore';
+import { getStraightLineKm, type GeoPoint } from '@/domain/geo/distance';
 import { queryFitterActiveJobs } from '@/domain/jobs/queries';
 import { getJobPositionsPath, getShopPositionsPath } from '@/domain/positions/position';
 import { SHOPS_PATH } from '@/domain/shops/shop';
@@ -29,7 +29,11 @@ export async function advanceSimulatedDrive(
   const current = (await findDocument(reference)) ?? shop.location;
   const jobs = await runQuery(db, queryFitterActiveJobs(shopId, fitterId));
   const job = jobs.find(({ status }) => status === 'en_route');
-  const position = { fitterId, ...moveToward(current, job ?? current), at: getNow() };
+  const position = {
+    fitterId,
+    ...moveToward(current, job ?? current),
+    at: Timestamp.fromMillis(getNow()),
+  };
   await reference.set(position);
   if (job) await getReference(db, getJobPositionsPath(job.id), fitterId).set(position);
 }

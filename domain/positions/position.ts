@@ -7,9 +7,14 @@ export interface Fix extends GeoPoint {
   at: Instant;
 }
 
-/** Its document ID is `fitterId`. */
 export interface FitterPosition extends Fix {
   fitterId: string;
+}
+
+/** Its ID is `fitterId`. */
+export interface PositionDocument extends Omit<FitterPosition, 'at'> {
+  /** A server timestamp, so that a position's age does not depend on the fitter's clock. */
+  at: { toMillis: () => Instant };
 }
 
 export const MIN_PUBLISH_INTERVAL_MS = 15 * SECOND_MS;
@@ -19,13 +24,17 @@ const HEARTBEAT_INTERVAL_MS = 3 * MINUTE_MS;
 const STALE_AFTER_MIN = 7;
 
 /** Read by the shop's admins. */
-export function getShopPositionsPath(shopId: string): CollectionPath<FitterPosition> {
+export function getShopPositionsPath(shopId: string): CollectionPath<PositionDocument> {
   return `shops/${shopId}/positions`;
 }
 
 /** Read by the job's customer, only while the job is en route. */
-export function getJobPositionsPath(jobId: string): CollectionPath<FitterPosition> {
+export function getJobPositionsPath(jobId: string): CollectionPath<PositionDocument> {
   return `jobs/${jobId}/positions`;
+}
+
+export function convertToPosition(document: PositionDocument): FitterPosition {
+  return { ...document, at: document.at.toMillis() };
 }
 
 export function shouldPublishFix(fix: Fix, publishedFix: Fix | null): boolean {

@@ -4,7 +4,7 @@ import type { Job } from '@/domain/jobs/job';
 import { getMembersPath } from '@/domain/members/member';
 import { queryUserBlocks } from '@/domain/moderation/queries';
 import { LEDGERS_PATH } from '@/domain/payments/ledger';
-import { getShopPositionsPath } from '@/domain/positions/position';
+import { convertToPosition, getShopPositionsPath } from '@/domain/positions/position';
 import {
   queryJobPage,
   queryMessagePage,
@@ -82,6 +82,8 @@ export async function exportAccount(context: UserContext): Promise<HandlerOutput
   const profile = await requireDocument(getReference(db, PROFILES_PATH, uid));
   const { shopId } = profile;
   const jobs = await listAllRecords(db, queryJobPage, uid);
+  const position =
+    shopId && (await findDocument(getReference(db, getShopPositionsPath(shopId), uid)));
   const data = {
     exportedAt: context.getNow(),
     profile,
@@ -95,7 +97,7 @@ export async function exportAccount(context: UserContext): Promise<HandlerOutput
     blocks: await runQuery(db, queryUserBlocks(uid)),
     reports: await exportReports(db, uid),
     membership: shopId && (await findDocument(getReference(db, getMembersPath(shopId), uid))),
-    position: shopId && (await findDocument(getReference(db, getShopPositionsPath(shopId), uid))),
+    position: position && convertToPosition(position),
   };
   return { json: JSON.stringify(data, null, 2) };
 }

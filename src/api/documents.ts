@@ -8,6 +8,7 @@ import {
   onSnapshot,
   orderBy,
   query,
+  runTransaction,
   setDoc,
   startAfter,
   updateDoc,
@@ -15,6 +16,7 @@ import {
   type DocumentData,
   type DocumentReference,
   type Query,
+  type WithFieldValue,
 } from 'firebase/firestore';
 import type { CollectionPath, QuerySpec } from '@/domain/common/collections';
 import { convertFirebaseError } from './errors';
@@ -94,6 +96,21 @@ export function setDocument<T>(
   data: NoInfer<T>,
 ): Promise<void> {
   return sendRequest(() => setDoc(getReference(path, id), data as DocumentData));
+}
+
+/** Sends the write now or never, as a write-only transaction. `setDoc` holds it through an outage. */
+export function setDocumentUnqueued<T>(
+  path: CollectionPath<T>,
+  id: string,
+  data: WithFieldValue<NoInfer<T>>,
+): Promise<void> {
+  return sendRequest(() =>
+    runTransaction(
+      getFirebase().db,
+      async (transaction) => void transaction.set(getReference(path, id), data as DocumentData),
+      { maxAttempts: 1 },
+    ),
+  );
 }
 
 export function updateDocument<T>(

@@ -25,9 +25,9 @@ function findShiftSwitch(page) {
   return page.getByRole('switch', { name: /^On shift/ });
 }
 
-/** Goes on shift with a clock that the test can advance, counting each request for a position. */
+/** Goes on shift with a slow clock that the test can advance, counting each request for a position. */
 async function startShift(page) {
-  await page.clock.install();
+  await page.clock.install({ time: Date.now() - 20 * MINUTE_MS });
   await page.evaluate(() => {
     const { geolocation } = navigator;
     const getCurrentPosition = geolocation.getCurrentPosition.bind(geolocation);

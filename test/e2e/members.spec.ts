@@ -23,13 +23,8 @@ async function sendMemberRequests(request, member, idToken) {
     getLocalPorts(Number(process.env.LUGLINE_PORT)),
     'api',
   );
-  const number = { integerValue: 1 };
-  const fields = { fitterId: { stringValue: member.id }, lat: number, lon: number, at: number };
   const read = await request.get(`${shopUrl}/members`, { headers });
-  const write = await request.patch(`${shopUrl}/positions/${member.id}`, {
-    headers,
-    data: { fields },
-  });
+  const write = await request.delete(`${shopUrl}/positions/${member.id}`, { headers });
   const call = await request.post(apiUrl, { headers, data: { data: MEMBER_CALL } });
   return { read: read.status(), write: write.status(), call: (await call.json()).error.message };
 }

@@ -169,8 +169,8 @@ test('clearConflictNote deletes the photo stored under the note', async () => {
 
 test('the sweep deletes positions older than a shift', async () => {
   const { now } = server.clock;
-  await context.db.doc('jobs/finished/positions/sam').set({ at: now - DAY_MS });
-  await context.db.doc('shops/open/positions/sam').set({ at: now - HOUR_MS });
+  await context.db.doc('jobs/finished/positions/sam').set({ at: new Date(now - DAY_MS) });
+  await context.db.doc('shops/open/positions/sam').set({ at: new Date(now - HOUR_MS) });
   await deleteOldPositions(context);
   expect(await server.readCollection('jobs/finished/positions')).toEqual([]);
   expect(await server.readCollection('shops/open/positions')).toHaveLength(1);

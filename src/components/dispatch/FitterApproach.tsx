@@ -4,7 +4,11 @@ import { View } from 'react-native';
 import { getFirstName } from '@/domain/account/profile';
 import { SECOND_MS } from '@/domain/common/time';
 import type { Job } from '@/domain/jobs/job';
-import { estimateArrival, getJobPositionsPath } from '@/domain/positions/position';
+import {
+  convertToPosition,
+  estimateArrival,
+  getJobPositionsPath,
+} from '@/domain/positions/position';
 import { useLiveDocument } from '@/src/hooks/useLive';
 import { useNow } from '@/src/hooks/useNow';
 import { useFormat } from '@/src/i18n/useFormat';
@@ -25,7 +29,7 @@ function ApproachCard({ job }: { job: Job }): ReactNode {
   const now = useNow(CLOCK_INTERVAL_MS);
   const createFitterMarker = useFitterMarkerFactory(now);
   const live = useLiveDocument(getJobPositionsPath(job.id), job.fitterId);
-  const position = live.data;
+  const position = live.data && convertToPosition(live.data);
   const arrival = position && estimateArrival(position, job, now);
 
   return (

@@ -3,6 +3,7 @@ import type { Instant } from '@/domain/common/time';
 import { findCurrentJob, listMappedJobs } from '@/domain/dispatch/day-board';
 import { queryJobsUnderWay } from '@/domain/dispatch/queries';
 import type { Job } from '@/domain/jobs/job';
+import { convertToPosition } from '@/domain/positions/position';
 import { queryShopPositions } from '@/domain/positions/queries';
 import type { Shop } from '@/domain/shops/shop';
 import type { Loadable } from '@/src/hooks/loadable';
@@ -24,7 +25,7 @@ export function useLiveMap(shop: Shop, date: LocalDate, now: Instant): Loadable<
   const sources = [roster, underWay, live];
 
   function combineData(): LiveMapData | undefined {
-    const { data: positions } = live;
+    const positions = live.data?.map(convertToPosition);
     const { data: jobsUnderWay } = underWay;
     if (!roster.data || !jobsUnderWay || !positions) return undefined;
     const isToday = date === getLocalDate(now, timeZone);

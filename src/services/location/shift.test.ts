@@ -33,7 +33,7 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
 }));
 vi.mock('@/src/api/positions', () => ({
   publishPosition: (shift, fix) => phone.publishPosition(shift, fix),
-  withdrawPosition: (shift) => phone.withdrawPosition(shift),
+  withdrawPosition: (shopId, fitterId) => phone.withdrawPosition(shopId, fitterId),
 }));
 vi.mock('@/src/i18n/i18n', () => ({ i18n: { t: (key) => key } }));
 vi.mock('../app-entry', () => ({ getAppEntry: () => ({ loadMainApp: async () => ({}) }) }));
@@ -105,6 +105,35 @@ test('ending the shift stops the background task and withdraws the position', as
   await app.endShift();
   expect(phone.isTaskRunning).toBe(false);
   expect(phone.withdrawPosition).toHaveBeenCalledOnce();
+});
+
+test('a withdrawal that the server never confirmed is repeated once after a restart', async () => {
+  await app.startShift('sam', 'shop');
+  phone.withdrawPosition.mockRejectedValueOnce(new Error('offline'));
+  await app.endShift();
+  await restartApp();
+  phone.withdrawPosition.mockClear();
+  await app.resumeShift('sam', 'shop');
+  await app.resumeShift('sam', 'shop');
+  expect(phone.withdrawPosition).toHaveBeenCalledExactlyOnceWith('shop', 'sam');
+});
+
+test('a position still in flight when the shift ends is withdrawn after it arrives', async () => {
+  await app.startShift('sam', 'shop');
+  phone.publishPosition.mockImplementationOnce(async () => {
+    await app.endShift();
+    phone.withdrawPosition.mockClear();
+  });
+  await deliverBackgroundFix();
+  expect(phone.withdrawPosition).toHaveBeenCalledOnce();
+});
+
+test('a stale fix is not published again for a job that is newly en route', async () => {
+  await app.startShift('sam', 'shop');
+  await deliverBackgroundFix();
+  vi.advanceTimersByTime(10 * MINUTE_MS);
+  await app.setEnRouteJobIds(['job']);
+  expect(phone.publishPosition).toHaveBeenCalledOnce();
 });
 
 test('a fix that arrives after the shift is dropped', async () => {

@@ -6,13 +6,14 @@ import {
 import { create } from 'zustand';
 import { DomainError, hasErrorCode } from '@/domain/common/domain-error';
 import { SECOND_MS } from '@/domain/common/time';
-import { shouldPublishFix, type Fix } from '@/domain/positions/position';
+import { isFixStale, shouldPublishFix, type Fix } from '@/domain/positions/position';
 import { hasShiftExpired, type Shift } from '@/domain/positions/shift';
-import { publishPosition, withdrawPosition } from '@/src/api/positions';
+import { publishPosition } from '@/src/api/positions';
 import { reportError } from '../crash-reports';
 import { resolveWithin } from '../resolve-within';
 import { startTracking, stopTracking } from './tracker';
 import type { TrackingStatus } from './tracking-observer';
+import { resumeWithdrawal, startWithdrawal } from './withdrawal';
 
 interface ShiftState {
   shift: Shift | null;
@@ -79,7 +80,7 @@ export async function endShift(): Promise<void> {
   const shift = await readShift();
   await saveShift(null);
   await syncTracker();
-  if (shift) await resolveWithin(withdrawPosition(shift), WITHDRAWAL_TIMEOUT_MS);
+  if (shift) await resolveWithin(startWithdrawal(shift), WITHDRAWAL_TIMEOUT_MS);
 }
 
 /** Carries on with the saved shift if it is this member's and still current; otherwise ends it. */
@@ -88,6 +89,7 @@ export async function resumeShift(uid: string, shopId: string | null): Promise<v
   const isCurrent =
     shift?.fitterId === uid && shift.shopId === shopId && !hasShiftExpired(shift, Date.now());
   await (isCurrent ? syncTracker() : endShift());
+  if (!shift) await resolveWithin(resumeWithdrawal(uid, shopId), WITHDRAWAL_TIMEOUT_MS);
 }
 
 /** Shows the system's prompt for background location, and resolves to whether it was granted. */
@@ -102,7 +104,8 @@ export async function setEnRouteJobIds(enRouteJobIds: string[]): Promise<void> {
   if (!shift || shift.enRouteJobIds.join() === enRouteJobIds.join()) return;
   const latestFix = publishedFix;
   await saveShift({ ...shift, enRouteJobIds });
-  if (latestFix) await handleFix(latestFix);
+  // The server stamps a position on arrival, so an old fix would pass for a new one.
+  if (latestFix && !isFixStale(latestFix, Date.now())) await handleFix(latestFix);
 }
 
 /** Takes every fix, from the foreground watch and the background task alike. It never rejects. */
@@ -113,6 +116,9 @@ export async function handleFix(fix: Fix): Promise<void> {
   publishedFix = fix;
   try {
     await publishPosition(shift, fix);
+    // If the shift ended meanwhile, this write may have arrived after the withdrawal.
+    if (!useShift.getState().shift)
+      await resolveWithin(startWithdrawal(shift), WITHDRAWAL_TIMEOUT_MS);
   } catch (error) {
     publishedFix = null;
     // In the background, a refusal is the only sign of a removal from the shop.
