@@ -5,7 +5,7 @@ import { extraWorkFormSchema, MAX_EXTRA_QUOTE_PHOTOS } from '@/domain/extra-work
 import type { LocalPhoto } from '@/domain/photos/photo';
 import { sendExtraQuote } from '@/src/api/extra-work';
 import { useProfile } from '@/src/auth/useSession';
-import { PhotoPicker } from '@/src/components/photos/PhotoPicker';
+import { FormPhotoPicker } from '@/src/components/photos/FormPhotoPicker';
 import { ErrorAlert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
 import { FormTextField } from '@/src/components/ui/FormFields';
@@ -62,12 +62,7 @@ export function ExtraWorkScreen({ route }: StaticScreenProps<{ jobId: string }>)
         hint={t('common.totalDetail')}
         inputMode="decimal"
       />
-      <PhotoPicker
-        photos={photos}
-        maxCount={MAX_EXTRA_QUOTE_PHOTOS}
-        onAdd={(photo) => setPhotos((current) => [...current, photo])}
-        onRemove={(photo) => setPhotos((current) => current.filter(({ id }) => id !== photo.id))}
-      />
+      <FormPhotoPicker photos={photos} setPhotos={setPhotos} maxCount={MAX_EXTRA_QUOTE_PHOTOS} />
       <FormTextField
         control={control}
         name="description"

@@ -9,7 +9,7 @@ import { callServer } from '@/src/api/call-server';
 import { submitPapers } from '@/src/api/verification';
 import { useProfile } from '@/src/auth/useSession';
 import { PhotoGrid } from '@/src/components/photos/PhotoGrid';
-import { PhotoPicker } from '@/src/components/photos/PhotoPicker';
+import { FormPhotoPicker } from '@/src/components/photos/FormPhotoPicker';
 import { Alert, ErrorAlert } from '@/src/components/ui/Alert';
 import { AppText } from '@/src/components/ui/AppText';
 import { Button } from '@/src/components/ui/Button';
@@ -20,7 +20,6 @@ import { useAction } from '@/src/hooks/useAction';
 import { useShop } from '@/src/hooks/useShop';
 import { useVerification } from '@/src/hooks/useVerification';
 import { useFormat } from '@/src/i18n/useFormat';
-import { deleteLocalPhoto } from '@/src/services/photos/photo-store';
 
 function PendingPapers({ verification }: { verification: Verification }): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +60,6 @@ function VerificationView({
     if (photos.length === 0) throw new DomainError('office.errors.papersMissing');
     await submitPapers(shop.id, uid, photos);
     setPhotos([]);
-    await Promise.all(photos.map(deleteLocalPhoto));
   });
 
   return (
@@ -97,12 +95,9 @@ function VerificationView({
       {canSubmit && (
         <Card>
           <AppText>{t('office.verification.instructions')}</AppText>
-          <PhotoPicker
+          <FormPhotoPicker
             photos={photos}
-            onAdd={(photo) => setPhotos((current) => [...current, photo])}
-            onRemove={(photo) =>
-              setPhotos((current) => current.filter(({ id }) => id !== photo.id))
-            }
+            setPhotos={setPhotos}
             maxCount={MAX_VERIFICATION_PHOTOS}
           />
         </Card>

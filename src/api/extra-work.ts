@@ -2,7 +2,6 @@ import type { CallInput } from '@/domain/calls';
 import { MAX_JOB_PHOTOS } from '@/domain/common/limits';
 import { JOBS_PATH } from '@/domain/jobs/job';
 import { parsePhotoPath, type LocalPhoto } from '@/domain/photos/photo';
-import { deleteLocalPhoto } from '../services/photos/photo-store';
 import { callServer } from './call-server';
 import { uploadPhoto } from './photos';
 
@@ -19,5 +18,4 @@ export async function sendExtraQuote(
     photoIds.push(parsePhotoPath(path).id);
   }
   await callServer('offerExtraWork', { ...quote, photoIds });
-  await Promise.allSettled(photos.map(deleteLocalPhoto));
 }

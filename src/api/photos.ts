@@ -10,7 +10,7 @@ import {
   type PhotoSize,
 } from '@/domain/photos/photo';
 import { queryThumbnails } from '@/domain/photos/queries';
-import { readLocalPhoto } from '../services/photos/photo-store';
+import { readPhoto } from '../services/photos/memory-photos';
 import { fetchDocument, fetchQuery } from './documents';
 import { getFirebase } from './firebase';
 import { sendRequest } from './send-request';
@@ -33,7 +33,7 @@ async function writePhoto(
   const { db } = getFirebase();
   const batch = writeBatch(db);
   for (const size of ['full', 'thumbnail'] as const) {
-    const base64 = await readLocalPhoto(photo, size);
+    const base64 = await readPhoto(photo, size);
     batch.set(doc(db, getCollectionPath(parentPath, size), fields.id), { ...fields, base64 });
   }
   await sendRequest(() => batch.commit());

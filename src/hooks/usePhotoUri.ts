@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import type { LocalPhoto, PhotoSize } from '@/domain/photos/photo';
 import { fetchPhoto } from '../api/photos';
-import { readLocalPhoto } from '../services/photos/photo-store';
+import { readPhoto } from '../services/photos/memory-photos';
 import type { Loadable } from './loadable';
 
 /** An uploaded photo's document path, or a photo that is still on this device. */
 export type PhotoReference = string | LocalPhoto;
 
 async function loadPhotoUri(photo: PhotoReference, size: PhotoSize): Promise<string> {
-  const loading = typeof photo === 'string' ? fetchPhoto(photo, size) : readLocalPhoto(photo, size);
+  const loading = typeof photo === 'string' ? fetchPhoto(photo, size) : readPhoto(photo, size);
   return `data:image/jpeg;base64,${await loading}`;
 }
 

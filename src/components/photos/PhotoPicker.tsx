@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DomainError, hasErrorCode } from '@/domain/common/domain-error';
-import type { LocalPhoto } from '@/domain/photos/photo';
+import type { LocalPhoto, PhotoImages } from '@/domain/photos/photo';
 import { useProfile } from '@/src/auth/useSession';
 import { useAction } from '@/src/hooks/useAction';
 import { deleteLocalPhoto } from '@/src/services/photos/photo-store';
@@ -29,6 +29,8 @@ interface PhotoPickerProps {
   usedCount?: number;
   /** Names the group for screen readers, where a screen has several pickers. */
   label?: string;
+  /** Replaces writing to the device's photo store. */
+  writePhoto?: (photo: LocalPhoto, images: PhotoImages) => Promise<void>;
 }
 
 export function PhotoPicker({
@@ -38,6 +40,7 @@ export function PhotoPicker({
   maxCount,
   usedCount = 0,
   label,
+  writePhoto,
 }: PhotoPickerProps): ReactNode {
   const { t } = useTranslation();
   const { id: uid } = useProfile();
@@ -50,7 +53,7 @@ export function PhotoPicker({
     // One unreadable file must not cost the user the others that they chose.
     const errors: unknown[] = [];
     for (const uri of uris.slice(0, freeCount)) {
-      await importPhoto(uri, uid).then(onAdd, (error: unknown) => errors.push(error));
+      await importPhoto(uri, uid, writePhoto).then(onAdd, (error: unknown) => errors.push(error));
     }
     if (errors.length > 0) throw errors[0];
     if (uris.length > freeCount)

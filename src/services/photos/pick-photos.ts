@@ -39,13 +39,17 @@ export async function pickImages(source: ImageSource, maxCount: number): Promise
 }
 
 /** Shrinks the image at `uri` and keeps it on this device for the account `ownerId`. */
-export async function importPhoto(uri: string, ownerId: string): Promise<LocalPhoto> {
+export async function importPhoto(
+  uri: string,
+  ownerId: string,
+  writePhoto = writeLocalPhoto,
+): Promise<LocalPhoto> {
   const images = await encodePhoto(uri).catch(() => {
     throw new DomainError('photos.errors.unreadable');
   });
   const photo = { id: createId(), ownerId };
   try {
-    await writeLocalPhoto(photo, images);
+    await writePhoto(photo, images);
   } catch {
     await deleteLocalPhoto(photo).catch(reportError);
     throw new DomainError('photos.errors.storageFull');
