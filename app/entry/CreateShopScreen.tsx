@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { shopDetailsSchema } from '@/domain/shops/business';
-import { DEFAULT_RADIUS_MILES, RADIUS_OPTIONS_MILES, zipListSchema } from '@/domain/shops/coverage';
+import { milesSchema } from '@/domain/geo/miles';
+import { DEFAULT_RADIUS_MILES, zipListSchema } from '@/domain/shops/coverage';
 import {
   DEFAULT_WORK_SETTINGS,
   getWorkSettingsFormValues,
@@ -17,7 +18,7 @@ import { WorkFields } from '@/src/components/shops/WorkFields';
 import { ZipListField } from '@/src/components/shops/ZipListField';
 import { ErrorAlert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
-import { RadioChips } from '@/src/components/ui/Chips';
+import { FormRadioChips, FormTextField } from '@/src/components/ui/FormFields';
 import { Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
@@ -26,12 +27,15 @@ import { createId } from '@/src/services/create-id';
 const formSchema = z.object({
   details: shopDetailsSchema,
   settings: workSettingsFormSchema,
-  zips: zipListSchema,
+  coverage: z.discriminatedUnion('method', [
+    z.object({ method: z.literal('radius'), miles: milesSchema, zips: z.string() }),
+    z.object({ method: z.literal('list'), miles: z.string(), zips: zipListSchema }),
+  ]),
 });
 const DEFAULT_VALUES = {
   details: { name: '', businessId: '', street: '', zip: '' },
   settings: getWorkSettingsFormValues(DEFAULT_WORK_SETTINGS),
-  zips: '',
+  coverage: { method: 'radius' as const, miles: String(DEFAULT_RADIUS_MILES), zips: '' },
 };
 
 /** The navigator replaces this screen with Today once the profile has the new shop. */
@@ -39,23 +43,19 @@ export function CreateShopScreen(): ReactNode {
   const { t } = useTranslation();
   const [shopId] = useState(createId);
   const [isCreated, setIsCreated] = useState(false);
-  const [radiusMiles, setRadiusMiles] = useState<number | null>(DEFAULT_RADIUS_MILES);
   const form = useZodForm(formSchema, DEFAULT_VALUES);
+  const { control } = form;
+  const coverageMethod = useWatch({ control, name: 'coverage.method' });
 
-  const create = useFormAction(form, async ({ details, settings, zips }) => {
+  const create = useFormAction(form, async ({ details, settings, coverage }) => {
     const coverageZips =
-      radiusMiles === null ? zips : await fetchZipsWithin(details.zip, radiusMiles);
+      coverage.method === 'list'
+        ? coverage.zips
+        : await fetchZipsWithin(details.zip, coverage.miles);
     await callServer('createShop', { shopId, details, settings, coverageZips });
     setIsCreated(true);
   });
   const isPending = create.isPending || isCreated;
-
-  function changeRadius(miles: number | null): void {
-    setRadiusMiles(miles);
-    // An invalid list would otherwise block saving from a field that is no longer shown.
-    if (miles !== null && !zipListSchema.safeParse(form.getValues('zips')).success)
-      form.resetField('zips');
-  }
 
   return (
     <Screen
@@ -80,21 +80,29 @@ export function CreateShopScreen(): ReactNode {
           <WorkFields />
         </Section>
         <Section title={t('office.menu.Coverage.title')}>
-          <RadioChips
+          <FormRadioChips
+            control={control}
+            name="coverage.method"
             label={t('office.create.radius')}
             options={[
-              ...RADIUS_OPTIONS_MILES.map((miles) => ({
-                value: miles,
-                label: t('office.coverage.miles', { miles }),
-              })),
-              { value: null, label: t('office.create.ownList') },
+              { value: 'radius', label: t('office.create.byRadius') },
+              { value: 'list', label: t('office.create.ownList') },
             ]}
-            value={radiusMiles}
-            onChange={changeRadius}
             isStretched
           />
-          {radiusMiles === null && (
-            <ZipListField control={form.control} name="zips" label={t('office.coverage.zips')} />
+          {coverageMethod === 'list' ? (
+            <ZipListField
+              control={control}
+              name="coverage.zips"
+              label={t('office.coverage.zips')}
+            />
+          ) : (
+            <FormTextField
+              control={control}
+              name="coverage.miles"
+              label={t('office.coverage.radiusMiles')}
+              inputMode="numeric"
+            />
           )}
         </Section>
         <Section title={t('office.hours.title')}>

@@ -1,24 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import {
-  formatZipList,
-  RADIUS_OPTIONS_MILES,
-  removeZips,
-  zipListSchema,
-} from '@/domain/shops/coverage';
+import { formatZipList, removeZips, zipListSchema } from '@/domain/shops/coverage';
 import type { Shop } from '@/domain/shops/shop';
 import { fetchZipsWithin, requireKnownZips } from '@/src/api/shops';
 import { MapView } from '@/src/components/maps/MapView';
 import { CoveredTowns } from '@/src/components/shops/CoveredTowns';
+import { RadiusForm } from '@/src/components/shops/RadiusForm';
 import { SettingsForm } from '@/src/components/shops/SettingsForm';
 import { ZipListField } from '@/src/components/shops/ZipListField';
-import { ErrorAlert } from '@/src/components/ui/Alert';
-import { RadioChips } from '@/src/components/ui/Chips';
 import { Loaded } from '@/src/components/ui/Loaded';
 import { LoadedScreen } from '@/src/components/ui/Screen';
-import { useAction } from '@/src/hooks/useAction';
 import { useShop } from '@/src/hooks/useShop';
 import { useZipList } from '@/src/hooks/useZipList';
 import { useLiveForm } from '@/src/hooks/useLiveForm';
@@ -31,16 +24,10 @@ function CoverageEditor({ shop }: { shop: Shop }): ReactNode {
   const form = useLiveForm(formSchema, { coverageZips: formatZipList(shop.coverageZips) });
   const text = useWatch({ control: form.control, name: 'coverageZips' });
   const { lookup } = useZipList(text);
-  const [radius, setRadius] = useState<{ miles: number; text: string } | null>(null);
 
   function setText(newText: string): void {
     form.setValue('coverageZips', newText, { shouldDirty: true, shouldValidate: true });
   }
-  const applyRadius = useAction(async (miles: number) => {
-    const radiusText = formatZipList(await fetchZipsWithin(zip, miles));
-    setText(radiusText);
-    setRadius({ miles, text: radiusText });
-  });
 
   return (
     <SettingsForm
@@ -53,17 +40,7 @@ function CoverageEditor({ shop }: { shop: Shop }): ReactNode {
         return changes;
       }}
     >
-      <RadioChips
-        label={t('office.coverage.radius', { zip })}
-        options={RADIUS_OPTIONS_MILES.map((miles) => ({
-          value: miles,
-          label: t('office.coverage.miles', { miles }),
-        }))}
-        value={radius?.text === text ? radius.miles : null}
-        onChange={applyRadius.run}
-        isStretched
-      />
-      <ErrorAlert error={applyRadius.error} />
+      <RadiusForm centerZip={zip} onApply={(zips) => setText(formatZipList(zips))} />
       <MapView
         label={t('office.coverage.map')}
         markers={[{ id: shop.id, lat, lon, label: shop.name, icon: 'home', tone: 'accent' }]}

@@ -1,9 +1,9 @@
 import Decimal from 'decimal.js';
 import { z } from 'zod';
 import { amountSchema, formatAmountInput } from '../common/amount';
-import { normalizeDigits } from '../common/normalize-digits';
 import { allowBlank } from '../common/schemas';
 import { convertKmToMiles, convertMilesToKm } from '../geo/distance';
+import { milesSchema } from '../geo/miles';
 import { categorySchema } from '../providers/work-terms';
 import { KIND_BY_CATEGORY, type RequestCategory } from '../requests/categories';
 import { DEFAULT_WORK_TERMS, quotedCentsSchema, quoteTermsSchema } from '../requests/quote-form';
@@ -11,15 +11,7 @@ import { DEFAULT_RADIUS_MILES, formatZipList, zipListSchema } from '../shops/cov
 import { ANY_SIZE_PATTERN, sizePatternSchema } from '../tires/size-pattern';
 import type { RuleTerms } from './rule';
 
-const MAX_MILES = 1000;
 const MAX_PER_MILE_CENTS = 100_000;
-
-const milesSchema = z
-  .string()
-  .transform((text) => normalizeDigits(text).trim())
-  .pipe(z.string().regex(/^\d+$/, 'leads.rule.milesInvalid'))
-  .transform(Number)
-  .pipe(z.number().min(1).max(MAX_MILES));
 
 export function hasSizePattern(category: RequestCategory | null): boolean {
   return category !== null && KIND_BY_CATEGORY[category] === 'tire';

@@ -2,11 +2,12 @@ import { z } from 'zod';
 import type { CallDefinitions } from '../common/call-definition';
 import { MAX_COVERAGE_ZIPS } from '../common/limits';
 import { geoPointSchema } from '../common/schemas';
-import type { ZipArea } from './distance';
+import { convertMilesToKm, type ZipArea } from './distance';
 import { tileKeySchema, type MapTile } from './map-tile';
+import { MAX_MILES } from './miles';
 import { zipSchema } from './zip';
 
-const MAX_RADIUS_KM = 1000;
+const MAX_RADIUS_KM = convertMilesToKm(MAX_MILES);
 
 const zipAreaSchema = z.custom<ZipArea>();
 const zipListSchema = z.array(zipSchema).max(MAX_COVERAGE_ZIPS);

@@ -3,7 +3,6 @@ import { MAX_COVERAGE_ZIPS } from '../common/limits';
 import type { ZipArea } from '../geo/distance';
 import { parseZipList } from '../geo/zip-list';
 
-export const RADIUS_OPTIONS_MILES = [5, 10, 15, 20, 25, 35, 50, 100];
 export const DEFAULT_RADIUS_MILES = 15;
 
 /** Pasted text in, five-digit ZIPs out. A token that is not a ZIP fails the whole list. */

@@ -1,4 +1,5 @@
 import { DomainError } from '@/domain/common/domain-error';
+import { MAX_COVERAGE_ZIPS } from '@/domain/common/limits';
 import { convertMilesToKm } from '@/domain/geo/distance';
 import { SHOPS_PATH, type ShopSettings } from '@/domain/shops/shop';
 import { callServer } from './call-server';
@@ -9,10 +10,12 @@ export function updateShopSettings(shopId: string, changes: Partial<ShopSettings
 }
 
 export async function fetchZipsWithin(zip: string, radiusMiles: number): Promise<string[]> {
-  const { areas } = await callServer('listZipsWithin', {
+  const { areas, totalCount } = await callServer('listZipsWithin', {
     zip,
     radiusKm: convertMilesToKm(radiusMiles),
   });
+  if (totalCount > MAX_COVERAGE_ZIPS)
+    throw new DomainError('office.errors.radiusTooLarge', { limit: MAX_COVERAGE_ZIPS });
   return areas.map((area) => area.zip);
 }
 

@@ -68,7 +68,11 @@ test('a new shop imports a list, sets coverage by radius, and a driver books one
   await pressButton(owner, /^Coverage/);
   const zipField = owner.getByRole('textbox', { name: 'ZIP codes you serve' });
   await expect(zipField).not.toHaveValue(/78745/);
-  await owner.getByRole('radio', { name: '50 mi' }).click();
+  await fillField(owner, 'Radius (miles)', '600');
+  await pressButton(owner, 'Replace ZIP list');
+  await expect(findText(owner, /more than 2,000 ZIP codes/)).toBeVisible();
+  await fillField(owner, 'Radius (miles)', '42');
+  await pressButton(owner, 'Replace ZIP list');
   await expect(zipField).toHaveValue(/78745/);
   await expectNoAxeViolations(owner);
   await pressButton(owner, 'Save');
