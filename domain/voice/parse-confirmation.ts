@@ -1,11 +1,17 @@
 import type { Language } from '../common/languages';
 import { createUtterance, skipPhrase } from './utterance';
+import type { PhraseGroup } from './voice-vocabulary';
 
 /**
  * Reads a yes or a no. Returns null if `text` says anything more, so that "no lug nuts were
- * missing" is not a refusal. A mix, such as "don't send it", is a no.
+ * missing" is not a refusal. A mix, such as "don't send it", is a no. The answer may repeat the
+ * `askedAction`, as in "yes, complete it".
  */
-export function parseConfirmation(text: string, language: Language): boolean | null {
+export function parseConfirmation(
+  text: string,
+  language: Language,
+  askedAction?: PhraseGroup,
+): boolean | null {
   const utterance = createUtterance(text, language);
   const answers: boolean[] = [];
   let index = 0;
@@ -13,9 +19,10 @@ export function parseConfirmation(text: string, language: Language): boolean | n
     const affirmationEnd = skipPhrase(utterance, index, 'affirmation');
     const negationEnd = skipPhrase(utterance, index, 'negation');
     const phraseEnd = Math.max(affirmationEnd, negationEnd);
+    const actionEnd = askedAction ? skipPhrase(utterance, index, askedAction) : index;
     if (phraseEnd > index) answers.push(affirmationEnd > negationEnd);
-    else if (!utterance.words[index]?.isFiller) return null;
-    index = Math.max(phraseEnd, index + 1);
+    else if (actionEnd === index && !utterance.words[index]?.isFiller) return null;
+    index = Math.max(phraseEnd, actionEnd, index + 1);
   }
   return answers.length > 0 ? answers.every(Boolean) : null;
 }
