@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDraftKind, type DraftKind, type DraftParams } from '@/domain/requests/draft';
+import { getDraftKind, type DraftParams } from '@/domain/requests/draft';
 import { AssistantChat } from '@/src/components/assistant/AssistantChat';
 import { RequestSummaryForm } from '@/src/components/assistant/RequestSummaryForm';
 import { LoadedScreen } from '@/src/components/ui/Screen';
@@ -11,12 +11,19 @@ import { useRequestDraft, type DraftEditor } from '@/src/hooks/useRequestDraft';
 import { useSavedZip } from '@/src/hooks/useSavedZip';
 import { useVehicles } from '@/src/hooks/useVehicles';
 
-function AssistantSteps({ editor, kind }: { editor: DraftEditor; kind: DraftKind }): ReactNode {
+function AssistantSteps({
+  editor,
+  params,
+}: {
+  editor: DraftEditor;
+  params: DraftParams;
+}): ReactNode {
   const { t } = useTranslation();
   const turn = useAssistantTurn(editor.draft.entries);
   const vehicleList = useVehicles();
   const savedZip = useSavedZip();
-  const isAtSummary = kind === 'tires' || (editor.draft.isReviewing && turn.data !== undefined);
+  const isAtSummary =
+    getDraftKind(params) === 'tires' || (editor.draft.isReviewing && turn.data !== undefined);
 
   if (!isAtSummary) return <AssistantChat editor={editor} turn={turn} />;
   return (
@@ -27,6 +34,7 @@ function AssistantSteps({ editor, kind }: { editor: DraftEditor; kind: DraftKind
           key={vehicles.length}
           editor={editor}
           sources={{ turn: turn.data ?? null, vehicles, savedZip }}
+          searchedVehicleTitle={params.vehicleTitle}
         />
       )}
     </LoadedScreen>
@@ -36,5 +44,5 @@ function AssistantSteps({ editor, kind }: { editor: DraftEditor; kind: DraftKind
 export function AssistantScreen({ route }: StaticScreenProps<DraftParams | undefined>): ReactNode {
   const params = route.params ?? {};
   const editor = useRequestDraft(params);
-  return editor ? <AssistantSteps editor={editor} kind={getDraftKind(params)} /> : <ScreenFrame />;
+  return editor ? <AssistantSteps editor={editor} params={params} /> : <ScreenFrame />;
 }

@@ -132,7 +132,9 @@ export function createQuotedWork(request: Request, quote: Quote): BookableWork {
       requestId: request.id,
       quoteId: quote.id,
       category: request.category,
-      description: [request.summary, quote.note].filter(Boolean).join('\n'),
+      description: [request.summary, ...request.typedAnswers.map(({ text }) => text), quote.note]
+        .filter(Boolean)
+        .join('\n'),
       tires: request.tires.map((tire) => ({ ...tire, priceId: '', brand: '', model: '' })),
       durationMin: quote.durationMin,
       guaranteeMonths: quote.guaranteeMonths,

@@ -2,6 +2,7 @@ import { MINUTE_MS, type Instant } from '../common/time';
 import { correctDeviceTime } from '../jobs/edit-time';
 import { createExcerpt } from '../notices/excerpt';
 import { removeDirectionOverrides } from './direction-overrides';
+import type { PrivateDetails } from './find-private-details';
 import { maskContacts } from './mask-contacts';
 import {
   getChatSide,
@@ -31,11 +32,14 @@ export function appendMessage(
   thread: Thread,
   { sentAt, ...fields }: NewMessage,
   now: Instant,
+  privateDetails?: PrivateDetails,
 ): AppendedMessage {
   const { requestId, jobId } = thread;
   const side = getChatSide(thread, fields.senderId);
   const readerSide = getOtherSide(side);
-  const body = jobId ? removeDirectionOverrides(fields.body) : maskContacts(fields.body);
+  const body = jobId
+    ? removeDirectionOverrides(fields.body)
+    : maskContacts(fields.body, privateDetails);
   const at = correctDeviceTime(fields.at, { sentAt, receivedAt: now }, thread.lastMessage?.at ?? 0);
   const sequence = (thread.messageCount ?? 0) + 1;
   const shouldMail = now - (thread.mailedAt?.[readerSide] ?? 0) >= MESSAGE_MAIL_INTERVAL_MS;

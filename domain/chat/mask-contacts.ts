@@ -4,6 +4,7 @@ import { normalizeDigits } from '@/domain/common/normalize-digits';
 import { removeDirectionOverrides } from './direction-overrides';
 import { findEmails } from './find-emails';
 import { findPhones } from './find-phones';
+import { findPrivateDetails, type PrivateDetails } from './find-private-details';
 import type { TextSpan } from './text-span';
 
 export const CONTACT_MASK = '•••';
@@ -29,10 +30,10 @@ function normalizeWithOffsets(original: string): NormalizedText {
   return { text, sourceSpans };
 }
 
-/** Finds phones and emails as spans of the original text, in order. Spans may overlap. */
-function findContacts(original: string): TextSpan[] {
+/** Returns spans of the original text, in order. They may overlap. */
+function findContacts(original: string, details: PrivateDetails): TextSpan[] {
   const { text, sourceSpans } = normalizeWithOffsets(original);
-  return [...findEmails(text), ...findPhones(text)]
+  return [...findEmails(text), ...findPhones(text), ...findPrivateDetails(text, details)]
     .map(({ start, end }) => ({
       start: sourceSpans[start]?.start ?? 0,
       end: sourceSpans[end - 1]?.end ?? original.length,
@@ -40,12 +41,15 @@ function findContacts(original: string): TextSpan[] {
     .sort((a, b) => a.start - b.start);
 }
 
-/** Replaces each phone number and email address with `CONTACT_MASK` and drops direction overrides. */
-export function maskContacts(input: string): string {
+/** Replaces phones, emails and `details` with `CONTACT_MASK`, and drops direction overrides. */
+export function maskContacts(
+  input: string,
+  details: PrivateDetails = { plate: '', streets: [] },
+): string {
   const text = removeDirectionOverrides(input);
   let masked = '';
   let offset = 0;
-  for (const { start, end } of findContacts(text)) {
+  for (const { start, end } of findContacts(text, details)) {
     if (start >= offset) masked += text.slice(offset, start) + CONTACT_MASK;
     offset = Math.max(offset, end);
   }

@@ -1,6 +1,7 @@
 import type { AnswerId, AssistantAnswers, QuestionId } from '../assistant/summary';
 import { MAX_MESSAGE_LENGTH, MAX_TRANSCRIPT_LENGTH } from '../common/limits';
 import type { RequestCategory } from './categories';
+import type { TypedAnswer } from './request';
 
 /** One thing that the customer told the assistant. `questionId` is the question then on screen. */
 export type ConversationEntry =
@@ -28,6 +29,20 @@ export function digestConversation(entries: ConversationEntry[]): ConversationDi
     answers,
     typedQuestionIds: messages.flatMap(({ questionId }) => questionId ?? []),
     chosenCategory,
+  };
+}
+
+/** Separates replies to follow-ups, which make no sense without their question, from the rest. */
+export function splitMessages(entries: ConversationEntry[]): {
+  description: string;
+  typedAnswers: TypedAnswer[];
+} {
+  const messages = entries.filter((entry) => entry.type === 'message');
+  return {
+    description: messages.flatMap(({ questionId, text }) => (questionId ? [] : text)).join('\n'),
+    typedAnswers: messages.flatMap(({ questionId, text }) =>
+      questionId ? { questionId, text } : [],
+    ),
   };
 }
 

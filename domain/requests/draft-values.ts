@@ -1,8 +1,9 @@
 import type { AssistantSummary, AssistantTurn } from '../assistant/summary';
 import { MAX_MESSAGE_LENGTH } from '../common/limits';
 import { findTireSizes } from '../tires/tire-size';
+import { getPlateKey } from '../vehicles/plate';
 import type { Vehicle } from '../vehicles/vehicle';
-import { digestConversation } from './conversation';
+import { digestConversation, splitMessages } from './conversation';
 import type { RequestDraft } from './draft';
 import type { RequestFormValues } from './request-form';
 import { createRequestedTires, listVehicleTireSizes } from './requested-tires';
@@ -31,6 +32,8 @@ function selectVehicle(
   if (overrides.vehicleId === null) return undefined;
   const chosenVehicle = vehicles.find(({ id }) => id === overrides.vehicleId);
   if (chosenVehicle) return chosenVehicle;
+  const { plate } = overrides;
+  if (plate) return vehicles.find((vehicle) => getPlateKey(vehicle) === getPlateKey(plate));
   // A search by size may be for a car that is not in the Garage.
   return turn
     ? vehicles[0]
@@ -43,6 +46,7 @@ export function getRequestFormValues(
   sources: DraftSources,
 ): RequestFormValues {
   const { transcript } = digestConversation(draft.entries);
+  const { description, typedAnswers } = splitMessages(draft.entries);
   const vehicle = selectVehicle(draft, sources);
   const sizeLists = [findTireSizes(transcript), vehicle ? listVehicleTireSizes(vehicle) : []];
   const sizes = sizeLists.find((list) => list.length > 0) ?? [''];
@@ -51,10 +55,12 @@ export function getRequestFormValues(
   return {
     ...findings,
     requestId: draft.requestId,
-    summary: transcript.slice(0, MAX_MESSAGE_LENGTH),
+    summary: description.slice(0, MAX_MESSAGE_LENGTH),
     transcript,
+    typedAnswers,
     tires: createRequestedTires(sizes, sources.turn?.tireQuantity ?? null),
     unsavedVehicle: { year: '', make: '', model: '' },
+    plate: null,
     zip: sources.savedZip ?? '',
     installPlace: needsMobileVisit ? 'home' : 'shop',
     targetShopId: null,

@@ -112,3 +112,25 @@ describe('the summary form', () => {
 test('undo returns a message to the text field', () => {
   expect(undoLastEntry(buildDraft('My breaks'))).toEqual({ entries: [], unsentText: 'My breaks' });
 });
+
+test('a typed reply to a follow-up is sent with its question, outside the description', () => {
+  const draft = buildDraft('The brakes squeal');
+  draft.entries.push({ type: 'message', questionId: 'onset', text: 'Since the road trip' });
+  expect(parseDraft(draft, buildTurn('brakes'), [GOLF]).data).toMatchObject({
+    summary: 'The brakes squeal',
+    typedAnswers: [{ questionId: 'onset', text: 'Since the road trip' }],
+  });
+});
+
+describe('a tire request from a search by plate', () => {
+  const plate = { plate: 'ABC1234', plateRegion: 'TX' };
+  const draft = openDraft(null, { ...plate, tireSize: GOLF.tireSize }, 'new');
+
+  test('is for that plate, not for a saved car with the same size', () => {
+    expect(parseDraft(draft, null, [GOLF]).data).toMatchObject({ vehicleId: null, plate });
+  });
+
+  test('is for the saved car that has the plate', () => {
+    expect(parseDraft(draft, null, [GOLF, { ...BMW, ...plate }]).data.vehicleId).toBe(BMW.id);
+  });
+});

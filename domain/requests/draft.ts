@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../common/schemas';
 import type { LocalPhoto } from '../photos/photo';
 import { INSTALL_PLACES } from '../shops/shop';
+import { plateLookupSchema } from '../vehicles/plate';
 import type { ConversationEntry } from './conversation';
 import type { RequestFormValues } from './request-form';
 import { DEFAULT_TIRE_QUANTITY, tireQuantitySchema } from './requested-tires';
@@ -13,6 +14,9 @@ export type DraftParams = Partial<
     | 'zip'
     | 'installPlace'
     | 'vehicleId'
+    | 'plate'
+    | 'plateRegion'
+    | 'vehicleTitle'
     | 'tireSize'
     | 'quantity'
     | 'rearTireSize'
@@ -45,6 +49,8 @@ function parseParams(params: DraftParams): Partial<RequestFormValues> {
   if (installPlace) overrides.installPlace = installPlace;
   if (params.zip) overrides.zip = params.zip;
   if (params.vehicleId) overrides.vehicleId = params.vehicleId;
+  const plate = plateLookupSchema.safeParse(params).data;
+  if (plate) overrides.plate = plate;
   if (idSchema.safeParse(params.targetShopId).success) overrides.targetShopId = params.targetShopId;
   if (params.tireSize === undefined) return overrides;
 

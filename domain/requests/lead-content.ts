@@ -1,3 +1,4 @@
+import type { PrivateDetails } from '../chat/find-private-details';
 import { getMaskedFirstName, maskContacts } from '../chat/mask-contacts';
 import type { Instant } from '../common/time';
 import { getDrivingKm } from '../geo/distance';
@@ -10,7 +11,7 @@ import type { Request } from './request';
 /** The fields of a lead that come from text which the customer typed. */
 export type MaskedContent = Pick<
   Lead,
-  'customerFirstName' | 'summary' | 'transcript' | 'tires' | 'vehicle'
+  'customerFirstName' | 'summary' | 'transcript' | 'typedAnswers' | 'tires' | 'vehicle'
 >;
 
 function maskVehicle({
@@ -31,12 +32,21 @@ function maskVehicle({
   };
 }
 
+export function getPrivateDetails({ vehicle, customerStreets }: Request): PrivateDetails {
+  return { plate: vehicle.plate, streets: customerStreets };
+}
+
 /** Masking is the costly part of a lead, so a fan-out does it once for all shops. */
 export function maskRequestContent(request: Request): MaskedContent {
+  const details = getPrivateDetails(request);
   return {
     customerFirstName: getMaskedFirstName(request.customerName),
-    summary: maskContacts(request.summary),
-    transcript: maskContacts(request.transcript),
+    summary: maskContacts(request.summary, details),
+    transcript: maskContacts(request.transcript, details),
+    typedAnswers: request.typedAnswers.map(({ questionId, text }) => ({
+      questionId,
+      text: maskContacts(text, details),
+    })),
     tires: request.tires.map(({ tireSize, quantity }) => ({
       tireSize: maskContacts(tireSize),
       quantity,

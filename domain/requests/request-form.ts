@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { assistantSummarySchema } from '../assistant/summary';
+import { assistantSummarySchema, MAX_FOLLOW_UPS, QUESTION_IDS } from '../assistant/summary';
 import { MAX_MESSAGE_LENGTH, MAX_TRANSCRIPT_LENGTH } from '../common/limits';
 import { idSchema } from '../common/schemas';
 import { zipSchema } from '../geo/zip';
 import { categorySchema } from '../providers/work-terms';
 import { INSTALL_PLACES } from '../shops/shop';
+import { plateLookupSchema } from '../vehicles/plate';
 import { vehicleFormSchema } from '../vehicles/vehicle-form';
 import { requestedTiresSchema } from './requested-tires';
 
@@ -20,6 +21,11 @@ export type RequestRouting = z.output<typeof requestRoutingSchema>;
 const { year, make, model } = vehicleFormSchema.in.shape;
 const unsavedVehicleSchema = z.object({ year, make, model });
 
+const typedAnswerSchema = z.object({
+  questionId: z.enum(QUESTION_IDS),
+  text: z.string().max(MAX_MESSAGE_LENGTH),
+});
+
 export const requestInputSchema = z
   .object({
     ...assistantSummarySchema.shape,
@@ -27,10 +33,13 @@ export const requestInputSchema = z
     requestId: idSchema,
     summary: z.string().trim().max(MAX_MESSAGE_LENGTH),
     transcript: z.string().max(MAX_TRANSCRIPT_LENGTH),
+    typedAnswers: z.array(typedAnswerSchema).max(MAX_FOLLOW_UPS).default([]),
     tires: requestedTiresSchema,
     vehicleId: idSchema.nullable(),
     /** Describes the car where `vehicleId` is null. */
     unsavedVehicle: unsavedVehicleSchema.nullable(),
+    /** The unsaved car's plate, where a tire search by plate led to the request. */
+    plate: plateLookupSchema.nullable().default(null),
   })
   .refine(({ category, tires }) => (category === 'tire_replacement') === tires.length > 0, {
     path: ['tires'],

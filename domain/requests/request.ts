@@ -1,4 +1,4 @@
-import type { AssistantSummary } from '../assistant/summary';
+import type { AssistantSummary, QuestionId } from '../assistant/summary';
 import type { CollectionPath } from '../common/collections';
 import type { Instant } from '../common/time';
 import type { ZipArea } from '../geo/distance';
@@ -14,11 +14,18 @@ export interface RequestedTire {
   quantity: number;
 }
 
+/** A reply to a follow-up in the customer's own words. */
+export interface TypedAnswer {
+  questionId: QuestionId;
+  text: string;
+}
+
 /** What the customer needs done, and where. */
 export interface RequestWork extends AssistantSummary {
   summary: string;
   /** Everything that the customer typed or dictated to the assistant. */
   transcript: string;
+  typedAnswers: TypedAnswer[];
   /** One entry for each size; empty unless `category` is `tire_replacement`. */
   tires: RequestedTire[];
   zip: string;
@@ -36,6 +43,8 @@ export interface Request extends RequestWork {
   id: string;
   customerId: string;
   customerName: string;
+  /** The customer's saved streets, which are masked in whatever they type. */
+  customerStreets: string[];
   /** Null for a car that is not in the Garage. */
   vehicleId: string | null;
   /** A copy, so that the request outlives the Garage entry. An unknown `tireSize` is empty. */

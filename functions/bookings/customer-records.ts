@@ -5,12 +5,12 @@ import { canSaveVehicle, findSavedVehicle } from '@/domain/bookings/unsaved-vehi
 import { DomainError } from '@/domain/common/domain-error';
 import { MAX_VEHICLES } from '@/domain/common/limits';
 import type { Job } from '@/domain/jobs/job';
-import { getPlateKey } from '@/domain/vehicles/plate';
 import { queryVehicles } from '@/domain/vehicles/queries';
 import { getVehiclesPath, type Vehicle } from '@/domain/vehicles/vehicle';
 import type { UserContext } from '../core/context';
 import { getReference, requireDocument, runQuery } from '../core/database';
 import type { HandlerInput } from '../core/handlers';
+import { applyPlate } from '../vehicles/look-up-plate';
 
 type JobVehicle = Pick<Job, 'vehicleId' | 'vehicle'>;
 
@@ -47,7 +47,7 @@ export function resolveJobVehicle(
     return copyVehicle(chosenVehicle);
   }
   if (!work.vehicle) throw new DomainError('booking.errors.vehicleRequired');
-  const vehicle = { ...work.vehicle, ...(plate && plateTable[getPlateKey(plate)]), ...plate };
+  const vehicle = applyPlate(plateTable, work.vehicle, plate);
   const savedVehicle = findSavedVehicle(vehicles, vehicle);
   return savedVehicle ? copyVehicle(savedVehicle) : { vehicleId: key, vehicle };
 }

@@ -1,15 +1,28 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { getFirstName } from '@/domain/account/profile';
 import { appendMessage, type AppendedMessage } from '@/domain/chat/append-message';
-import { getMessagesPath, THREADS_PATH } from '@/domain/chat/thread';
+import type { PrivateDetails } from '@/domain/chat/find-private-details';
+import { getMessagesPath, THREADS_PATH, type Thread } from '@/domain/chat/thread';
 import { DomainError } from '@/domain/common/domain-error';
 import { JOBS_PATH } from '@/domain/jobs/job';
+import { getPrivateDetails } from '@/domain/requests/lead-content';
 import type { UserContext } from '../core/context';
 import { findDocument, getReference } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { requireNotBlocked } from '../moderation/block-check';
 import { sendNotice } from '../notices/send-notice';
+import { getRequestReference } from '../requests/references';
 import { requireThreadAccess } from './thread-access';
+
+/** Only for the customer's own messages: masking a shop's would confirm its guesses. */
+async function findSenderDetails(
+  { db, uid }: UserContext,
+  { customerId, requestId, jobId }: Thread,
+): Promise<PrivateDetails | undefined> {
+  if (jobId || !requestId || uid !== customerId) return undefined;
+  const request = await findDocument(getRequestReference(db, requestId));
+  return request ? getPrivateDetails(request) : undefined;
+}
 
 /** Resolves to null if an earlier attempt stored the message. */
 async function storeMessage(
@@ -30,6 +43,7 @@ async function storeMessage(
     thread,
     { id: messageId, senderId: uid, memberName, body, at, sentAt: sentAt ?? now },
     now,
+    await findSenderDetails(context, thread),
   );
   transaction.set(getReference(db, THREADS_PATH, threadId), appended.thread);
   transaction.create(messageReference, appended.message);

@@ -11,6 +11,7 @@ import { findDocument, getReference, requireDocument } from '../core/database';
 import type { HandlerOutput } from '../core/handlers';
 import { consumeRateLimit, type RateLimit } from '../core/rate-limit';
 import { requireZipArea } from '../shops/shop-location';
+import { applyPlate } from '../vehicles/look-up-plate';
 import { fanOutRequest } from './fan-out';
 import { checkOpenRequestLimit } from './open-request-limit';
 import { requireRecipients } from './recipients';
@@ -19,7 +20,10 @@ import { getRequestReference } from './references';
 // Each request mails every covering shop, and canceling one frees its place among the open ones.
 const REQUESTS_PER_USER: RateLimit = { name: 'requests', maxPerHour: 60 };
 
-async function readVehicle({ db, uid }: UserContext, input: RequestInput): Promise<VehicleDetails> {
+async function readVehicle(
+  { db, uid, plateTable }: UserContext,
+  input: RequestInput,
+): Promise<VehicleDetails> {
   if (input.vehicleId !== null) {
     const { id, ownerId, activeJobIds, ...details } = await requireDocument(
       getReference(db, getVehiclesPath(uid), input.vehicleId),
@@ -27,13 +31,14 @@ async function readVehicle({ db, uid }: UserContext, input: RequestInput): Promi
     return details;
   }
   const [frontTire, rearTire] = input.tires;
-  return {
+  const describedVehicle = {
     plate: '',
     plateRegion: '',
     ...(input.unsavedVehicle ?? { year: null, make: '', model: '' }),
     tireSize: frontTire?.tireSize ?? '',
     rearTireSize: rearTire?.tireSize ?? null,
   };
+  return applyPlate(plateTable, describedVehicle, input.plate);
 }
 
 /** Returns the request that an earlier attempt of this call stored. */
@@ -64,7 +69,7 @@ async function sendNewRequest(context: UserContext, input: RequestInput): Promis
     requireDocument(getReference(context.db, PROFILES_PATH, context.uid)),
   ]);
   await consumeRateLimit(context, REQUESTS_PER_USER, context.uid);
-  const { requestId, unsavedVehicle, ...work } = input;
+  const { requestId, unsavedVehicle, plate, ...work } = input;
   const now = context.getNow();
   const shopIds = shops.map((shop) => shop.id);
   const request = await insertRequest(context, {
@@ -73,6 +78,7 @@ async function sendNewRequest(context: UserContext, input: RequestInput): Promis
     id: requestId,
     customerId: profile.id,
     customerName: profile.name,
+    customerStreets: Object.values(profile.addresses).flatMap((address) => address?.street ?? []),
     vehicle,
     kind: KIND_BY_CATEGORY[work.category],
     area: requireZipArea(work.zip),

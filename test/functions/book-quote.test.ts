@@ -104,3 +104,11 @@ test('two quotes accepted at once give one booking', async () => {
   const quotes = await server.readCollection(`requests/${item.requestId}/quotes`);
   expect(quotes.map(({ status }) => status).sort()).toEqual(['accepted', 'declined']);
 });
+
+test('a plate that led to the request identifies the car of the booking', async () => {
+  const plate = { plate: 'RAV4417', plateRegion: 'TX' };
+  const tires = [{ tireSize: '225/65R17', quantity: 4 }];
+  await createQuotedRequest({ category: 'tire_replacement', tires, vehicleId: null, plate });
+  const job = await bookJob(server, market, { item, slotStart: QUOTED_SLOT, vehicleId: null });
+  expect(job.vehicle).toMatchObject({ ...plate, make: 'Toyota', model: 'RAV4' });
+});

@@ -35,6 +35,12 @@ describe('masking', () => {
     }
   });
 
+  test("before acceptance the customer's own plate and street are masked", async () => {
+    const { customer, threadId } = await insertRequestChat(server);
+    await sendMessage(server, customer, threadId, 'LUG 2254 is parked at 4500 Manchaca Rd');
+    expect(await readBodies(threadId)).toEqual(['••• is parked at •••']);
+  });
+
   test('the thread carries on into the job, where only new messages are unmasked', async () => {
     const chat = await insertRequestChat(server);
     await sendMessage(server, chat.customer, chat.threadId, CONTACT_TEXT);

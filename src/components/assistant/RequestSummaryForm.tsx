@@ -19,14 +19,18 @@ import { RestartButton } from './RestartButton';
 import { RoutingFields } from './RoutingFields';
 import { SymptomFields } from './SymptomFields';
 
+interface RequestSummaryFormProps {
+  editor: DraftEditor;
+  sources: DraftSources;
+  searchedVehicleTitle: string | undefined;
+}
+
 /** The editable summary, which sends the request. */
 export function RequestSummaryForm({
   editor,
   sources,
-}: {
-  editor: DraftEditor;
-  sources: DraftSources;
-}): ReactNode {
+  searchedVehicleTitle,
+}: RequestSummaryFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { form, send } = useRequestForm(editor, sources, (requestId) =>
@@ -66,7 +70,11 @@ export function RequestSummaryForm({
         multiline
       />
       {turn && <SymptomFields control={control} foundFaultCodes={turn.summary.faultCodes} />}
-      <RequestVehicleFields form={form} vehicles={sources.vehicles} />
+      <RequestVehicleFields
+        form={form}
+        vehicles={sources.vehicles}
+        searchedVehicleTitle={searchedVehicleTitle}
+      />
       <RoutingFields form={form} />
       <Section title={t('photos.title')}>
         <DraftPhotoPicker editor={editor} />

@@ -5,28 +5,38 @@ import { useTranslation } from 'react-i18next';
 import { switchTireSizes } from '@/domain/requests/requested-tires';
 import type { Vehicle } from '@/domain/vehicles/vehicle';
 import type { RequestForm } from '@/src/hooks/useRequestForm';
+import { useFormat } from '@/src/i18n/useFormat';
 import { useVehicleOptions } from '../bookings/useVehicleOptions';
 import { Button } from '../ui/Button';
 import { RadioChips } from '../ui/Chips';
-import { FieldRow, FormTextField } from '../ui/FormFields';
 import { Section } from '../ui/Section';
+import { MakeModelFields } from '../vehicles/MakeModelFields';
+
+interface RequestVehicleFieldsProps {
+  form: RequestForm;
+  vehicles: Vehicle[];
+  /** The car of the tire search that led here, if its lookup found one. */
+  searchedVehicleTitle: string | undefined;
+}
 
 /** Picks a saved car or describes another, which needs no plate or tire size. */
 export function RequestVehicleFields({
   form,
   vehicles,
-}: {
-  form: RequestForm;
-  vehicles: Vehicle[];
-}): ReactNode {
+  searchedVehicleTitle,
+}: RequestVehicleFieldsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { control } = form;
   const { field } = useController({ control, name: 'vehicleId' });
-  const options = [
-    ...useVehicleOptions(vehicles),
-    { value: null, label: t('assistant.summary.otherCar') },
-  ];
+  const { formatCode } = useFormat();
+  const plate = form.getValues('plate')?.plate;
+  const isIdentifiedByPlate = Boolean(plate && searchedVehicleTitle);
+  const unsavedLabel = plate
+    ? formatCode([searchedVehicleTitle, plate].filter(Boolean).join(' · '))
+    : t('assistant.summary.otherCar');
+  const options = [...useVehicleOptions(vehicles), { value: null, label: unsavedLabel }];
+  const hasKnownCar = vehicles.length > 0 || Boolean(plate);
 
   function changeVehicle(vehicleId: string | null): void {
     const previousVehicle = vehicles.find(({ id }) => id === field.value);
@@ -41,42 +51,27 @@ export function RequestVehicleFields({
 
   return (
     <Section title={t('requests.details.car')}>
-      {vehicles.length > 0 && (
+      {hasKnownCar && (
         <RadioChips
           label={t('requests.details.car')}
           isLabelHidden
+          isStretched
           options={options}
           value={field.value}
           onChange={changeVehicle}
         />
       )}
-      {field.value === null && (
-        <>
-          <FieldRow>
-            <FormTextField
-              control={control}
-              name="unsavedVehicle.year"
-              label={t('garage.year')}
-              inputMode="numeric"
-              className="flex-1"
-            />
-            <FormTextField
-              control={control}
-              name="unsavedVehicle.make"
-              label={t('garage.make')}
-              autoCapitalize="words"
-              className="flex-[2]"
-            />
-          </FieldRow>
-          <FormTextField
-            control={control}
-            name="unsavedVehicle.model"
-            label={t('garage.model')}
-            autoCapitalize="words"
-          />
-        </>
+      {field.value === null && !isIdentifiedByPlate && (
+        <MakeModelFields
+          control={control}
+          names={{
+            year: 'unsavedVehicle.year',
+            make: 'unsavedVehicle.make',
+            model: 'unsavedVehicle.model',
+          }}
+        />
       )}
-      {vehicles.length === 0 && (
+      {!hasKnownCar && (
         <Button
           label={t('assistant.summary.addByPlate')}
           icon="plus"

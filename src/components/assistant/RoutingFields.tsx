@@ -28,6 +28,7 @@ function TargetShopField({ form }: { form: RequestForm }): ReactNode {
       control={form.control}
       name="targetShopId"
       label={t('assistant.summary.recipients')}
+      isStretched
       options={[
         { value: null, label: t('assistant.summary.allShops') },
         ...shops.map(({ id, name }) => ({

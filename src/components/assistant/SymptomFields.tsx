@@ -18,13 +18,16 @@ interface SymptomFieldsProps {
 export function SymptomFields({ control, foundFaultCodes }: SymptomFieldsProps): ReactNode {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const [symptoms, positions, faultCodes, answers] = useWatch({
+  const [symptoms, positions, faultCodes, answers, typedAnswers] = useWatch({
     control,
-    name: ['symptoms', 'positions', 'faultCodes', 'answers'],
+    name: ['symptoms', 'positions', 'faultCodes', 'answers', 'typedAnswers'],
   });
   return (
     <>
-      <FindingsList findings={{ symptoms, positions, faultCodes, answers }} />
+      <FindingsList
+        findings={{ symptoms, positions, faultCodes, answers }}
+        typedAnswers={typedAnswers}
+      />
       <Button
         label={t('assistant.summary.editSymptoms')}
         icon="edit-2"

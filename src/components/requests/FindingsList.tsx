@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QUESTION_IDS, type AssistantSummary } from '@/domain/assistant/summary';
+import type { TypedAnswer } from '@/domain/requests/request';
 import { useFormat } from '@/src/i18n/useFormat';
 import { DetailList, type DetailRow } from '../ui/DetailList';
 
@@ -8,11 +9,16 @@ const SEPARATOR = ' · ';
 
 interface FindingsListProps {
   findings: Pick<AssistantSummary, 'symptoms' | 'positions' | 'faultCodes' | 'answers'>;
+  typedAnswers?: TypedAnswer[];
   leadingRows?: DetailRow[];
 }
 
 /** What the assistant found. It is stored as IDs, so each reader sees it in their own language. */
-export function FindingsList({ findings, leadingRows = [] }: FindingsListProps): ReactNode {
+export function FindingsList({
+  findings,
+  typedAnswers = [],
+  leadingRows = [],
+}: FindingsListProps): ReactNode {
   const { t } = useTranslation();
   const { formatCode } = useFormat();
   const { symptoms, positions, faultCodes, answers } = findings;
@@ -34,6 +40,10 @@ export function FindingsList({ findings, leadingRows = [] }: FindingsListProps):
     },
     { label: t('requests.details.faultCodes'), value: faultCodes.map(formatCode).join(SEPARATOR) },
     ...answerRows,
+    ...typedAnswers.map(({ questionId, text }) => ({
+      label: t(`triage.questions.${questionId}`),
+      value: text,
+    })),
   ];
   return rows.some((row) => row.value) && <DetailList rows={rows} />;
 }

@@ -38,6 +38,7 @@ export function RequestDetails({ work, town }: RequestDetailsProps): ReactNode {
       <PhotoGrid paths={work.photoUrls} />
       <FindingsList
         findings={work}
+        typedAnswers={work.typedAnswers}
         leadingRows={[
           {
             label: t('requests.details.car'),

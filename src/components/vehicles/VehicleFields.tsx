@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { VehicleDetails } from '@/domain/vehicles/vehicle';
 import type { VehicleFormValues } from '@/domain/vehicles/vehicle-form';
-import { FieldRow, FormTextField } from '../ui/FormFields';
 import { AxleSizeFields } from './AxleSizeFields';
+import { MakeModelFields } from './MakeModelFields';
 
 /** A car's tire sizes, make, model and year. */
 export function VehicleFields({
@@ -12,32 +11,10 @@ export function VehicleFields({
 }: {
   control: Control<VehicleFormValues, unknown, VehicleDetails>;
 }): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <AxleSizeFields control={control} />
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="year"
-          label={t('garage.year')}
-          inputMode="numeric"
-          className="flex-1"
-        />
-        <FormTextField
-          control={control}
-          name="make"
-          label={t('garage.make')}
-          autoCapitalize="words"
-          className="flex-[2]"
-        />
-      </FieldRow>
-      <FormTextField
-        control={control}
-        name="model"
-        label={t('garage.model')}
-        autoCapitalize="words"
-      />
+      <MakeModelFields control={control} names={{ year: 'year', make: 'make', model: 'model' }} />
     </>
   );
 }
