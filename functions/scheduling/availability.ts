@@ -33,16 +33,18 @@ export function resolveVisit(shop: Shop, { installPlace, zip, durationMin }: Slo
 
 /**
  * Finds the earliest slot of each of `shops`. Each round reads the next weeks that any of them needs
- * in one round trip. A shop that would need more than `maxWeekCount` gets null.
+ * in one round trip. The shops share `maxReadCount` calendar reads, so a full shop can use those that
+ * the others did not need. One that is unresolved when they run out gets null.
  */
 export async function findEarliestSlots(
   context: ServerContext,
   shops: Shop[],
   need: SlotNeed,
-  maxWeekCount: number,
+  maxReadCount: number,
 ): Promise<(Instant | null)[]> {
   const now = context.getNow();
   const calendars = shops.map((shop) => ({ shop, weeks: new Map<string, Reservation[]>() }));
+  let remainingReadCount = maxReadCount;
   while (true) {
     const scans = calendars.map(({ shop, weeks }) => ({
       shopId: shop.id,
@@ -50,8 +52,9 @@ export async function findEarliestSlots(
       ...scanForEarliestSlot(shop, weeks, resolveVisit(shop, need), now),
     }));
     const reads = scans
-      .filter(({ weeks, missingWeekIds }) => weeks.size + missingWeekIds.length <= maxWeekCount)
-      .flatMap((scan) => scan.missingWeekIds.map((weekId) => ({ ...scan, weekId })));
+      .flatMap((scan) => scan.missingWeekIds.map((weekId) => ({ ...scan, weekId })))
+      .slice(0, remainingReadCount);
+    remainingReadCount -= reads.length;
     if (reads.length === 0) return scans.map(({ slotStart }) => slotStart);
     const results = await readWeeks(context, reads);
     reads.forEach(({ weeks, weekId }, index) => weeks.set(weekId, results[index] ?? []));

@@ -21,8 +21,7 @@ import { getPriceGroupReference } from './stock';
 type TireSearch = HandlerInput<'searchTires'>;
 
 const MAX_OFFERS = 1000;
-// With the shop and a front and a rear size, this keeps a search to five documents for each shop.
-const MAX_CALENDAR_WEEKS = 2;
+const MAX_READS_PER_SHOP = 5;
 
 async function listCoveringShops(
   { db }: ServerContext,
@@ -76,7 +75,9 @@ export async function searchTires(
   const area = requireZipArea(zip);
   const need = { installPlace, zip, durationMin: getFittingDurationMin(tires) };
   const shops = await listStockedShops(context, await listEligibleShops(context, search), tires);
-  const earliestSlots = await findEarliestSlots(context, shops, need, MAX_CALENDAR_WEEKS);
+  // Each shop has cost one read for itself and one for each size.
+  const calendarReadCount = shops.length * (MAX_READS_PER_SHOP - 1 - tires.length);
+  const earliestSlots = await findEarliestSlots(context, shops, need, calendarReadCount);
   const offers = shops.flatMap((shop, index) => {
     const terms = {
       shop: getShopSummary(shop),

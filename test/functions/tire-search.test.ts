@@ -81,6 +81,16 @@ test('a staggered set has both prices and one callout', async () => {
   ]);
 });
 
+test('a shop that is full for three weeks shows its first slot after them', async () => {
+  const server = createTestServer();
+  const [busyMarket] = await Promise.all([insertMarket(server), insertMarket(server)]);
+  await blockDays(server, busyMarket.shop, 21);
+
+  const offers = await searchOffers(server, busyMarket);
+  const { earliestSlot } = offers.find(({ shop }) => shop.id === busyMarket.shop.id);
+  expect(earliestSlot).toBeGreaterThanOrEqual(TEST_START_TIME + 21 * DAY_MS);
+});
+
 test('a staggered search of a fully booked shop reads four documents besides the shop', async () => {
   const server = createTestServer();
   const market = await insertMarket(server);
