@@ -1,19 +1,16 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { parseTireSize } from '@/domain/tires/tire-size';
+import { View, type TextInput } from 'react-native';
+import {
+  editSizeText,
+  SIZE_DIMENSIONS,
+  splitSizeText,
+  type SizeDimension,
+} from '@/domain/tires/size-inputs';
 import { translateFieldError } from '@/src/i18n/validation-messages';
 import { Field } from '../ui/Field';
 import { TextField } from '../ui/TextField';
-
-const DIMENSIONS = ['width', 'aspect', 'rim'] as const;
-type SizeTexts = Record<(typeof DIMENSIONS)[number], string>;
-
-function splitSizeText(sizeText: string): SizeTexts {
-  const [width = '', aspect = '', rim = ''] = sizeText.split(/[/R]/);
-  return { width, aspect, rim };
-}
 
 interface TireSizeFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -22,7 +19,7 @@ interface TireSizeFieldProps<Values extends FieldValues, Output> {
   label: string;
 }
 
-/** Width, aspect and rim inputs over one text value. A whole size pasted into any of them fills all. */
+/** Width, aspect and rim inputs over one text value. The focus moves on as each one is filled. */
 export function TireSizeField<Values extends FieldValues, Output>({
   control,
   name,
@@ -34,24 +31,25 @@ export function TireSizeField<Values extends FieldValues, Output>({
     fieldState,
   } = useController({ control, name });
   const texts = splitSizeText(value ?? '');
+  const inputs = useRef<Partial<Record<SizeDimension, TextInput | null>>>({});
 
-  function changeDimension(dimension: keyof SizeTexts, text: string): void {
-    const wholeSize = parseTireSize(text);
-    const { width, aspect, rim }: SizeTexts = {
-      ...texts,
-      [dimension]: text.replace(/[/RZ]/gi, ''),
-    };
-    onChange('size' in wholeSize ? wholeSize.size : `${width}/${aspect}R${rim}`);
+  function changeDimension(dimension: SizeDimension, text: string): void {
+    const { sizeText, focusedDimension } = editSizeText(value ?? '', dimension, text);
+    onChange(sizeText);
+    inputs.current[focusedDimension]?.focus();
   }
 
   return (
     <Field label={label} error={translateFieldError(fieldState.error?.message)}>
       {/* The inputs keep the sidewall's order in every language. */}
       <View role="group" aria-label={label} className="flex-row gap-3" style={{ direction: 'ltr' }}>
-        {DIMENSIONS.map((dimension) => (
+        {SIZE_DIMENSIONS.map((dimension) => (
           <TextField
             key={dimension}
-            ref={dimension === 'width' ? ref : undefined}
+            ref={(input) => {
+              inputs.current[dimension] = input;
+              if (dimension === 'width') ref(input);
+            }}
             label={t(`garage.size.${dimension}`)}
             isLabelHidden
             hint={t(`garage.size.${dimension}`)}
@@ -61,6 +59,7 @@ export function TireSizeField<Values extends FieldValues, Output>({
             keyboardType={dimension === 'aspect' ? 'number-pad' : 'numbers-and-punctuation'}
             autoCapitalize="characters"
             autoCorrect={false}
+            selectTextOnFocus
             className="flex-1"
           />
         ))}
