@@ -12,6 +12,11 @@ html :focus-visible {
   outline-offset: 2px;
 }
 
+/* A multiline input grows with its text, as it does on phones. */
+textarea {
+  field-sizing: content;
+}
+
 /* Browsers align Latin text left inside a right-to-left page; phones follow the layout. */
 html[dir='rtl'] [dir='auto']:not([class*='text-center'], [class*='r-textAlign']) {
   text-align: right;

@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import type { Profile } from '@/domain/account/profile';
+import { readStoredJson, writeStoredJson } from '@/src/services/json-storage';
 import { signOutOfFirebase, watchSignedInUid } from '../api/account';
 import type { Unsubscribe } from '../api/documents';
 import { queryClient } from '../api/query-client';
@@ -21,20 +21,14 @@ export const useSessionStore = create<SessionState>(() => ({ isRestored: false, 
 
 function setProfile(profile: Profile | null): void {
   useSessionStore.setState({ isRestored: true, profile });
-  const write = profile
-    ? AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(profile))
-    : AsyncStorage.removeItem(STORAGE_KEY);
-  write.catch(reportError);
+  writeStoredJson(STORAGE_KEY, profile).catch(reportError);
 }
 
 /** Opens the app from the saved profile, without waiting for a network that may not be there. */
 async function restoreProfile(): Promise<void> {
-  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  const profile = await readStoredJson<Profile>(STORAGE_KEY);
   if (useSessionStore.getState().isRestored) return;
-  useSessionStore.setState({
-    isRestored: true,
-    profile: json ? (JSON.parse(json) as Profile) : null,
-  });
+  useSessionStore.setState({ isRestored: true, profile });
 }
 
 export function watchSession(): Unsubscribe {

@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import type { SearchParams } from '@/domain/tires/search-params';
+import { readStoredJson, writeStoredJson } from '@/src/services/json-storage';
 import { queryClient } from '../api/query-client';
 import { useProfile } from '../auth/useSession';
 import { reportError } from '../services/crash-reports';
@@ -19,13 +19,12 @@ export function useLastSearchPlace(): LastSearchPlace {
   const storageKey = `searchPlace.${id}`;
   const { data, isPending } = useQuery({
     queryKey: [storageKey],
-    queryFn: async () =>
-      JSON.parse((await AsyncStorage.getItem(storageKey)) ?? 'null') as SearchPlace | null,
+    queryFn: () => readStoredJson<SearchPlace>(storageKey),
   });
 
   function savePlace({ zip, installPlace }: SearchPlace): void {
     queryClient.setQueryData([storageKey], { zip, installPlace });
-    AsyncStorage.setItem(storageKey, JSON.stringify({ zip, installPlace })).catch(reportError);
+    writeStoredJson(storageKey, { zip, installPlace }).catch(reportError);
   }
 
   const installPlace = addresses.work && !addresses.home ? 'work' : 'home';

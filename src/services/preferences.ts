@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import type { EntryMode } from '@/domain/account/profile';
 import type { Language } from '@/domain/common/languages';
 import { reportError } from './crash-reports';
+import { readStoredJson, writeStoredJson } from './json-storage';
 
 /** This device's choices. Null means not chosen yet. */
 interface Preferences {
@@ -15,14 +15,12 @@ const STORAGE_KEY = 'preferences';
 export const usePreferences = create<Preferences>(() => ({ mode: null, language: null }));
 
 export async function restorePreferences(): Promise<void> {
-  const json = await AsyncStorage.getItem(STORAGE_KEY);
-  if (json) usePreferences.setState(JSON.parse(json) as Preferences);
+  const preferences = await readStoredJson<Preferences>(STORAGE_KEY);
+  if (preferences) usePreferences.setState(preferences);
 }
 
 /** Applies `changes` at once. If the device cannot store them, they last until the app closes. */
 export function savePreferences(changes: Partial<Preferences>): Promise<void> {
   usePreferences.setState(changes);
-  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(usePreferences.getState())).catch(
-    reportError,
-  );
+  return writeStoredJson(STORAGE_KEY, usePreferences.getState()).catch(reportError);
 }

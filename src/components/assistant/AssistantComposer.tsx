@@ -4,16 +4,14 @@ import { View } from 'react-native';
 import { getMessageLimit } from '@/domain/requests/conversation';
 import type { DraftEditor } from '@/src/hooks/useRequestDraft';
 import { useSpeech } from '@/src/hooks/useSpeech';
+import { MessageField } from '../chat/MessageField';
 import { MicrophoneButton } from '../speech/MicrophoneButton';
 import { SpeechStatus } from '../speech/SpeechStatus';
 import { Alert } from '../ui/Alert';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
 import { DraftPhotoPicker } from './DraftPhotoPicker';
-
-const INPUT_STYLE = { minHeight: 48, maxHeight: 120 };
 
 interface AssistantComposerProps {
   editor: DraftEditor;
@@ -43,21 +41,16 @@ export function AssistantComposer({ editor, onSend }: AssistantComposerProps): R
       {typedText.length > limit && (
         <Alert tone="danger" message={t('validation.tooLong', { limit })} />
       )}
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-end gap-2">
         <IconButton
           icon="camera"
           label={t('assistant.addPhotos')}
           onPress={() => setIsPhotoSheetOpen(true)}
         />
-        <TextField
+        <MessageField
           label={t('assistant.message')}
-          placeholder={t('assistant.message')}
-          isLabelHidden
-          multiline
           value={draft.unsentText}
           onChangeText={(unsentText) => updateDraft(() => ({ unsentText }))}
-          style={INPUT_STYLE}
-          className="flex-1"
         />
         {isMicrophoneShown ? (
           <MicrophoneButton speech={speech} />
