@@ -21,8 +21,8 @@ import { useFormat } from '@/src/i18n/useFormat';
 
 function Booking({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
-  const { formatCode, formatInstant } = useFormat();
-  const title = job.title || t(`shared.category.${job.category}`);
+  const { formatCode, formatInstant, formatWorkTitle } = useFormat();
+  const title = formatWorkTitle(job);
   return (
     <Screen
       eyebrow={`${formatCode(`#${job.reference}`)} · ${t(`common.jobStatus.${job.status}`)}`}

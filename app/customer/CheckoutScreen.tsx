@@ -52,7 +52,7 @@ function useOpenBooking(): (jobId: string) => void {
 
 function Checkout(source: CheckoutSource): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration } = useFormat();
+  const { formatDuration, formatWorkTitle } = useFormat();
   const checkout = useCheckoutForm(source);
   const scrollRef = useRef<ScrollView>(null);
   const submit = useSubmitBooking(checkout, {
@@ -60,9 +60,10 @@ function Checkout(source: CheckoutSource): ReactNode {
     onCardError: () => scrollRef.current?.scrollToEnd(),
   });
   const { street, accessNotes } = checkout.form.formState.dirtyFields;
-  const { title, category, tires, durationMin } = source.preview.work.terms;
+  const { terms } = source.preview.work;
+  const { tires, durationMin } = terms;
   const tireTitle = tires[0] && `${countTires(tires)} × ${getTireName(tires[0])}`;
-  const workTitle = tireTitle ?? (title || t(`shared.category.${category}`));
+  const workTitle = tireTitle ?? formatWorkTitle(terms);
   return (
     <Screen
       eyebrow={source.preview.shop.name}

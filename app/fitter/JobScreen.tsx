@@ -35,7 +35,7 @@ function JobDetail({
   onOpenJob: (jobId: string) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatCode } = useFormat();
+  const { formatCode, formatWorkTitle } = useFormat();
   const author = useEditAuthor();
   const canWork = canWorkOnJob(job, author);
 
@@ -60,7 +60,7 @@ function JobDetail({
   return (
     <Screen
       eyebrow={t('fitter.job.reference', { reference: formatCode(`#${job.reference}`) })}
-      title={job.title || t(`shared.category.${job.category}`)}
+      title={formatWorkTitle(job)}
       detail={`${job.customer.name} · ${formatCode(getVehicleTitle(job.vehicle))}`}
       actions={<SyncIndicator />}
       banner={<SyncBanner />}

@@ -2,12 +2,16 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import { useEffect, type ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { isRightToLeft } from '@/domain/common/languages';
 import { navigationTheme } from '@/src/constants/library-themes';
 import { useLanguage } from '@/src/i18n/language';
 import { getAppEntry } from '@/src/services/app-entry';
 import { routes } from './routes';
 import { SessionServices } from './SessionServices';
+
+// The default on phones. In a browser it hides inactive tabs, which keeps keyboard focus out of them.
+enableScreens();
 
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
@@ -22,7 +26,10 @@ declare module '@react-navigation/core' {
 }
 
 const Navigation = createStaticNavigation(RootStack);
-const DOCUMENT_TITLE = { formatter: (): string => 'Lugline' };
+const DOCUMENT_TITLE = {
+  formatter: (options?: { title?: string }): string =>
+    [options?.title, 'Lugline'].filter(Boolean).join(' · '),
+};
 
 export function AppNavigation(): ReactNode {
   const direction = isRightToLeft(useLanguage()) ? 'rtl' : 'ltr';

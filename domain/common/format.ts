@@ -18,6 +18,8 @@ type DateStyle = keyof typeof DATE_STYLES;
 export interface Formatter {
   formatMoney: (cents: number) => string;
   formatNumber: (value: number) => string;
+  /** Always has one decimal, so that "5.0" is not read as a count. */
+  formatRating: (rating: number) => string;
   /** Returns the number of miles alone; the unit belongs to the translated string. */
   formatMiles: (km: number) => string;
   /** Omit `timeZone` only for times that belong to the reader, such as a chat message's. */
@@ -34,6 +36,10 @@ function createFormatter(language: Language): Formatter {
     currency: 'USD',
   });
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const ratingFormat = new Intl.NumberFormat(locale, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
   function formatInstant(instant: Instant, style: DateStyle, timeZone?: string): string {
@@ -47,6 +53,7 @@ function createFormatter(language: Language): Formatter {
   return {
     formatMoney: (cents) => isolateLeftToRight(moneyFormat.format(cents / 100), language),
     formatNumber: (value) => numberFormat.format(value),
+    formatRating: (rating) => ratingFormat.format(rating),
     formatMiles: (km) => numberFormat.format(convertKmToMiles(km)),
     formatInstant,
     formatLocalDate: (date, style) => formatInstant(Date.parse(date), style, 'UTC'),

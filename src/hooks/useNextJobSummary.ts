@@ -11,7 +11,7 @@ import { useFitterJobs } from '../offline/useFitterJobs';
 /** Returns a function that describes the fitter's job after `currentJob`, and the drive to it. */
 export function useNextJobSummary(currentJob: Job): () => string {
   const { t } = useTranslation();
-  const { formatInstant } = useFormat();
+  const { formatInstant, formatWorkTitle } = useFormat();
   const jobs = useFitterJobs().data;
 
   function describeDrive(nextJob: Job): string {
@@ -30,7 +30,7 @@ export function useNextJobSummary(currentJob: Job): () => string {
     const { slotStart, timeZone } = nextJob;
     const isToday = getLocalDate(slotStart, timeZone) === getLocalDate(now, timeZone);
     const summary = t('voice.next.job', {
-      work: nextJob.title || t(`shared.category.${nextJob.category}`),
+      work: formatWorkTitle(nextJob),
       name: nextJob.customer.name,
       time: formatInstant(slotStart, isToday ? 'time' : 'dayTime', timeZone),
       address: nextJob.address,

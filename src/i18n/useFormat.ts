@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getFormatter, isolateLeftToRight, type Formatter } from '@/domain/common/format';
 import { convertKmToMiles } from '@/domain/geo/distance';
+import type { Job } from '@/domain/jobs/job';
 import { useLanguage } from './language';
 
 interface AppFormatter extends Formatter {
@@ -10,6 +11,8 @@ interface AppFormatter extends Formatter {
   formatDistance: (km: number) => string;
   /** "12-month guarantee" or "No guarantee" */
   formatGuarantee: (months: number) => string;
+  /** The work's own title, or else its category's name. */
+  formatWorkTitle: (work: Pick<Job, 'title' | 'category'>) => string;
   /** Keeps a size, plate or phone number in its own order inside Arabic text. */
   formatCode: (text: string) => string;
 }
@@ -38,6 +41,7 @@ export function useFormat(): AppFormatter {
         : t('common.units.aboutMiles', { miles: formatter.formatMiles(km) }),
     formatGuarantee: (months) =>
       months > 0 ? t('common.guarantee', { count: months }) : t('common.noGuarantee'),
+    formatWorkTitle: ({ title, category }) => title || t(`shared.category.${category}`),
     formatCode: (text) => isolateLeftToRight(text, language),
   };
 }

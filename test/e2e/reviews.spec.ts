@@ -12,7 +12,7 @@ test("a driver reviews a completed job and sees the shop's reply", async ({ open
   await fillField(driverPage, 'Your review (optional)', 'On time and tidy.');
   await expectNoAxeViolations(driverPage);
   await pressButton(driverPage, 'Post review');
-  await expect(findText(shopPage, '4 · 1 review')).toBeVisible();
+  await expect(findText(shopPage, '4.0 · 1 review')).toBeVisible();
   await expect(findText(shopPage, 'On time and tidy.')).toBeVisible();
   await expectNoAxeViolations(shopPage);
 

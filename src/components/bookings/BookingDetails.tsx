@@ -7,8 +7,9 @@ import { DetailList } from '../ui/DetailList';
 
 export function BookingDetails({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
-  const { formatCode, formatDuration, formatGuarantee } = useFormat();
-  const guarantee = job.guaranteeMonths > 0 ? formatGuarantee(job.guaranteeMonths) : null;
+  const { formatCode, formatDuration } = useFormat();
+  const guarantee =
+    job.guaranteeMonths > 0 ? t('providers.terms.months', { count: job.guaranteeMonths }) : null;
   return (
     <DetailList
       rows={[

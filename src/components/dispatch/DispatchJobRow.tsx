@@ -29,7 +29,7 @@ export function DispatchJobRow({
 }: DispatchJobRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatCode } = useFormat();
+  const { formatCode, formatWorkTitle } = useFormat();
   const { describeTimeRange } = useDispatchLabels();
   return (
     <View className="flex-row overflow-hidden rounded-lg border border-border bg-surface">
@@ -43,7 +43,7 @@ export function DispatchJobRow({
       >
         <View>
           <AppText isBold>{describeTimeRange(getSlotRange(job), job.timeZone)}</AppText>
-          <AppText>{`${job.customer.name} · ${job.title || t(`shared.category.${job.category}`)}`}</AppText>
+          <AppText>{`${job.customer.name} · ${formatWorkTitle(job)}`}</AppText>
           <AppText variant="detail" tone="muted">
             {job.installPlace === 'shop' ? t('common.atPlace.shop') : job.address}
           </AppText>

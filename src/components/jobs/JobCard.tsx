@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import type { Job } from '@/domain/jobs/job';
 import { getVehicleTitle } from '@/domain/vehicles/vehicle';
 import { JOB_STATUS_TONES } from '@/src/constants/status-tones';
-import { TONE_COLORS } from '@/src/constants/theme';
 import { useFormat } from '@/src/i18n/useFormat';
 import { AppText } from '../ui/AppText';
 import { Pill, PillRow } from '../ui/Pill';
-import { Touchable } from '../ui/Touchable';
+import { StatusCard } from '../ui/StatusCard';
 import { JobStatusPill, PaymentPill } from './JobPills';
 
 interface JobCardProps extends PropsWithChildren {
@@ -28,48 +27,39 @@ export function JobCard({
   children,
 }: JobCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatCode, formatInstant, formatMoney } = useFormat();
+  const { formatCode, formatInstant, formatMoney, formatWorkTitle } = useFormat();
   return (
-    <Touchable
-      onPress={onPress}
-      className={`flex-row overflow-hidden rounded-2xl border bg-card ${isSelected ? 'border-accent' : 'border-border'}`}
-    >
-      <View
-        className="w-[5px]"
-        style={{ backgroundColor: TONE_COLORS[JOB_STATUS_TONES[job.status]] }}
-      />
-      <View className="flex-1 gap-2.5 p-4">
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <AppText variant="detail" tone="accent" isBold>
-            {formatCode(`#${job.reference}`)}
-          </AppText>
-          <JobStatusPill status={job.status} />
-        </View>
-        <View>
-          <AppText variant="large" isBold>
-            {audience === 'shop' ? job.customer.name : job.shopName}
-          </AppText>
-          <AppText>{`${job.title || t(`shared.category.${job.category}`)} · ${formatCode(getVehicleTitle(job.vehicle))}`}</AppText>
-          <AppText variant="detail" tone="muted">
-            {audience === 'shop' && job.installPlace === 'shop'
-              ? t('common.atPlace.shop')
-              : job.address}
-          </AppText>
-        </View>
-        <PillRow>
-          <Pill icon="clock" label={formatInstant(job.slotStart, 'dayTime', job.timeZone)} />
-          {job.tires.map(({ priceId, quantity, tireSize }) => (
-            <Pill
-              key={`${priceId} ${tireSize}`}
-              icon="disc"
-              label={formatCode(`${quantity} × ${tireSize}`)}
-            />
-          ))}
-          <Pill icon="tag" label={formatMoney(job.agreedPriceCents)} />
-          <PaymentPill job={job} />
-          {children}
-        </PillRow>
+    <StatusCard tone={JOB_STATUS_TONES[job.status]} onPress={onPress} isSelected={isSelected}>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <AppText variant="detail" tone="accent" isBold>
+          {formatCode(`#${job.reference}`)}
+        </AppText>
+        <JobStatusPill status={job.status} />
       </View>
-    </Touchable>
+      <View>
+        <AppText variant="large" isBold>
+          {audience === 'shop' ? job.customer.name : job.shopName}
+        </AppText>
+        <AppText>{`${formatWorkTitle(job)} · ${formatCode(getVehicleTitle(job.vehicle))}`}</AppText>
+        <AppText variant="detail" tone="muted">
+          {audience === 'shop' && job.installPlace === 'shop'
+            ? t('common.atPlace.shop')
+            : job.address}
+        </AppText>
+      </View>
+      <PillRow>
+        <Pill icon="clock" label={formatInstant(job.slotStart, 'dayTime', job.timeZone)} />
+        {job.tires.map(({ priceId, quantity, tireSize }) => (
+          <Pill
+            key={`${priceId} ${tireSize}`}
+            icon="disc"
+            label={formatCode(`${quantity} × ${tireSize}`)}
+          />
+        ))}
+        <Pill icon="tag" label={formatMoney(job.agreedPriceCents)} />
+        <PaymentPill job={job} />
+        {children}
+      </PillRow>
+    </StatusCard>
   );
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Job } from '@/domain/jobs/job';
+import { isJobActive, type Job } from '@/domain/jobs/job';
 import { getPaymentState } from '@/domain/payments/payment-state';
 import { usePaymentOptions } from '@/src/hooks/usePaymentOptions';
 import { ExtraWorkSection } from '../extra-work/ExtraWorkSection';
 import { ReceiptButton } from '../receipts/ReceiptButton';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
 import { PayByCardSheet } from './PayByCardSheet';
@@ -16,12 +17,18 @@ export function CustomerPaymentPanel({ job }: { job: Job }): ReactNode {
   const canEnterCard = usePaymentOptions().data?.canEnterCard;
   const state = getPaymentState(job);
   const hasProblem = job.paymentProblem !== null;
+  const isDueOnDay = state === 'due' && job.paymentMode === 'on_day' && isJobActive(job);
   return (
     <>
       <ExtraWorkSection job={job} audience="customer" />
       <Section title={t('payments.title')}>
         <PaymentProblemAlert job={job} />
         <PaymentStateAlert job={job} audience="customer" />
+        {isDueOnDay && (
+          <AppText variant="detail" tone="muted">
+            {t('booking.checkout.paymentDetails.on_day')}
+          </AppText>
+        )}
         {canEnterCard && (state === 'due' || state === 'held') && (
           <Button
             label={t(hasProblem || state === 'held' ? 'payments.card.change' : 'payments.card.add')}

@@ -11,7 +11,7 @@ import { ListRow } from '../ui/ListRow';
 export function OtherVisitBalances({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney } = useFormat();
+  const { formatMoney, formatWorkTitle } = useFormat();
   const { data: jobs = [] } = useFitterJobs();
   return listOtherDueJobs(job, jobs).map(({ id, title, category, agreedPriceCents }) => (
     <ListRow
@@ -19,7 +19,7 @@ export function OtherVisitBalances({ job }: { job: Job }): ReactNode {
       icon="dollar-sign"
       iconTone="warning"
       title={t('payments.take.alsoDue', { amount: formatMoney(agreedPriceCents) })}
-      detail={title || t(`shared.category.${category}`)}
+      detail={formatWorkTitle({ title, category })}
       onPress={() => navigation.navigate('TakePayment', { jobId: id })}
     />
   ));

@@ -13,7 +13,7 @@ export function ProviderPills({
   return (
     <PillRow>
       <ShopPills shop={provider} />
-      {provider.mobile && <Pill icon="truck" tone="info" label={t('providers.refine.mobile')} />}
+      {provider.mobile && <Pill icon="truck" label={t('providers.refine.mobile')} />}
       {provider.hasBays && <Pill icon="tool" label={t('common.atPlace.shop')} />}
       {children}
     </PillRow>

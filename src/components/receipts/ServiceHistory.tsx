@@ -18,7 +18,7 @@ import { Section } from '../ui/Section';
 function ServiceRecord({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatCode, formatInstant, formatLocalDate, formatMoney } = useFormat();
+  const { formatCode, formatInstant, formatLocalDate, formatMoney, formatWorkTitle } = useFormat();
   const completionDate = formatInstant(
     findCompletionTime(job) ?? job.slotStart,
     'date',
@@ -28,7 +28,7 @@ function ServiceRecord({ job }: { job: Job }): ReactNode {
   return (
     <Card onPress={() => navigation.navigate('Booking', { jobId: job.id })}>
       <View>
-        <AppText isBold>{job.title || t(`shared.category.${job.category}`)}</AppText>
+        <AppText isBold>{formatWorkTitle(job)}</AppText>
         <AppText variant="detail" tone="muted">{`${completionDate} · ${job.shopName}`}</AppText>
       </View>
       <PillRow>

@@ -5,11 +5,11 @@ import type { Instant } from '@/domain/common/time';
 import type { RequestWork } from '@/domain/requests/request';
 import { formatRequestedTire } from '@/domain/requests/requested-tires';
 import { getVehicleTitle, type VehicleDescription } from '@/domain/vehicles/vehicle';
-import { TONE_COLORS, type Tone } from '@/src/constants/theme';
+import { type Tone } from '@/src/constants/theme';
 import { useFormat } from '@/src/i18n/useFormat';
 import { AppText } from '../ui/AppText';
 import { Pill, PillRow } from '../ui/Pill';
-import { Touchable } from '../ui/Touchable';
+import { StatusCard } from '../ui/StatusCard';
 
 interface WorkCardProps extends PropsWithChildren {
   work: RequestWork & { vehicle: VehicleDescription };
@@ -33,36 +33,30 @@ export function WorkCard({
   const { t } = useTranslation();
   const { formatCode, formatInstant } = useFormat();
   return (
-    <Touchable
-      onPress={onPress}
-      className={`flex-row overflow-hidden rounded-2xl border bg-card ${isSelected ? 'border-accent' : 'border-border'}`}
-    >
-      <View className="w-[5px]" style={{ backgroundColor: TONE_COLORS[tone] }} />
-      <View className="flex-1 gap-2.5 p-4">
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <AppText variant="detail" tone="muted">
-            {formatInstant(sentAt, 'dayTime')}
-          </AppText>
-          <Pill label={statusLabel} tone={tone} />
-        </View>
-        <View>
-          <AppText variant="large" isBold>
-            {t(`shared.category.${work.category}`)}
-          </AppText>
-          <AppText>{formatCode(getVehicleTitle(work.vehicle))}</AppText>
-          {work.summary ? (
-            <AppText variant="detail" tone="muted" numberOfLines={2}>
-              {work.summary}
-            </AppText>
-          ) : null}
-        </View>
-        <PillRow>
-          {work.tires.map((tire, index) => (
-            <Pill key={index} icon="disc" label={formatCode(formatRequestedTire(tire))} />
-          ))}
-          {children}
-        </PillRow>
+    <StatusCard tone={tone} onPress={onPress} isSelected={isSelected}>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <AppText variant="detail" tone="muted">
+          {formatInstant(sentAt, 'dayTime')}
+        </AppText>
+        <Pill label={statusLabel} tone={tone} />
       </View>
-    </Touchable>
+      <View>
+        <AppText variant="large" isBold>
+          {t(`shared.category.${work.category}`)}
+        </AppText>
+        <AppText>{formatCode(getVehicleTitle(work.vehicle))}</AppText>
+        {work.summary ? (
+          <AppText variant="detail" tone="muted" numberOfLines={2}>
+            {work.summary}
+          </AppText>
+        ) : null}
+      </View>
+      <PillRow>
+        {work.tires.map((tire, index) => (
+          <Pill key={index} icon="disc" label={formatCode(formatRequestedTire(tire))} />
+        ))}
+        {children}
+      </PillRow>
+    </StatusCard>
   );
 }

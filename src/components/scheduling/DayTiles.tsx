@@ -19,16 +19,26 @@ export function DayTiles({ dates, value, onChange }: DayTilesProps): ReactNode {
   const { t } = useTranslation();
   const { formatLocalDate } = useFormat();
   const scrollRef = useRef<ScrollView>(null);
-  // Each platform counts a right-to-left scroll offset differently.
-  const canScrollToTile = !isRightToLeft(useLanguage());
+  const isRtl = isRightToLeft(useLanguage());
 
   function scrollToTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - 2 * layout.width), animated: false });
   }
 
   return (
-    <ScrollView ref={scrollRef} horizontal keyboardShouldPersistTaps="handled">
-      <View role="radiogroup" aria-label={t('booking.slots.day')} className="flex-row gap-2 pb-2">
+    // Each platform counts a right-to-left scroll offset differently, so only the row is reversed.
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      style={{ direction: 'ltr' }}
+      contentContainerClassName="grow"
+    >
+      <View
+        role="radiogroup"
+        aria-label={t('booking.slots.day')}
+        className={`grow gap-2 pb-2 ${isRtl ? 'flex-row-reverse' : 'flex-row'}`}
+      >
         {dates.map((date) => {
           const isSelected = date === value;
           return (
@@ -37,7 +47,7 @@ export function DayTiles({ dates, value, onChange }: DayTilesProps): ReactNode {
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(date)}
-              onLayout={(event) => isSelected && canScrollToTile && scrollToTile(event)}
+              onLayout={(event) => isSelected && scrollToTile(event)}
               className={`min-w-[76px] items-center rounded-lg border px-3 py-2 ${isSelected ? 'border-accent bg-accent/12' : 'border-border bg-card'}`}
             >
               <AppText variant="detail" tone={isSelected ? 'accent' : 'muted'} isBold>

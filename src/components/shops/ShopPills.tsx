@@ -7,10 +7,10 @@ import { Pill } from '../ui/Pill';
 /** A shop's verified mark and rating, for use inside a PillRow. */
 export function ShopPills({ shop }: { shop: ShopSummary }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const { formatRating } = useFormat();
   const ratingLabel =
     shop.ratingCount > 0
-      ? t('common.rating', { rating: formatNumber(shop.rating), count: shop.ratingCount })
+      ? t('common.rating', { rating: formatRating(shop.rating), count: shop.ratingCount })
       : t('common.newShop');
   return (
     <>

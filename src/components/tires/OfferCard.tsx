@@ -31,7 +31,9 @@ export function OfferCard({ offer, onPress, isSelected }: OfferCardProps): React
             </AppText>
           </View>
           <View className="max-w-[50%] items-end">
-            <AppText variant="heading">{formatMoney(offer.totalCents)}</AppText>
+            <AppText variant="heading" tone="accent">
+              {formatMoney(offer.totalCents)}
+            </AppText>
             <AppText variant="caption" tone="muted">
               {labels.quantity}
             </AppText>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { TINT_CLASSES, type Tone } from '@/src/constants/theme';
+import { getCurrentItemProps } from './control-props';
 import { Touchable } from './Touchable';
 
 interface CardProps extends PropsWithChildren {
@@ -23,7 +24,7 @@ export function Card({
   const classes = `gap-3 rounded-lg border p-4 ${isSelected ? 'border-accent bg-accent/12' : idleClasses} ${className}`;
   if (!onPress) return <View className={classes}>{children}</View>;
   return (
-    <Touchable onPress={onPress} className={classes}>
+    <Touchable onPress={onPress} className={classes} {...getCurrentItemProps(isSelected)}>
       {children}
     </Touchable>
   );

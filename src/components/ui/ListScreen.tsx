@@ -4,6 +4,7 @@ import { RefreshControl, View } from 'react-native';
 import { colors, COLUMN_CLASSES } from '@/src/constants/theme';
 import { useAction } from '@/src/hooks/useAction';
 import type { LiveList } from '@/src/hooks/useLive';
+import { useRouteTitle } from '@/src/hooks/useRouteTitle';
 import { ErrorAlert } from './Alert';
 import { Loaded } from './Loaded';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
@@ -37,6 +38,7 @@ export function ListScreen<Item>({
   emptyState,
   ...frameProps
 }: ListScreenProps<Item>): ReactNode {
+  useRouteTitle(title);
   const refresh = useAction(() => source.retry());
   return (
     <ScreenFrame {...frameProps}>

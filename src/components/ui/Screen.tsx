@@ -3,6 +3,7 @@ import { Platform, ScrollView, View } from 'react-native';
 import { COLUMN_CLASSES } from '@/src/constants/theme';
 import type { Loadable } from '@/src/hooks/loadable';
 import { useFocusedInputScroll } from '@/src/hooks/useFocusedInputScroll';
+import { useRouteTitle } from '@/src/hooks/useRouteTitle';
 import { Loaded } from './Loaded';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -26,6 +27,7 @@ export function Screen({
   children,
   ...frameProps
 }: ScreenProps): ReactNode {
+  useRouteTitle(title);
   const ownScrollRef = useRef<ScrollView>(null);
   const scrollRef = callerScrollRef ?? ownScrollRef;
   const { contentRef, scrollProps } = useFocusedInputScroll(scrollRef);

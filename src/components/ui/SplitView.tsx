@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Activity, memo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsWide } from '@/src/hooks/useIsWide';
 import { AppText } from './AppText';
@@ -31,27 +31,37 @@ interface SplitViewProps extends PropsWithChildren {
   placeholder: string;
 }
 
+function DetailPane({ detail, placeholder }: SplitViewProps & { isHidden: boolean }): ReactNode {
+  if (detail) return <DetailPaneContext value>{detail}</DetailPaneContext>;
+  return (
+    <View className="flex-1 items-center justify-center gap-4 p-8">
+      <LogoMark size={56} />
+      <AppText tone="muted" className="text-center">
+        {placeholder}
+      </AppText>
+    </View>
+  );
+}
+
+// A hidden pane keeps its last detail, so that rotating a small tablet loses nothing typed there.
+const RetainedDetailPane = memo(DetailPane, (_previous, next) => next.isHidden);
+
 /** Shows its children, a list, alone on a phone and beside `detail` on a tablet. */
 export function SplitView({ detail, placeholder, children }: SplitViewProps): ReactNode {
   const isWide = useIsWide();
   return (
     <View className="flex-1 flex-row bg-page">
-      <View className={isWide ? 'w-[45%] max-w-md' : 'flex-1'}>{children}</View>
-      {isWide && <View className="w-px bg-border" />}
-      {isWide && (
+      <View className={isWide ? 'w-[45%] min-w-[320px] max-w-md' : 'flex-1'}>{children}</View>
+      <Activity mode={isWide ? 'visible' : 'hidden'}>
+        <View className="w-px bg-border" />
         <View className="flex-1">
-          {detail ? (
-            <DetailPaneContext value>{detail}</DetailPaneContext>
-          ) : (
-            <View className="flex-1 items-center justify-center gap-4 p-8">
-              <LogoMark size={56} />
-              <AppText tone="muted" className="text-center">
-                {placeholder}
-              </AppText>
-            </View>
-          )}
+          <RetainedDetailPane
+            detail={isWide && detail}
+            placeholder={placeholder}
+            isHidden={!isWide}
+          />
         </View>
-      )}
+      </Activity>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { colors } from '@/src/constants/theme';
+import { getFieldErrorProps } from './control-props';
 import { Field, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
@@ -38,6 +39,7 @@ export function TextField({
           onBlur?.(event);
         }}
         className={`w-full rounded-md border bg-card px-3.5 py-3 font-body text-[16px] text-text ${inputProps.multiline ? 'min-h-24' : 'min-h-[50px]'} ${error ? 'border-danger' : idleBorder}`}
+        {...getFieldErrorProps(error)}
         {...inputProps}
       />
     </Field>

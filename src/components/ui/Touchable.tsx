@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 import { playTapFeedback } from '@/src/services/haptics';
+import { getKeyboardProps } from './control-props';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
   onPress: () => unknown;
@@ -30,6 +31,7 @@ export function Touchable({
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[style, isPressed && pressedStyle, disabled && { opacity: 0.5 }]}
+      {...(!disabled && getKeyboardProps(role, onPress))}
       {...props}
     />
   );

@@ -39,6 +39,7 @@ function CarChoice({
         <RadioChips
           label={t('booking.car')}
           isLabelHidden
+          isStretched
           hint={willSaveCar ? t('booking.checkout.savesCar') : undefined}
           options={options.filter(({ value }) => !isCarFixed || value === vehicleId)}
           value={vehicleId}
