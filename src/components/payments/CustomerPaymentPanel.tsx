@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isJobActive, type Job } from '@/domain/jobs/job';
+import type { Job } from '@/domain/jobs/job';
+import { isJobActive } from '@/domain/jobs/job-work';
 import { getPaymentState } from '@/domain/payments/payment-state';
 import { usePaymentOptions } from '@/src/hooks/usePaymentOptions';
 import { ExtraWorkSection } from '../extra-work/ExtraWorkSection';
