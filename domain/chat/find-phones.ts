@@ -63,6 +63,30 @@ const TRAILING_PHONE_LABEL = /^ ?(?:is my (?:number|cell|mobile|phone)|으?로 (
 const REFERENCE_LABEL =
   /\b(?:part|p\/?n|sku|oem|item|serial|order|invoice|tracking|policy|claim)(?: (?:number|no|is)){0,2}[\s.:#]*$/;
 
+/** Three numbers in a phone number's groups, which may also be a list: "600, 800, 1000". */
+const NUMBER_LIST = /(?<![\d+][ .-]?)\d{3}(?:, ?| )\d{3}(?:, ?| )\d{4}(?!\d)/g;
+const ROUND_AMOUNTS = /^(?:[1-9]\d+[059](?:[, ]+|$))+$/;
+/** No place has an area code such as 600. */
+const NON_GEOGRAPHIC_AREA_CODE = /^\d00/;
+
+/** Rewrites a `NUMBER_LIST` match at the same length: a list is blanked, and a phone loses its commas. */
+function resolveNumberList(match: string, textBefore: string): string {
+  const digits = match.replace(/\D/g, '');
+  const isInvalid = NON_GEOGRAPHIC_AREA_CODE.test(digits) || !isValidPhoneNumber(digits, 'US');
+  const isRound = ROUND_AMOUNTS.test(match);
+  // Commas suggest a list and spaces a phone number, so spaces need both signs of a list.
+  const isList = match.includes(',') ? isInvalid || isRound : isInvalid && isRound;
+  return isList && !PHONE_LABEL.test(textBefore) ? blankText(match) : match.replace(/,/g, ' ');
+}
+
+function blankText(text: string): string {
+  return '?'.repeat(text.length);
+}
+
+function getTextBefore(text: string, offset: number): string {
+  return text.slice(Math.max(0, offset - CONTEXT_LENGTH), offset);
+}
+
 function isUsNumber({ digits, grouping, spelledGroupCount, textBefore }: Candidate): boolean {
   if (!US_DIGITS.test(digits)) return false;
   const isReference = REFERENCE_LABEL.test(textBefore);
@@ -103,7 +127,7 @@ function isNumberByContext(candidate: Candidate): boolean {
 function listCandidates(text: string, run: DigitGroup[], firstIndex: number): Candidate[] {
   const groups = run.slice(firstIndex, firstIndex + MAX_DIGIT_COUNT);
   const start = groups[0]?.start ?? 0;
-  const textBefore = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+  const textBefore = getTextBefore(text, start);
   const candidates: Candidate[] = [];
   const groupLengths: number[] = [];
   let digits = '';
@@ -142,7 +166,11 @@ function toPhoneSpan({ start, end, text, textBefore }: Candidate): TextSpan {
  * used, as it reads no number words and takes part numbers such as 90430-12031 for phones.
  */
 export function findPhones(text: string): TextSpan[] {
-  const searchText = text.replace(LOOK_ALIKE, (match) => '?'.repeat(match.length));
+  const searchText = text
+    .replace(LOOK_ALIKE, blankText)
+    .replace(NUMBER_LIST, (match, offset: number) =>
+      resolveNumberList(match, getTextBefore(text, offset)),
+    );
   const spans: TextSpan[] = [];
 
   for (const run of findDigitRuns(searchText)) {

@@ -14,6 +14,10 @@ describe('maskContacts', () => {
     '415 - 555 - 0132',
     '415–555–0132',
     '415_555_0132',
+    '602, 555, 0164',
+    '415,555,1234',
+    '415 555 1200',
+    '+1 800 800 1000',
     '1-415-555-0132',
     '+1 (415) 555-0132',
     '(+1) 415 555 0132',
@@ -62,6 +66,7 @@ describe('maskContacts', () => {
     ['手机号是13800138000', '手机号是•••'],
     ['555-0132 is my number', '••• is my number'],
     ['cell: 41555 50132', 'cell: •••'],
+    ['call me at 415, 555, 1200', 'call me at •••'],
   ])('masks an unusual number beside a phone word: %s', (text, expected) => {
     expect(maskContacts(text)).toBe(expected);
   });
@@ -97,6 +102,9 @@ describe('maskContacts', () => {
     'VIN 1G1JC5T4155550132',
     '$1,415.55 or $415 555 1200',
     'quotes were 415, 555, 1200',
+    '600 800 1000',
+    'quotes of 299 399 1099',
+    'torque 140, 162, 1213',
     'ZIP 85004-1234',
     'call me on 10/12/2027 10:30',
     '2027-04-15 1200',
