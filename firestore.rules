@@ -87,7 +87,7 @@ service cloud.firestore {
         && data.fitterId == uid
         && isNumberInRange(data.lat, -90, 90)
         && isNumberInRange(data.lon, -180, 180)
-        && data.at is int;
+        && data.at == request.time;
     }
 
     function isPhotoCollection(name) {
@@ -202,13 +202,21 @@ service cloud.firestore {
           && isIntInRange(data.noticeMin, 0, 10080);
       }
 
+      // Only a shop with a bay shows its street, since a van's base is often someone's home.
+      function hasValidLocation(data) {
+        let business = get(/databases/$(database)/documents/shops/$(shopId)/office/business).data;
+        return data.location.diff(resource.data.location).affectedKeys().hasOnly(['street'])
+          && data.location.street == (data.bayCount > 0 ? business.street : '');
+      }
+
       allow read: if isSignedIn();
       allow update: if isAdmin(shopId)
         && changesOnly([
           'mobile', 'bayCount', 'vanCount', 'calloutCents', 'payOnDayAllowed', 'coverageZips',
-          'kinds', 'hours', 'closedDates', 'noticeMin'
+          'kinds', 'hours', 'closedDates', 'noticeMin', 'location'
         ])
-        && hasValidSettings(request.resource.data);
+        && hasValidSettings(request.resource.data)
+        && hasValidLocation(request.resource.data);
 
       match /servicePages/{pageId} {
         function isValidServicePage(data) {

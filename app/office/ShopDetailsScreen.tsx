@@ -7,6 +7,7 @@ import {
   getBusinessPath,
   hasIdentityChanged,
   shopDetailsSchema,
+  type Business,
 } from '@/domain/shops/business';
 import type { Shop } from '@/domain/shops/shop';
 import { callServer } from '@/src/api/call-server';
@@ -25,15 +26,10 @@ import { useFormAction } from '@/src/hooks/useZodForm';
 
 const formSchema = z.object({ details: shopDetailsSchema });
 
-function ShopDetailsEditor({ shop, businessId }: { shop: Shop; businessId: string }): ReactNode {
+function ShopDetailsEditor({ shop, business }: { shop: Shop; business: Business }): ReactNode {
   const { t } = useTranslation();
   const finishEditing = useFinishEditing();
-  const savedDetails = {
-    name: shop.name,
-    businessId,
-    street: shop.location.street,
-    zip: shop.location.zip,
-  };
+  const savedDetails = { ...business, name: shop.name, zip: shop.location.zip };
   const form = useLiveForm(formSchema, { details: savedDetails });
   const typedDetails = useWatch({ control: form.control, name: 'details' });
   const hasVerification = useVerification().data?.status === 'pending' || shop.verified;
@@ -81,7 +77,7 @@ export function ShopDetailsScreen(): ReactNode {
     <LoadedScreen source={useShop()} title={title}>
       {(shop) => (
         <LoadedScreen source={business} title={title}>
-          {({ businessId }) => <ShopDetailsEditor shop={shop} businessId={businessId} />}
+          {(details) => <ShopDetailsEditor shop={shop} business={details} />}
         </LoadedScreen>
       )}
     </LoadedScreen>

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PROFILES_PATH, type Profile } from '@/domain/account/profile';
 import { JOBS_PATH, type Job } from '@/domain/jobs/job';
 import { getMembersPath } from '@/domain/members/member';
-import { BUSINESS_DOCUMENT_ID, getBusinessPath } from '@/domain/shops/business';
+import { BUSINESS_DOCUMENT_ID, getBusinessPath, getPublicStreet } from '@/domain/shops/business';
 import { SHOPS_PATH, type Shop } from '@/domain/shops/shop';
 import {
   getTirePriceGroupId,
@@ -78,11 +78,14 @@ export async function insertShop(
     ...adminOverrides,
   });
   const shop = buildShop({ ...overrides, id: shopId, ownerId: admin.id });
+  const { street } = shop.location;
+  shop.location = { ...shop.location, street: getPublicStreet(street, shop.bayCount) };
   await db
     .batch()
     .set(getReference(db, SHOPS_PATH, shopId), shop)
     .set(getReference(db, getBusinessPath(shopId), BUSINESS_DOCUMENT_ID), {
       businessId: '00-1234567',
+      street,
     })
     .commit();
   return { shop, admin };

@@ -8,6 +8,7 @@ const MAX_BUSINESS_ID_LENGTH = 40;
 /** The details that only a shop's admins read. */
 export interface Business {
   businessId: string;
+  street: string;
 }
 
 export const BUSINESS_DOCUMENT_ID = 'business';
@@ -30,4 +31,9 @@ type BusinessIdentity = Pick<ShopDetails, 'name' | 'businessId'>;
 /** The verified mark vouches for a name and a business ID together. */
 export function hasIdentityChanged(before: BusinessIdentity, after: BusinessIdentity): boolean {
   return before.name !== after.name.trim() || before.businessId !== after.businessId.trim();
+}
+
+/** Drivers never go to a shop without bays, and its address is often someone's home. */
+export function getPublicStreet(street: string, bayCount: number): string {
+  return bayCount > 0 ? street : '';
 }

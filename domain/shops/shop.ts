@@ -34,6 +34,7 @@ export interface Shop extends ShopSettings {
   id: string;
   name: string;
   ownerId: string;
+  /** `street` is empty unless the shop has a bay. See `getPublicStreet`. */
   location: ZipArea & { street: string };
   verified: boolean;
   suspended: boolean;

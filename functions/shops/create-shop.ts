@@ -19,7 +19,7 @@ export async function createShop(
     id: shopId,
     name: details.name,
     ownerId: uid,
-    location: locateShop(details),
+    location: locateShop(details, settings.bayCount),
     coverageZips: [...new Set(coverageZips)].map((zip) => requireZipArea(zip).zip),
     verified: false,
     suspended: false,
@@ -38,6 +38,7 @@ export async function createShop(
     transaction.create(shopReference, shop);
     transaction.create(getReference(db, getBusinessPath(shopId), BUSINESS_DOCUMENT_ID), {
       businessId: details.businessId,
+      street: details.street,
     });
   });
   await syncClaims(context, uid);

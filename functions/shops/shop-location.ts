@@ -1,6 +1,6 @@
 import { DomainError } from '@/domain/common/domain-error';
 import type { ZipArea } from '@/domain/geo/distance';
-import type { ShopDetails } from '@/domain/shops/business';
+import { getPublicStreet, type ShopDetails } from '@/domain/shops/business';
 import type { Shop } from '@/domain/shops/shop';
 import { findZipArea } from '../geo/zip-table';
 
@@ -10,6 +10,6 @@ export function requireZipArea(zip: string): ZipArea {
   return area;
 }
 
-export function locateShop({ street, zip }: ShopDetails): Shop['location'] {
-  return { ...requireZipArea(zip), street };
+export function locateShop({ street, zip }: ShopDetails, bayCount: number): Shop['location'] {
+  return { ...requireZipArea(zip), street: getPublicStreet(street, bayCount) };
 }

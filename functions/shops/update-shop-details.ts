@@ -10,21 +10,23 @@ export async function updateShopDetails(
   { db, shopId }: MemberContext,
   details: HandlerInput<'updateShopDetails'>,
 ): Promise<HandlerOutput<'updateShopDetails'>> {
-  const location = locateShop(details);
   const shopReference = getReference(db, SHOPS_PATH, shopId);
   const businessReference = getReference(db, getBusinessPath(shopId), BUSINESS_DOCUMENT_ID);
 
   await db.runTransaction(async (transaction) => {
-    const { name, verified } = await requireDocument(shopReference, transaction);
+    const { name, verified, bayCount } = await requireDocument(shopReference, transaction);
     const { businessId } = await requireDocument(businessReference, transaction);
     const isNewIdentity = hasIdentityChanged({ name, businessId }, details);
     if (isNewIdentity) deleteVerification(db, transaction, shopId);
     transaction.update(shopReference, {
       name: details.name,
-      location,
+      location: locateShop(details, bayCount),
       verified: verified && !isNewIdentity,
     });
-    transaction.update(businessReference, { businessId: details.businessId });
+    transaction.update(businessReference, {
+      businessId: details.businessId,
+      street: details.street,
+    });
   });
   return {};
 }

@@ -2,6 +2,7 @@ import { mkdtemp, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Firestore } from 'firebase-admin/firestore';
+import { formatAddress } from '@/domain/bookings/address';
 import { getPhotosPath, parsePhotoPath } from '@/domain/photos/photo';
 import { BUSINESS_DOCUMENT_ID, getBusinessPath } from '@/domain/shops/business';
 import { SHOPS_PATH, type Shop } from '@/domain/shops/shop';
@@ -52,14 +53,14 @@ export async function describeShop(db: Firestore, shopId: string): Promise<objec
   // Read first: a later change of name or business ID then makes this submissionId stale.
   const verification = await findDocument(getVerificationReference(db, shopId));
   const { name, location, verified, suspended } = await requireShop(db, shopId);
-  const { businessId } = await requireDocument(
+  const { businessId, street } = await requireDocument(
     getReference(db, getBusinessPath(shopId), BUSINESS_DOCUMENT_ID),
   );
   return {
     shopId,
     name,
     businessId,
-    address: `${location.street}, ${location.town}, ${location.state} ${location.zip}`,
+    address: formatAddress(street, location),
     verified,
     suspended,
     verification: verification && {

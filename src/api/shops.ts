@@ -1,12 +1,20 @@
 import { DomainError } from '@/domain/common/domain-error';
 import { MAX_COVERAGE_ZIPS } from '@/domain/common/limits';
 import { convertMilesToKm } from '@/domain/geo/distance';
-import { SHOPS_PATH, type ShopSettings } from '@/domain/shops/shop';
+import { BUSINESS_DOCUMENT_ID, getBusinessPath, getPublicStreet } from '@/domain/shops/business';
+import { SHOPS_PATH, type Shop, type ShopSettings } from '@/domain/shops/shop';
 import { callServer } from './call-server';
-import { updateDocument } from './documents';
+import { fetchDocument, updateDocument } from './documents';
 
-export function updateShopSettings(shopId: string, changes: Partial<ShopSettings>): Promise<void> {
-  return updateDocument(SHOPS_PATH, shopId, changes);
+/** The rules require the public street to follow the bay count in the same write. */
+export async function updateShopSettings(
+  shop: Shop,
+  changes: Partial<ShopSettings>,
+): Promise<void> {
+  if (changes.bayCount === undefined) return updateDocument(SHOPS_PATH, shop.id, changes);
+  const business = await fetchDocument(getBusinessPath(shop.id), BUSINESS_DOCUMENT_ID);
+  const street = getPublicStreet(business?.street ?? '', changes.bayCount);
+  await updateDocument(SHOPS_PATH, shop.id, { ...changes, location: { ...shop.location, street } });
 }
 
 export async function fetchZipsWithin(zip: string, radiusMiles: number): Promise<string[]> {

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { buildProfile } from '@/dev/sample-data/build-records';
 import { insertFitter, insertJob, insertShop, insertUser } from '@/dev/sample-data/insert-records';
 import { DEFAULT_WORK_SETTINGS } from '@/domain/shops/work-settings';
+import { listAllDocuments } from '../support/list-documents';
 import { createTestServer } from '../support/server';
 
 const server = createTestServer();
@@ -72,6 +73,30 @@ describe('createShop', () => {
     await expect(server.call(admin, 'createShop', buildInput())).rejects.toThrow(
       'office.errors.alreadyInShop',
     );
+  });
+});
+
+describe.each([
+  { bayCount: 0, expectedPaths: ['/office/business'] },
+  { bayCount: 1, expectedPaths: ['', '/office/business'] },
+])('the street of a shop with $bayCount bays', ({ bayCount, expectedPaths }) => {
+  async function listStreetPaths(shopId) {
+    const shopPath = `shops/${shopId}`;
+    return (await listAllDocuments(server))
+      .filter(({ path, text }) => path.startsWith(shopPath) && text.includes(DETAILS.street))
+      .map(({ path }) => path.slice(shopPath.length));
+  }
+
+  test('is public only with a bay, once created', async () => {
+    const input = buildInput({ settings: { ...DEFAULT_WORK_SETTINGS, bayCount } });
+    await server.call(await insertUser(context), 'createShop', input);
+    expect(await listStreetPaths(input.shopId)).toEqual(expectedPaths);
+  });
+
+  test('is public only with a bay, once changed', async () => {
+    const { shop, admin } = await insertShop(context, { bayCount });
+    await server.call(admin, 'updateShopDetails', DETAILS);
+    expect(await listStreetPaths(shop.id)).toEqual(expectedPaths);
   });
 });
 

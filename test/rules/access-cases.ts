@@ -102,6 +102,7 @@ export const ACCESS_CASES = [
     }),
     ADMIN,
   ],
+  [updateDocument('shops/shop', { bayCount: 0, 'location.street': '' }), ADMIN],
   [setDocument('shops/otherShop', buildShop({ id: 'otherShop' })), NOBODY],
   [deleteDocument('shops/shop'), NOBODY],
   [listDocuments('shops/shop/servicePages'), SIGNED_IN],

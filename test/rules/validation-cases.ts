@@ -1,3 +1,4 @@
+import { serverTimestamp } from 'firebase/firestore';
 import { buildVehicle } from '@/dev/sample-data/build-records';
 import { AUTO_QUOTE_RULE } from './support/documents';
 import { sendEditBatch, setDocument, updateDocument, uploadPhoto } from './support/operations';
@@ -40,6 +41,9 @@ export const VALIDATION_CASES = [
     { suspended: true },
     { ratingCount: 9 },
     { 'location.zip': '10001' },
+    { 'location.street': '9 Other St' },
+    { 'location.street': '' },
+    { bayCount: 0 },
     { calloutCents: -1 },
     { calloutCents: 1.5 },
     { mobile: false },
@@ -68,8 +72,9 @@ export const VALIDATION_CASES = [
     { enabled: false, maxKm: -1 },
   ]),
   ...listInvalidUpdates('fitter', 'shops/shop/positions/fitter', [
-    { lat: 91 },
-    { fitterId: 'admin' },
+    { lat: 91, at: serverTimestamp() },
+    { fitterId: 'admin', at: serverTimestamp() },
+    { at: new Date(0) },
   ]),
 
   [

@@ -49,7 +49,7 @@ export function SettingsForm<Input extends FieldValues, Output>({
       );
       if (jobs.length > 0) return setStrandedJobs(jobs);
     }
-    await updateShopSettings(shop.id, changes);
+    await updateShopSettings(shop, changes);
     setStrandedJobs([]);
     form.reset(form.getValues());
     finishEditing();

@@ -1,3 +1,4 @@
+import { serverTimestamp } from 'firebase/firestore';
 import { buildJob, buildProfile, buildShop, buildVehicle } from '@/dev/sample-data/build-records';
 
 /** Each identity's uid and token claims. */
@@ -32,7 +33,7 @@ export const AUTO_QUOTE_RULE = {
   maxKm: 40,
   enabled: false,
 };
-export const POSITION = { fitterId: 'fitter', lat: 30.2, lon: -97.7, at: 1 };
+export const POSITION = { fitterId: 'fitter', lat: 30.2, lon: -97.7, at: serverTimestamp() };
 export const PHOTO = { id: '0', uploaderId: 'customer', uploadId: 'upload', base64: 'AAAA' };
 const PARTIES = { customerId: 'customer', shopId: 'shop' };
 
@@ -56,7 +57,7 @@ export const DOCUMENTS = {
   'shops/shop/reviews/job': { stars: 5 },
   'shops/shop/leads/request': { status: 'open' },
   'shops/shop/leads/closedRequest': { status: 'lost' },
-  'shops/shop/office/business': { businessId: '00-1234567' },
+  'shops/shop/office/business': { businessId: '00-1234567', street: buildShop().location.street },
   'shops/shop/office/conflicts/notes/note': { jobId: 'job' },
   'shops/shop/office/verification/photos/0': PHOTO,
   'shops/shop/positions/fitter': POSITION,
