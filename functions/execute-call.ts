@@ -19,6 +19,13 @@ function createInputError({ issues }: z.ZodError): DomainError {
     : new DomainError('common.errors.inputInvalid');
 }
 
+/** A field's length limit can cut an emoji in half, and Firestore rejects the half that is left. */
+function replaceLoneSurrogates(input: unknown): unknown {
+  return JSON.parse(JSON.stringify(input), (_key, value: unknown) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
+}
+
 /** Authorizes, validates and runs one call. Expected failures are thrown as DomainError. */
 export async function executeCall(
   context: ServerContext,
@@ -31,6 +38,7 @@ export async function executeCall(
   const callContext = await authorizeCaller(context, caller, definition.access);
   const parsedInput = definition.input.safeParse(input);
   if (!parsedInput.success) throw createInputError(parsedInput.error);
-  const output = await (handlers[name] as UntypedHandler)(callContext, parsedInput.data);
+  const handler = handlers[name] as UntypedHandler;
+  const output = await handler(callContext, replaceLoneSurrogates(parsedInput.data));
   return definition.output.parse(output);
 }

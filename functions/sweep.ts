@@ -16,9 +16,11 @@ const sweepTasks = [
   sendQueuedDeliveries,
 ];
 
-/** Runs every periodic task. A failing task does not stop the others. */
+/** Runs every periodic task at once, so that a slow or failing one holds up no other. */
 export async function runSweep(context: ServerContext): Promise<void> {
-  for (const task of sweepTasks) {
-    await task(context).catch((error: unknown) => logFailure(`Sweep task ${task.name}`, error));
-  }
+  await Promise.all(
+    sweepTasks.map((task) =>
+      task(context).catch((error: unknown) => logFailure(`Sweep task ${task.name}`, error)),
+    ),
+  );
 }

@@ -69,7 +69,7 @@ export function ExtraWorkScreen({ route }: StaticScreenProps<{ jobId: string }>)
         label={t('payments.extra.description')}
         multiline
       />
-      <DurationField control={control} name="durationMin" />
+      <DurationField control={control} name="durationMin" needsSlot={false} />
       <GuaranteeField control={control} name="guaranteeMonths" />
     </Screen>
   );

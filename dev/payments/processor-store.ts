@@ -1,6 +1,11 @@
 import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 import type { CollectionPath } from '@/domain/common/collections';
-import { findDocument, getReference, requireDocument } from '@/functions/core/database';
+import {
+  findDocument,
+  getReference,
+  hasGrpcStatus,
+  requireDocument,
+} from '@/functions/core/database';
 import type { ProcessorStore } from './processor';
 import type { ProcessorPayment } from './processor-payment';
 
@@ -13,7 +18,7 @@ export function createProcessorStore(db: Firestore): ProcessorStore {
       try {
         await getReference(db, PAYMENTS_PATH, payment.id).create(payment);
       } catch (error) {
-        if ((error as { code?: number }).code !== GrpcStatus.ALREADY_EXISTS) throw error;
+        if (!hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
       }
     },
     findPayment: (id) => findDocument(getReference(db, PAYMENTS_PATH, id)),

@@ -57,6 +57,8 @@ export interface JobBooking {
   slotStart: Instant;
   /** When the day-before reminder is due. Null once it is sent, or if the slot was already that near. */
   remindAt: Instant | null;
+  /** Set on extra work whose main job could not be done: when it is cancelled unless it has started. */
+  cancelAt?: Instant | null;
   durationMin: number;
   guaranteeMonths: number;
   /** The sum of `priceLines`. It never changes. */

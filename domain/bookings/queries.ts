@@ -1,4 +1,5 @@
 import type { QuerySpec } from '../common/collections';
+import { MAX_PAY_ON_DAY_BOOKINGS } from '../common/limits';
 import type { Instant } from '../common/time';
 import { JOBS_PATH, type Job } from '../jobs/job';
 import { ACTIVE_JOB_STATUSES } from '../jobs/job-work';
@@ -52,4 +53,23 @@ export function queryLinkedJobs(parentJobId: string): QuerySpec<Job> {
 
 export function queryDueReminders(now: Instant): QuerySpec<Job> {
   return { path: JOBS_PATH, where: [['remindAt', '<=', now]], limit: 500 };
+}
+
+export function queryAbandonedExtraWork(now: Instant): QuerySpec<Job> {
+  return { path: JOBS_PATH, where: [['cancelAt', '<=', now]], limit: 500 };
+}
+
+/** Leaves out past slots, so that jobs which a shop never closed do not count against a customer. */
+export function queryPayOnDayBookings(customerId: string, now: Instant): QuerySpec<Job> {
+  return {
+    path: JOBS_PATH,
+    where: [
+      ['customerId', '==', customerId],
+      ['paymentMode', '==', 'on_day'],
+      ['status', '==', 'booked'],
+      ['slotStart', '>', now],
+    ],
+    orderBy: [['slotStart', 'asc']],
+    limit: MAX_PAY_ON_DAY_BOOKINGS,
+  };
 }

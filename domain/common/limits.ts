@@ -7,5 +7,6 @@ export const MAX_REQUEST_PHOTOS = 6;
 export const MAX_JOB_PHOTOS = 40;
 export const MAX_VERIFICATION_PHOTOS = 6;
 export const MAX_OPEN_REQUESTS = 20;
+export const MAX_PAY_ON_DAY_BOOKINGS = 10;
 export const MAX_VEHICLES = 50;
 export const MAX_PRICE_CENTS = 10_000_000;

@@ -11,7 +11,7 @@ export type BlockResource = (typeof BLOCK_RESOURCES)[number];
 
 const START_INTERVAL_MS = 30 * MINUTE_MS;
 
-/** Time that the office keeps from being booked. The calendar holds a reservation with the same ID. */
+/** Time that the office keeps from being booked. The calendar holds a reservation for it. */
 export interface BlockedTime extends TimeRange {
   id: string;
   resource: BlockResource;

@@ -1,7 +1,7 @@
 import { addLocalDays, getInstant, type LocalDate } from '../common/local-date';
 import { MINUTE_MS } from '../common/time';
 import { getDrivingMinutes } from '../geo/distance';
-import type { Job } from '../jobs/job';
+import { getVisitId, type Job } from '../jobs/job';
 import { isJobActive, type JobStatus } from '../jobs/job-work';
 import type { Member } from '../members/member';
 import { getSlotRange, type TimeRange } from '../scheduling/calendar';
@@ -38,11 +38,6 @@ export function createDayBoard(jobs: Job[], members: Member[]): DayBoard {
     })),
     otherJobs: jobs.filter((job) => !needsFitter(job) && !memberIds.has(job.fitterId)),
   };
-}
-
-/** A booking and its extra work are one visit, which one fitter makes. */
-export function getVisitId(job: Job): string {
-  return job.parentJobId ?? job.id;
 }
 
 function doJobsOverlap(first: Job, second: Job): boolean {

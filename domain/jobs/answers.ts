@@ -55,6 +55,8 @@ const VALUE_SCHEMAS = {
 
 type AnswerField = keyof typeof VALUE_SCHEMAS;
 
+const PERSONAL_FIELDS: AnswerField[] = ['signerName', 'signature', 'wheelLockSignature'];
+
 /** A field that is asked once for each wheel or tire has keys such as `tread_frontLeft`. */
 const QUALIFIERS: Partial<Record<AnswerField, readonly string[]>> = {
   tread: WHEELS,
@@ -81,4 +83,9 @@ export function getAnswerSchema(key: string): z.ZodType<string, string> {
 export function isStoredAnswer(key: string, value: string): boolean {
   if (!ANSWER_KEYS.includes(key)) return false;
   return value === '' || VALUE_SCHEMAS[splitAnswerKey(key).field].safeParse(value).data === value;
+}
+
+/** True for the answers that identify the customer. */
+export function isPersonalAnswer(key: string): boolean {
+  return PERSONAL_FIELDS.includes(splitAnswerKey(key).field);
 }

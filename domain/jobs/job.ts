@@ -14,3 +14,8 @@ export interface Job extends JobBooking, JobWork, JobPayment {
 }
 
 export const JOBS_PATH: CollectionPath<Job> = 'jobs';
+
+/** A booking and its extra work are one visit, which one fitter makes. */
+export function getVisitId(job: Job): string {
+  return job.parentJobId ?? job.id;
+}

@@ -1,4 +1,4 @@
-import type { Job } from '../jobs/job';
+import { getVisitId, type Job } from '../jobs/job';
 import { getPaymentState } from './payment-state';
 
 /** Zero while a hold covers the job, and while recorded cash waits in the fitter's outbox. */
@@ -8,8 +8,7 @@ export function getCentsToCollect(job: Job): number {
 
 /** Returns the other jobs of `job`'s visit that have money to collect. */
 export function listOtherDueJobs(job: Job, jobs: Job[]): Job[] {
-  const visitId = job.parentJobId ?? job.id;
   return jobs
-    .filter(({ id, parentJobId }) => id !== job.id && (parentJobId ?? id) === visitId)
+    .filter((other) => other.id !== job.id && getVisitId(other) === getVisitId(job))
     .filter((other) => getCentsToCollect(other) > 0);
 }

@@ -1,5 +1,6 @@
 import { getMessagesPath, THREADS_PATH, type ChatMessage, type Thread } from '../chat/thread';
-import type { CollectionPath, QuerySpec } from '../common/collections';
+import type { QuerySpec } from '../common/collections';
+import { getConflictNotesPath, type ConflictNote } from '../jobs/conflict-note';
 import { JOBS_PATH, type Job } from '../jobs/job';
 import { REPORTS_PATH, type Report } from '../moderation/report';
 import { getNoticesPath, type Notice } from '../notices/notice';
@@ -8,39 +9,34 @@ import { REQUESTS_PATH, type Request } from '../requests/request';
 
 const PAGE_SIZE = 500;
 
-/** An export or a deletion must reach every record, so these queries page by ID. */
-function queryPage<T extends { id: string }>(
-  path: CollectionPath<T>,
-  afterId: string,
-): QuerySpec<T> {
-  const idField = 'id' as Extract<keyof T, string>;
-  return { path, orderBy: [[idField, 'asc']], startAfter: [afterId], limit: PAGE_SIZE };
+export function queryAllBookings(customerId: string): QuerySpec<Job> {
+  return { path: JOBS_PATH, where: [['customerId', '==', customerId]], limit: PAGE_SIZE };
 }
 
-export function queryJobPage(customerId: string, afterId: string): QuerySpec<Job> {
-  return { ...queryPage(JOBS_PATH, afterId), where: [['customerId', '==', customerId]] };
+export function queryAllRequests(customerId: string): QuerySpec<Request> {
+  return { path: REQUESTS_PATH, where: [['customerId', '==', customerId]], limit: PAGE_SIZE };
 }
 
-export function queryRequestPage(customerId: string, afterId: string): QuerySpec<Request> {
-  return { ...queryPage(REQUESTS_PATH, afterId), where: [['customerId', '==', customerId]] };
+export function queryAllThreads(customerId: string): QuerySpec<Thread> {
+  return { path: THREADS_PATH, where: [['customerId', '==', customerId]], limit: PAGE_SIZE };
 }
 
-export function queryThreadPage(customerId: string, afterId: string): QuerySpec<Thread> {
-  return { ...queryPage(THREADS_PATH, afterId), where: [['customerId', '==', customerId]] };
+export function queryAllReports(reporterId: string): QuerySpec<Report> {
+  return { path: REPORTS_PATH, where: [['reporterId', '==', reporterId]], limit: PAGE_SIZE };
 }
 
-export function queryReportPage(reporterId: string, afterId: string): QuerySpec<Report> {
-  return { ...queryPage(REPORTS_PATH, afterId), where: [['reporterId', '==', reporterId]] };
+export function queryAllQuotes(requestId: string): QuerySpec<Quote> {
+  return { path: getQuotesPath(requestId), limit: PAGE_SIZE };
 }
 
-export function queryQuotePage(requestId: string, afterId: string): QuerySpec<Quote> {
-  return queryPage(getQuotesPath(requestId), afterId);
+export function queryAllMessages(threadId: string): QuerySpec<ChatMessage> {
+  return { path: getMessagesPath(threadId), orderBy: [['sequence', 'asc']], limit: PAGE_SIZE };
 }
 
-export function queryMessagePage(threadId: string, afterId: string): QuerySpec<ChatMessage> {
-  return queryPage(getMessagesPath(threadId), afterId);
+export function queryAllNotices(uid: string): QuerySpec<Notice> {
+  return { path: getNoticesPath(uid), limit: PAGE_SIZE };
 }
 
-export function queryNoticePage(uid: string, afterId: string): QuerySpec<Notice> {
-  return queryPage(getNoticesPath(uid), afterId);
+export function queryJobConflictNotes(shopId: string, jobId: string): QuerySpec<ConflictNote> {
+  return { path: getConflictNotesPath(shopId), where: [['jobId', '==', jobId]], limit: PAGE_SIZE };
 }

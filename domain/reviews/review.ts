@@ -35,6 +35,11 @@ export function getReviewsPath(shopId: string): CollectionPath<Review> {
   return `shops/${shopId}/reviews`;
 }
 
+/** A server-only marker for each review that the operator removed, so that it cannot be posted again. */
+export function getRemovedReviewsPath(shopId: string): CollectionPath<{ removedAt: Instant }> {
+  return `shops/${shopId}/removedReviews`;
+}
+
 /** Extra work belongs to its visit's review, so that a shop cannot multiply its reviews with it. */
 export function isJobReviewable(job: Pick<Job, 'status' | 'parentJobId'>): boolean {
   return job.status === 'completed' && job.parentJobId === null;
@@ -42,9 +47,17 @@ export function isJobReviewable(job: Pick<Job, 'status' | 'parentJobId'>): boole
 
 type ShopRating = Pick<Shop, 'rating' | 'ratingCount'>;
 
-export function addRating(shop: ShopRating, rating: number): ShopRating {
+function changeRating(shop: ShopRating, rating: number, countDelta: 1 | -1): ShopRating {
   // The sum is an integer, so rounding it removes the error of the stored mean.
-  const ratingSum = Math.round(shop.rating * shop.ratingCount) + rating;
-  const ratingCount = shop.ratingCount + 1;
-  return { rating: ratingSum / ratingCount, ratingCount };
+  const ratingSum = Math.round(shop.rating * shop.ratingCount) + countDelta * rating;
+  const ratingCount = shop.ratingCount + countDelta;
+  return { rating: ratingCount === 0 ? 0 : ratingSum / ratingCount, ratingCount };
+}
+
+export function addRating(shop: ShopRating, rating: number): ShopRating {
+  return changeRating(shop, rating, 1);
+}
+
+export function removeRating(shop: ShopRating, rating: number): ShopRating {
+  return changeRating(shop, rating, -1);
 }

@@ -12,7 +12,7 @@ export type Resource = 'bay' | 'van';
 
 /** Time taken by a job or blocked by the office. */
 export interface Reservation extends TimeRange {
-  /** The job's or the blocked time's ID. */
+  /** The job's ID, or one derived from the blocked time's. */
   id: string;
   resource: Resource | 'all';
   /** Which bay or van, from 0. Null takes every one. */

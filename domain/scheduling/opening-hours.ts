@@ -27,3 +27,8 @@ export function fitsOpeningHours(
   const opening = getOpeningRange(settings, getLocalDate(start, job.timeZone), job.timeZone);
   return opening !== null && start >= opening.start && end <= opening.end;
 }
+
+/** A slot never spans two days, so no work longer than this can be booked. */
+export function getLongestOpeningMin({ hours }: Pick<OpeningSettings, 'hours'>): number {
+  return Math.max(...hours.map((day) => (day ? day.closeMin - day.openMin : 0)));
+}

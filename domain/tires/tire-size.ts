@@ -176,10 +176,15 @@ const PROBLEM_MESSAGE_KEYS: Record<TireSizeProblem, string> = {
   'out-of-range': 'validation.tireSizeOutOfRange',
 };
 
+const MAX_INPUT_LENGTH = 200;
+
 /** Typed text in, canonical size out. */
-export const tireSizeSchema = z.string().transform((input, context): string => {
-  const result = parseTireSize(input);
-  if ('size' in result) return result.size;
-  context.addIssue({ code: 'custom', message: PROBLEM_MESSAGE_KEYS[result.problem] });
-  return z.NEVER;
-});
+export const tireSizeSchema = z
+  .string()
+  .max(MAX_INPUT_LENGTH)
+  .transform((input, context): string => {
+    const result = parseTireSize(input);
+    if ('size' in result) return result.size;
+    context.addIssue({ code: 'custom', message: PROBLEM_MESSAGE_KEYS[result.problem] });
+    return z.NEVER;
+  });

@@ -11,9 +11,12 @@ export async function setContact(
   { contact, code }: HandlerInput<'setContact'>,
 ): Promise<HandlerOutput<'setContact'>> {
   const { db, uid } = context;
-  await consumeCode(context, contact, code);
   const profileReference = getReference(db, PROFILES_PATH, uid);
   const contactReference = getContactReference(db, contact.address);
+  // A repeated call finds its code used up, so it must stop before the check.
+  if ((await findDocument(contactReference))?.uid === uid) return {};
+  await consumeCode(context, contact, code);
+
   await db.runTransaction(async (transaction) => {
     const profile = await requireDocument(profileReference, transaction);
     const owner = await findDocument(contactReference, transaction);

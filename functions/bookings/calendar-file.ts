@@ -1,23 +1,16 @@
-import { DomainError } from '@/domain/common/domain-error';
+import { flattenText } from '@/domain/common/flatten-text';
 import { SECOND_MS } from '@/domain/common/time';
-import { JOBS_PATH } from '@/domain/jobs/job';
 import { getSlotRange } from '@/domain/scheduling/calendar';
 import type { UserContext } from '../core/context';
-import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
-
-/** `ics` escapes line feeds, but a lone carriage return would start a new property. */
-function joinLines(text: string): string {
-  return text.replace(/\s+/g, ' ');
-}
+import { requireCustomerJob } from '../jobs/job-access';
 
 /** Runs on the server because `ics` needs the global `crypto`, which Hermes lacks. */
 export async function getCalendarFile(
-  { db, uid, appUrl }: UserContext,
+  context: UserContext,
   { jobId, title }: HandlerInput<'getCalendarFile'>,
 ): Promise<HandlerOutput<'getCalendarFile'>> {
-  const job = await requireDocument(getReference(db, JOBS_PATH, jobId));
-  if (job.customerId !== uid) throw new DomainError('common.errors.notFound');
+  const job = await requireCustomerJob(context, jobId);
   // Loaded on use, to keep it out of every cold start.
   const { createEvent } = await import('ics');
   const { error, value } = createEvent({
@@ -26,9 +19,10 @@ export async function getCalendarFile(
     // With the same UID and a higher sequence, a calendar replaces the entry of a moved booking.
     uid: `${job.id}@lugline`,
     sequence: Math.floor((job.updatedAt - job.createdAt) / SECOND_MS),
-    title: joinLines(`${title} · ${job.shopName}`),
-    location: joinLines(job.address),
-    description: `#${job.reference}\n${appUrl}/bookings/${job.id}`,
+    // `ics` escapes line feeds, but a lone carriage return would start a new property.
+    title: flattenText(`${title} · ${job.shopName}`),
+    location: flattenText(job.address),
+    description: `#${job.reference}\n${context.appUrl}/bookings/${job.id}`,
   });
   if (!value) throw new Error(`ics rejected the event of job ${jobId}`, { cause: error });
   return { text: value };

@@ -5,6 +5,7 @@ import { JOBS_PATH, type Job } from '@/domain/jobs/job';
 import type { ServerContext } from '../core/context';
 import { getReference } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { deleteJobPosition } from '../dispatch/job-position';
 import { sendNotice } from '../notices/send-notice';
 import { settleJobPayment } from '../payments/settle-job-payment';
 import { readOwnBooking, type BookingActor } from './booking-access';
@@ -36,6 +37,7 @@ async function cancelVisit(
     cancelledJobs.map((visitJob) => prepareJobClosure(context, transaction, visitJob, 'cancelled')),
   );
   for (const commitClosure of closures) commitClosure();
+  deleteJobPosition(context.db, transaction, job);
   for (const visitJob of cancelledJobs) {
     transaction.set(getReference(context.db, JOBS_PATH, visitJob.id), visitJob);
   }

@@ -4,14 +4,12 @@ import type { Card } from '@/domain/payments/card';
 import type { UserContext } from '../core/context';
 import { findDocument, getReference } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
-import { hashWithSecret } from '../core/hash';
+import { deriveId } from '../core/hash';
 import { sendNotice } from '../notices/send-notice';
 import { holdCardForBooking, releaseBookingHold } from '../payments/booking-hold';
 import { prepareBooking } from './prepare-booking';
 
 type BookingInput = HandlerInput<'createBooking'>;
-
-const JOB_ID_LENGTH = 32;
 
 function findJob({ db }: UserContext, transaction: Transaction, id: string): Promise<Job | null> {
   return findDocument(getReference(db, JOBS_PATH, id), transaction);
@@ -60,7 +58,7 @@ export async function createBooking(
   input: BookingInput,
 ): Promise<HandlerOutput<'createBooking'>> {
   // The ID is derived, so that no caller can choose that of another's job, thread or ledger.
-  const jobId = hashWithSecret(context, `job:${context.uid}:${input.key}`).slice(0, JOB_ID_LENGTH);
+  const jobId = deriveId(context, 'job', context.uid, input.key);
   const job = await (input.card
     ? commitCardBooking(context, jobId, input, input.card)
     : commitBooking(context, jobId, input));

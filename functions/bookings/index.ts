@@ -1,5 +1,6 @@
 import type { bookingCalls } from '@/domain/bookings/calls';
 import type { Handlers, SweepTask } from '../core/handlers';
+import { cancelAbandonedExtraWork } from './abandoned-extra-work';
 import { getCalendarFile } from './calendar-file';
 import { cancelBooking } from './cancel-booking';
 import { createBooking } from './create-booking';
@@ -21,4 +22,4 @@ export const bookingHandlers: Handlers<typeof bookingCalls> = {
   getCalendarFile,
 };
 
-export const bookingSweepTasks: SweepTask[] = [sendReminders];
+export const bookingSweepTasks: SweepTask[] = [sendReminders, cancelAbandonedExtraWork];

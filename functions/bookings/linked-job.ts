@@ -1,6 +1,6 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { createWorkLine } from '@/domain/bookings/price-lines';
-import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import { getVisitId, JOBS_PATH, type Job } from '@/domain/jobs/job';
 import { createJobWork } from '@/domain/jobs/job-work';
 import { createJobTasks } from '@/domain/jobs/tasks';
 import { createJobPayment } from '@/domain/payments/job-payment';
@@ -33,7 +33,7 @@ export async function createLinkedJob(
     ...createJobWork(tasks, now),
     ...createJobPayment(paymentMode),
     reference: createJobReference(context, work.id),
-    parentJobId: parentJob.parentJobId ?? parentJob.id,
+    parentJobId: getVisitId(parentJob),
     requestId: null,
     quoteId: null,
     servicePageId: null,

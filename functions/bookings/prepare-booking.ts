@@ -21,6 +21,7 @@ import { readCustomerRecords, resolveJobVehicle, updateCustomerRecords } from '.
 import { resolveJobPlace } from './job-place';
 import { createJobReference } from './job-reference';
 import { loadWork } from './load-work';
+import { checkPayOnDayLimit } from './pay-on-day-limit';
 
 /** Reads and checks everything that a booking depends on. `commit` then writes all of it. */
 export async function prepareBooking(
@@ -49,6 +50,8 @@ export async function prepareBooking(
   if (!listPaymentModes(shop, context.gateway !== null).includes(paymentMode)) {
     throw new DomainError('booking.errors.paymentUnavailable');
   }
+  // The count needs no lock of its own: the transaction already holds the customer's cars.
+  if (paymentMode === 'on_day') await checkPayOnDayLimit(context);
   const settings = slotStart === work.quotedSlot ? waiveNotice(shop) : shop;
   const slot = { installPlace, zip: place.zip, durationMin, slotStart };
   const unit = await findFreeUnit(context, settings, slot, transaction);

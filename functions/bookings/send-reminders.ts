@@ -2,7 +2,7 @@ import { queryDueReminders } from '@/domain/bookings/queries';
 import { JOBS_PATH, type Job } from '@/domain/jobs/job';
 import { isJobActive } from '@/domain/jobs/job-work';
 import type { ServerContext } from '../core/context';
-import { findDocument, getReference, runQuery } from '../core/database';
+import { findDocument, generatePages, getReference } from '../core/database';
 import { sendNotice } from '../notices/send-notice';
 
 /** Leaves the new reminder time of a job that was moved meanwhile. */
@@ -17,10 +17,11 @@ function clearReminder({ db }: ServerContext, job: Job): Promise<void> {
 /** Sends before it clears, so a crash in between repeats a notice, which is then ignored. */
 export async function sendReminders(context: ServerContext): Promise<void> {
   const now = context.getNow();
-  const dueJobs = await runQuery(context.db, queryDueReminders(now));
-  const events = dueJobs
-    .filter((job) => isJobActive(job) && job.slotStart > now)
-    .map((job) => ({ kind: 'reminder' as const, job }));
-  await sendNotice(context, ...events);
-  await Promise.all(dueJobs.map((job) => clearReminder(context, job)));
+  for await (const dueJobs of generatePages(context.db, queryDueReminders(now))) {
+    const events = dueJobs
+      .filter((job) => isJobActive(job) && job.slotStart > now)
+      .map((job) => ({ kind: 'reminder' as const, job }));
+    await sendNotice(context, ...events);
+    await Promise.all(dueJobs.map((job) => clearReminder(context, job)));
+  }
 }

@@ -2,6 +2,7 @@ import type {
   CollectionReference,
   DocumentReference,
   Firestore,
+  GrpcStatus,
   Query,
   Transaction,
 } from 'firebase-admin/firestore';
@@ -64,4 +65,19 @@ export async function runQuery<T>(
   const query = buildQuery(db, spec);
   const snapshot = await (transaction ? transaction.get(query) : query.get());
   return snapshot.docs.map((document) => document.data());
+}
+
+/** Yields every result of `spec`, `spec.limit` at a time. The caller may change or delete them. */
+export async function* generatePages<T>(db: Firestore, spec: QuerySpec<T>): AsyncGenerator<T[]> {
+  const query = buildQuery(db, spec);
+  let { docs } = await query.get();
+  while (docs.length > 0) {
+    yield docs.map((document) => document.data());
+    if (docs.length < spec.limit) return;
+    ({ docs } = await query.startAfter(docs.at(-1)).get());
+  }
+}
+
+export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
+  return (error as { code?: unknown } | null)?.code === status;
 }

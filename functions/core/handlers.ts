@@ -21,5 +21,8 @@ export type Handlers<SubjectCalls> = {
   ) => Promise<HandlerOutput<Name>>;
 };
 
-/** One idempotent step of the scheduled sweep. */
+/**
+ * One idempotent step of the scheduled sweep. Where an item can keep failing, the task reads its
+ * items with `generatePages`, so that such items cannot fill its only page.
+ */
 export type SweepTask = (context: ServerContext) => Promise<void>;

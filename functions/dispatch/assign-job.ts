@@ -1,15 +1,15 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { queryLinkedJobs } from '@/domain/bookings/queries';
 import { DomainError } from '@/domain/common/domain-error';
-import { getVisitId } from '@/domain/dispatch/day-board';
-import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import { getVisitId, JOBS_PATH, type Job } from '@/domain/jobs/job';
 import { isJobActive } from '@/domain/jobs/job-work';
 import { getMembersPath } from '@/domain/members/member';
-import { getJobPositionsPath } from '@/domain/positions/position';
 import type { MemberContext } from '../core/context';
 import { findDocument, getReference, requireDocument, runQuery } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { requireShopJob } from '../jobs/job-access';
 import { sendNotice } from '../notices/send-notice';
+import { deleteJobPosition } from './job-position';
 
 async function readFitterName(
   { db, shopId }: MemberContext,
@@ -27,12 +27,12 @@ async function readFitterName(
 
 /** Reads the booking that `jobId` belongs to, followed by its extra work. */
 async function readVisitJobs(
-  { db, shopId }: MemberContext,
+  context: MemberContext,
   transaction: Transaction,
   jobId: string,
 ): Promise<Job[]> {
-  const job = await requireDocument(getReference(db, JOBS_PATH, jobId), transaction);
-  if (job.shopId !== shopId) throw new DomainError('common.errors.notFound');
+  const { db } = context;
+  const job = await requireShopJob(context, jobId, transaction);
   if (!isJobActive(job)) throw new DomainError('dispatch.errors.jobClosed');
   const booking = job.parentJobId
     ? await requireDocument(getReference(db, JOBS_PATH, job.parentJobId), transaction)
@@ -52,8 +52,7 @@ export async function assignJob(
     const movedJobs = visitJobs.filter((job) => isJobActive(job) && job.fitterId !== fitterId);
     for (const job of movedJobs) {
       transaction.update(getReference(db, JOBS_PATH, job.id), changes);
-      if (job.fitterId)
-        transaction.delete(getReference(db, getJobPositionsPath(job.id), job.fitterId));
+      deleteJobPosition(db, transaction, job);
     }
     return movedJobs.map((job) => ({ ...job, ...changes }));
   });

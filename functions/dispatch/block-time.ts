@@ -19,6 +19,11 @@ import { addReservation, readReservations, removeReservation } from '../scheduli
 
 const BLOCK_RETENTION_MS = 30 * DAY_MS;
 
+/** No job's ID has a colon, so an ID that the caller chose cannot replace a job's reservation. */
+function getReservationId(blockId: string): string {
+  return `block:${blockId}`;
+}
+
 function endByClosing(shop: Shop, { start, end }: TimeRange): TimeRange {
   const { timeZone } = shop.location;
   const opening = getOpeningRange(shop, getLocalDate(start, timeZone), timeZone);
@@ -57,7 +62,7 @@ export async function blockTime(
     if (await findDocument(reference, transaction)) return;
     if (range.end <= context.getNow()) throw new DomainError('dispatch.errors.blockInPast');
     const reservation = await planReservation(context, transaction, shop, { ...range, resource });
-    addReservation(context, transaction, shopId, { ...reservation, id });
+    addReservation(context, transaction, shopId, { ...reservation, id: getReservationId(id) });
     const deleteAt = new Date(range.end + BLOCK_RETENTION_MS);
     transaction.create(reference, { id, ...range, resource, note, deleteAt });
   });
@@ -73,7 +78,7 @@ export async function unblockTime(
   await db.runTransaction(async (transaction) => {
     const block = await findDocument(reference, transaction);
     if (!block) return;
-    removeReservation(context, transaction, shopId, block);
+    removeReservation(context, transaction, shopId, { ...block, id: getReservationId(blockId) });
     transaction.delete(reference);
   });
   return {};

@@ -11,8 +11,8 @@ import { createLinkedJob } from '../bookings/linked-job';
 import type { UserContext } from '../core/context';
 import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { requireCustomerJob } from '../jobs/job-access';
 import { holdCardForBooking, releaseBookingHold } from '../payments/booking-hold';
-import { requireCustomerJob } from '../payments/job-access';
 import { sendAnswerNotice } from './send-answer-notice';
 
 function assertQuoteOpen(quote: ExtraQuote, job: Job): void {

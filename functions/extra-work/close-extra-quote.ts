@@ -3,7 +3,7 @@ import { getExtraQuotesPath, type ExtraQuote } from '@/domain/extra-work/extra-q
 import type { MemberContext, UserContext } from '../core/context';
 import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
-import { requireCustomerJob, requireShopJob } from '../payments/job-access';
+import { requireCustomerJob, requireShopJob } from '../jobs/job-access';
 import { sendAnswerNotice } from './send-answer-notice';
 
 function closeQuote(

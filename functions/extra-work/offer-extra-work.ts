@@ -7,9 +7,9 @@ import { getPhotosPath } from '@/domain/photos/photo';
 import type { MemberContext } from '../core/context';
 import { getReference, runQuery } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
-import { hashWithSecret } from '../core/hash';
+import { deriveId } from '../core/hash';
+import { requireShopJob } from '../jobs/job-access';
 import { sendNotice } from '../notices/send-notice';
-import { requireShopJob } from '../payments/job-access';
 
 export async function offerExtraWork(
   context: MemberContext,
@@ -33,7 +33,7 @@ export async function offerExtraWork(
       jobId,
       photoUrls: photoIds.map((id) => `${getPhotosPath(`${JOBS_PATH}/${jobId}`)}/${id}`),
       status: 'sent',
-      linkedJobId: hashWithSecret(context, `extraWork:${jobId}:${quoteId}`).slice(0, 32),
+      linkedJobId: deriveId(context, 'extraWork', jobId, quoteId),
       createdAt: context.getNow(),
     });
   });

@@ -8,9 +8,11 @@ import { getEditsPath, type EditBatch } from '@/domain/jobs/job-edit';
 import { queryUnfoldedBatches } from '@/domain/jobs/queries';
 import { getMembersPath } from '@/domain/members/member';
 import { getRemovalsPath } from '@/domain/members/removal';
+import { prepareExtraWorkDeadline } from '../bookings/abandoned-extra-work';
 import { prepareJobClosure } from '../bookings/job-closure';
 import type { ServerContext } from '../core/context';
-import { findDocument, getReference, runQuery } from '../core/database';
+import { findDocument, getReference, hasGrpcStatus, runQuery } from '../core/database';
+import { deleteJobPosition } from '../dispatch/job-position';
 
 const FOLDED_BATCH_RETENTION_MS = 7 * DAY_MS;
 
@@ -55,7 +57,7 @@ function getClosure(before: Job, { status }: Job): 'completed' | 'cancelled' | n
 }
 
 export function isStaleJobError(error: unknown): boolean {
-  return (error as { code?: unknown } | null)?.code === GrpcStatus.FAILED_PRECONDITION;
+  return hasGrpcStatus(error, GrpcStatus.FAILED_PRECONDITION);
 }
 
 /**
@@ -91,8 +93,12 @@ export async function commitNextBatches(
 
   await db.runTransaction(async (transaction) => {
     const closeJob = closure && (await prepareJobClosure(context, transaction, before, closure));
+    const setExtraWorkDeadline =
+      closure === 'cancelled' ? await prepareExtraWorkDeadline(context, transaction, before) : null;
     transaction.update(jobReference, { ...after }, { lastUpdateTime: jobSnapshot.updateTime });
     closeJob?.();
+    setExtraWorkDeadline?.();
+    if (after.status !== before.status) deleteJobPosition(db, transaction, before);
     for (const note of conflictNotes) {
       transaction.set(getReference(db, getConflictNotesPath(job.shopId), note.id), note);
     }

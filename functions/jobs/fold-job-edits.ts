@@ -2,7 +2,7 @@ import { queryAllUnfoldedBatches } from '@/domain/jobs/queries';
 import { needsTravel } from '@/domain/jobs/transitions';
 import type { NoticeEvent } from '@/domain/notices/notice-event';
 import type { ServerContext } from '../core/context';
-import { runQuery } from '../core/database';
+import { generatePages } from '../core/database';
 import { logFailure } from '../core/log';
 import { sendNotice } from '../notices/send-notice';
 import { settleJobPayment } from '../payments/settle-job-payment';
@@ -47,10 +47,11 @@ export async function foldJobEdits(context: ServerContext, jobId: string): Promi
 
 /** Folds the batches whose trigger failed or never fired. */
 export async function foldMissedBatches(context: ServerContext): Promise<void> {
-  const batches = await runQuery(context.db, queryAllUnfoldedBatches());
-  for (const jobId of new Set(batches.map((batch) => batch.jobId))) {
-    await foldJobEdits(context, jobId).catch((error: unknown) =>
-      logFailure(`Fold of job ${jobId}`, error),
-    );
+  for await (const batches of generatePages(context.db, queryAllUnfoldedBatches())) {
+    for (const jobId of new Set(batches.map((batch) => batch.jobId))) {
+      await foldJobEdits(context, jobId).catch((error: unknown) =>
+        logFailure(`Fold of job ${jobId}`, error),
+      );
+    }
   }
 }

@@ -9,11 +9,12 @@ import { getMembersPath } from '@/domain/members/member';
 import { resolveNextOwnerId } from '@/domain/members/ownership';
 import { queryMembers, queryOpenInvites } from '@/domain/members/queries';
 import { getRemovalsPath } from '@/domain/members/removal';
-import { getJobPositionsPath, getShopPositionsPath } from '@/domain/positions/position';
+import { getShopPositionsPath } from '@/domain/positions/position';
 import { SHOPS_PATH, type Shop } from '@/domain/shops/shop';
 import { syncClaims } from '../account/claims';
 import type { UserContext } from '../core/context';
 import { findDocument, getReference, requireDocument, runQuery } from '../core/database';
+import { deleteJobPosition } from '../dispatch/job-position';
 
 const REMOVAL_RETENTION_MS = 30 * DAY_MS;
 /** Far above what one fitter's calendar can hold, so that no job keeps a removed fitter. */
@@ -29,11 +30,11 @@ interface MemberRemoval {
 async function prepareShopClosure(
   { db }: UserContext,
   transaction: Transaction,
-  shopId: string,
+  { id: shopId, location }: Shop,
 ): Promise<Partial<Shop>> {
   const activeJobs = await runQuery(db, { ...queryShopActiveJobs(shopId), limit: 1 }, transaction);
   if (activeJobs.length > 0) throw new DomainError('office.errors.shopHasJobs');
-  return { suspended: true, coverageZips: [] };
+  return { suspended: true, coverageZips: [], location: { ...location, street: '' } };
 }
 
 /** Ends a membership, unassigns the member's active jobs and withdraws the invites that they made. */
@@ -53,10 +54,11 @@ export async function removeMember(
       if (await findDocument(removalReference, transaction)) return false;
       throw new DomainError('common.errors.notFound');
     }
-    const { ownerId } = await requireDocument(shopReference, transaction);
+    const shop = await requireDocument(shopReference, transaction);
+    const { ownerId } = shop;
     const shopChanges =
       canCloseShop && members.length === 1
-        ? await prepareShopClosure(context, transaction, shopId)
+        ? await prepareShopClosure(context, transaction, shop)
         : {
             ownerId: resolveNextOwnerId({ members, ownerId, callerId: context.uid, memberId: uid }),
           };
@@ -83,7 +85,7 @@ export async function removeMember(
         fitterName: '',
         updatedAt: now,
       });
-      transaction.delete(getReference(db, getJobPositionsPath(job.id), uid));
+      deleteJobPosition(db, transaction, job);
     }
     for (const invite of invites.filter(({ creatorId }) => creatorId === uid)) {
       transaction.update(getReference(db, INVITES_PATH, invite.id), { expiresAt: 0 });

@@ -34,7 +34,7 @@ export async function removeBlock(
   context: UserContext,
   { owner, target }: HandlerInput<'removeBlock'>,
 ): Promise<HandlerOutput<'removeBlock'>> {
-  if (!(await canActFor(context, owner))) throw new DomainError('common.errors.forbidden');
+  if (!(await canActFor(context, owner))) throw new DomainError('common.errors.notFound');
   await getReference(context.db, getBlocksPath(owner), getPartyKey(target)).delete();
   return {};
 }

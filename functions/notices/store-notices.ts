@@ -6,7 +6,7 @@ import { NOTICE_CHANNELS, type Delivery } from '@/domain/notices/delivery';
 import type { Audience, NoticeDraft } from '@/domain/notices/draft-notices';
 import { getNoticesPath, type Notice, type NoticeKind } from '@/domain/notices/notice';
 import type { ServerContext } from '../core/context';
-import { getReference, runQuery } from '../core/database';
+import { getReference, hasGrpcStatus, runQuery } from '../core/database';
 
 const NOTICE_LIFETIME_MS = 30 * DAY_MS;
 const CONFIRMATION_KINDS: NoticeKind[] = [
@@ -56,7 +56,7 @@ async function writeNotice(
     else await writer.create(reference, document);
     return true;
   } catch (error) {
-    if ((error as { code?: unknown }).code === GrpcStatus.ALREADY_EXISTS) return false;
+    if (hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) return false;
     throw error;
   }
 }

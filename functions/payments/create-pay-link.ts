@@ -1,5 +1,6 @@
 import { PROFILES_PATH } from '@/domain/account/profile';
 import { DomainError } from '@/domain/common/domain-error';
+import { flattenText } from '@/domain/common/flatten-text';
 import { getFormatter } from '@/domain/common/format';
 import { DEFAULT_LANGUAGE, type Language } from '@/domain/common/languages';
 import { DAY_MS } from '@/domain/common/time';
@@ -9,17 +10,15 @@ import { PAY_LINK_LIFETIME_MS, type PayLink } from '@/domain/payments/pay-link';
 import type { MemberContext } from '../core/context';
 import { findDocument, getReference } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
-import { hashWithSecret } from '../core/hash';
+import { deriveId } from '../core/hash';
 import { logFailure } from '../core/log';
 import { consumeRateLimit } from '../core/rate-limit';
 import { getTranslate } from '../i18n/translate';
+import { requireShopJob } from '../jobs/job-access';
 import { changeLedger } from './engine/change-ledger';
-import { requireShopJob } from './job-access';
 import { getPayLinkReference, getPayLinkUrl } from './pay-link-address';
 import { getPaymentServices } from './payment-services';
 
-/** 128 bits in hexadecimal. */
-const TOKEN_LENGTH = 32;
 /** An expired link is kept this long, so that it can still say "already paid". */
 const RETENTION_MS = 30 * DAY_MS;
 const SEND_LIMIT = { name: 'payLinkMessage', maxPerHour: 5 };
@@ -35,7 +34,7 @@ async function sendPayLink(
   const t = getTranslate(language);
   const { phone, email } = job.customer;
   const amount = getFormatter(language).formatMoney(job.agreedPriceCents);
-  const values = { shop: job.shopName, reference: job.reference, amount, url };
+  const values = { shop: flattenText(job.shopName), reference: job.reference, amount, url };
   const text = t('payments.link.message', values);
   const subject = t('payments.link.subject', values);
 
@@ -75,8 +74,7 @@ export async function createPayLink(
   if (!context.gateway) throw new DomainError('payments.errors.noGateway');
   assertPayable(await changeLedger(getPaymentServices(context), jobId), method);
 
-  // Derived with the server's secret: unguessable, and the same for a repeated call.
-  const token = hashWithSecret(context, `payLink:${jobId}:${method}:${key}`).slice(0, TOKEN_LENGTH);
+  const token = deriveId(context, 'payLink', jobId, method, key);
   const url = getPayLinkUrl(context, token);
   const reference = getPayLinkReference(context, token);
   const stored = await findDocument(reference);

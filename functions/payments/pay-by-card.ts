@@ -1,8 +1,8 @@
 import { getLedgerTerms } from '@/domain/payments/ledger';
 import type { UserContext } from '../core/context';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { requireCustomerJob } from '../jobs/job-access';
 import { coverJobWithCard } from './engine/card-holds';
-import { requireCustomerJob } from './job-access';
 import { getPaymentServices } from './payment-services';
 
 export async function payByCard(

@@ -3,9 +3,9 @@ import { getPaymentStatus } from '@/domain/payments/balance';
 import { getLedgerTerms } from '@/domain/payments/ledger';
 import type { MemberContext } from '../core/context';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { requireShopJob } from '../jobs/job-access';
 import { refreshLedger } from './engine/reconcile';
 import { startTapAttempt } from './engine/start-attempt';
-import { requireShopJob } from './job-access';
 import { getPaymentServices } from './payment-services';
 
 export async function startTapPayment(

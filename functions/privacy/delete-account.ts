@@ -4,7 +4,8 @@ import { DomainError } from '@/domain/common/domain-error';
 import { queryFitterActiveJobs, queryShopActiveJobs } from '@/domain/jobs/queries';
 import { queryMembers } from '@/domain/members/queries';
 import { findDeletionBlocker, type AccountSnapshot } from '@/domain/privacy/deletion-blocker';
-import { queryJobPage } from '@/domain/privacy/queries';
+import { queryAllBookings } from '@/domain/privacy/queries';
+import { BUSINESS_DOCUMENT_ID, getBusinessPath } from '@/domain/shops/business';
 import { getVerificationDocumentPath } from '@/domain/verification/verification';
 import { getContactReference } from '../account/contact-index';
 import type { UserContext } from '../core/context';
@@ -19,7 +20,7 @@ async function readAccountSnapshot(
   { db, uid }: UserContext,
   shopId: string | null,
 ): Promise<AccountSnapshot> {
-  const bookings = await listAllRecords(db, queryJobPage, uid);
+  const bookings = await listAllRecords(db, queryAllBookings(uid));
   if (!shopId) return { uid, bookings, members: [], dependentJob: undefined };
   const members = await runQuery(db, queryMembers(shopId));
   const jobsQuery =
@@ -28,14 +29,17 @@ async function readAccountSnapshot(
   return { uid, bookings, members, dependentJob };
 }
 
-/** The only member takes the shop off the marketplace, and its verification papers go too. */
+/** The only member takes the shop off the marketplace, and its papers and street go too. */
 async function leaveShop(
   context: UserContext,
   shopId: string,
   isOnlyMember: boolean,
 ): Promise<void> {
   const { db, uid } = context;
-  if (isOnlyMember) await db.recursiveDelete(db.doc(getVerificationDocumentPath(shopId)));
+  if (isOnlyMember) {
+    await db.recursiveDelete(db.doc(getVerificationDocumentPath(shopId)));
+    await getReference(db, getBusinessPath(shopId), BUSINESS_DOCUMENT_ID).update({ street: '' });
+  }
   await removeMember(context, { shopId, uid, canCloseShop: true });
 }
 

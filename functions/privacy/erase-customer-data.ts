@@ -1,5 +1,5 @@
 import { getMessagesPath, THREADS_PATH, type Thread } from '@/domain/chat/thread';
-import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import type { Job } from '@/domain/jobs/job';
 import { getBlocksPath } from '@/domain/moderation/block';
 import { queryBlocksInvolvingUser } from '@/domain/moderation/queries';
 import { queryThreadNotices } from '@/domain/notices/queries';
@@ -7,18 +7,15 @@ import {
   ANONYMOUS_LEAD_FIELDS,
   ANONYMOUS_REVIEW_FIELDS,
   closeThread,
-  getAnonymousJobFields,
 } from '@/domain/privacy/anonymize';
-import { queryRequestPage, queryThreadPage } from '@/domain/privacy/queries';
+import { queryAllRequests, queryAllThreads } from '@/domain/privacy/queries';
 import type { Request } from '@/domain/requests/request';
 import { getReviewsPath } from '@/domain/reviews/review';
-import { getSlotRange } from '@/domain/scheduling/calendar';
 import type { UserContext } from '../core/context';
 import { buildQuery, getReference, runQuery } from '../core/database';
 import { cancelRequest } from '../requests/cancel-request';
 import { findLeads, getLeadReference, getRequestReference } from '../requests/references';
-import { requireZipArea } from '../shops/shop-location';
-import { removeReservation } from '../scheduling/calendar';
+import { anonymizeJob } from './anonymize-job';
 import { deleteSubcollections } from './delete-subcollections';
 import { listAllRecords, listJobReviews } from './list-records';
 
@@ -46,20 +43,13 @@ async function eraseThread({ db }: UserContext, thread: Thread): Promise<void> {
   await Promise.all(notices.docs.map(({ ref }) => ref.delete()));
 }
 
-async function anonymizeJobs(context: UserContext, jobs: Job[]): Promise<void> {
-  const { db, getNow } = context;
+async function anonymizeReviews({ db }: UserContext, jobs: Job[]): Promise<void> {
   const reviews = await listJobReviews(db, jobs);
-  await db.runTransaction(async (transaction) => {
-    for (const job of jobs) {
-      const fields = getAnonymousJobFields(job, requireZipArea(job.zip));
-      transaction.update(getReference(db, JOBS_PATH, job.id), { ...fields, updatedAt: getNow() });
-      // A van's reservation holds the coordinates of the customer's address.
-      removeReservation(context, transaction, job.shopId, { id: job.id, ...getSlotRange(job) });
-    }
-    for (const { id, shopId } of reviews) {
-      transaction.update(getReference(db, getReviewsPath(shopId), id), ANONYMOUS_REVIEW_FIELDS);
-    }
-  });
+  await Promise.all(
+    reviews.map(({ id, shopId }) =>
+      getReference(db, getReviewsPath(shopId), id).update(ANONYMOUS_REVIEW_FIELDS),
+    ),
+  );
 }
 
 async function eraseBlocks({ db, uid }: UserContext): Promise<void> {
@@ -72,10 +62,11 @@ async function eraseBlocks({ db, uid }: UserContext): Promise<void> {
 /** Removes the caller from every record outside their own profile. Each step is safe to repeat. */
 export async function eraseCustomerData(context: UserContext, jobs: Job[]): Promise<void> {
   const { db, uid } = context;
-  const requests = await listAllRecords(db, queryRequestPage, uid);
+  const requests = await listAllRecords(db, queryAllRequests(uid));
   await Promise.all(requests.map((request) => eraseRequest(context, request)));
-  const threads = await listAllRecords(db, queryThreadPage, uid);
+  const threads = await listAllRecords(db, queryAllThreads(uid));
   await Promise.all(threads.map((thread) => eraseThread(context, thread)));
-  await anonymizeJobs(context, jobs);
+  await Promise.all(jobs.map((job) => anonymizeJob(context, job)));
+  await anonymizeReviews(context, jobs);
   await eraseBlocks(context);
 }

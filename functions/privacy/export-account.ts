@@ -6,13 +6,13 @@ import { queryUserBlocks } from '@/domain/moderation/queries';
 import { LEDGERS_PATH } from '@/domain/payments/ledger';
 import { convertToPosition, getShopPositionsPath } from '@/domain/positions/position';
 import {
-  queryJobPage,
-  queryMessagePage,
-  queryNoticePage,
-  queryQuotePage,
-  queryReportPage,
-  queryRequestPage,
-  queryThreadPage,
+  queryAllBookings,
+  queryAllMessages,
+  queryAllNotices,
+  queryAllQuotes,
+  queryAllReports,
+  queryAllRequests,
+  queryAllThreads,
 } from '@/domain/privacy/queries';
 import { queryShortlist } from '@/domain/providers/queries';
 import { queryVehicles } from '@/domain/vehicles/queries';
@@ -31,11 +31,11 @@ import { listAllRecords, listJobReviews } from './list-records';
 const EXPORTS_PER_USER: RateLimit = { name: 'exportsPerUser', maxPerHour: 5 };
 
 async function exportRequests(db: Firestore, uid: string): Promise<object[]> {
-  const requests = await listAllRecords(db, queryRequestPage, uid);
+  const requests = await listAllRecords(db, queryAllRequests(uid));
   return Promise.all(
     requests.map(async (request) => ({
       ...request,
-      quotes: await listAllRecords(db, queryQuotePage, request.id),
+      quotes: await listAllRecords(db, queryAllQuotes(request.id)),
     })),
   );
 }
@@ -54,11 +54,10 @@ async function exportBookings(db: Firestore, jobs: Job[]): Promise<object[]> {
 }
 
 async function exportChats(db: Firestore, uid: string): Promise<object[]> {
-  const threads = await listAllRecords(db, queryThreadPage, uid);
+  const threads = await listAllRecords(db, queryAllThreads(uid));
   return Promise.all(
     threads.map(async ({ id, shopName, requestId, jobId }) => {
-      const messages = await listAllRecords(db, queryMessagePage, id);
-      messages.sort((first, second) => first.sequence - second.sequence);
+      const messages = await listAllRecords(db, queryAllMessages(id));
       return { id, shopName, requestId, jobId, messages };
     }),
   );
@@ -66,7 +65,7 @@ async function exportChats(db: Firestore, uid: string): Promise<object[]> {
 
 /** Omits the reported text, which may be from a shop that the user has since left. */
 async function exportReports(db: Firestore, uid: string): Promise<object[]> {
-  const reports = await listAllRecords(db, queryReportPage, uid);
+  const reports = await listAllRecords(db, queryAllReports(uid));
   return reports.map(({ at, reportedName, reason, comment }) => ({
     at,
     reportedName,
@@ -81,7 +80,7 @@ export async function exportAccount(context: UserContext): Promise<HandlerOutput
   await consumeRateLimit(context, EXPORTS_PER_USER, uid);
   const profile = await requireDocument(getReference(db, PROFILES_PATH, uid));
   const { shopId } = profile;
-  const jobs = await listAllRecords(db, queryJobPage, uid);
+  const jobs = await listAllRecords(db, queryAllBookings(uid));
   const position =
     shopId && (await findDocument(getReference(db, getShopPositionsPath(shopId), uid)));
   const data = {
@@ -93,7 +92,7 @@ export async function exportAccount(context: UserContext): Promise<HandlerOutput
     bookings: await exportBookings(db, jobs),
     chats: await exportChats(db, uid),
     reviews: await listJobReviews(db, jobs),
-    notices: await listAllRecords(db, queryNoticePage, uid),
+    notices: await listAllRecords(db, queryAllNotices(uid)),
     blocks: await runQuery(db, queryUserBlocks(uid)),
     reports: await exportReports(db, uid),
     membership: shopId && (await findDocument(getReference(db, getMembersPath(shopId), uid))),

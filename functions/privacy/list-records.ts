@@ -2,21 +2,13 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { QuerySpec } from '@/domain/common/collections';
 import type { Job } from '@/domain/jobs/job';
 import { getReviewsPath, isJobReviewable, type Review } from '@/domain/reviews/review';
-import { findDocuments, getReference, runQuery } from '../core/database';
+import { findDocuments, generatePages, getReference } from '../core/database';
 
-/** Reads every page of a query from domain/privacy/queries. */
-export async function listAllRecords<T extends { id: string }>(
-  db: Firestore,
-  queryPage: (ownerId: string, afterId: string) => QuerySpec<T>,
-  ownerId: string,
-): Promise<T[]> {
+/** An export or a deletion must reach every record, so this reads past the limit of `spec`. */
+export async function listAllRecords<T>(db: Firestore, spec: QuerySpec<T>): Promise<T[]> {
   const records: T[] = [];
-  for (;;) {
-    const spec = queryPage(ownerId, records.at(-1)?.id ?? '');
-    const page = await runQuery(db, spec);
-    records.push(...page);
-    if (page.length < spec.limit) return records;
-  }
+  for await (const page of generatePages(db, spec)) records.push(...page);
+  return records;
 }
 
 export async function listJobReviews(db: Firestore, jobs: Job[]): Promise<Review[]> {

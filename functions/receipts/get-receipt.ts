@@ -3,7 +3,7 @@ import { RECEIPTS_PATH } from '@/domain/receipts/receipt';
 import type { UserContext } from '../core/context';
 import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
-import { requireCustomerOrShopJob } from '../payments/job-access';
+import { requireCustomerOrShopJob } from '../jobs/job-access';
 import { buildReceiptContent } from './receipt-content';
 import { renderReceiptHtml } from './render-receipt';
 

@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { PROFILES_PATH } from '@/domain/account/profile';
+import { formatAddress } from '@/domain/bookings/address';
 import { JOBS_PATH, type Job } from '@/domain/jobs/job';
 import type { Ledger } from '@/domain/payments/ledger';
 import {
@@ -21,10 +22,9 @@ async function readBusiness({ db }: ServerContext, job: Job): Promise<Receipt['b
     findDocument(getReference(db, SHOPS_PATH, job.shopId)),
     findDocument(getReference(db, getBusinessPath(job.shopId), BUSINESS_DOCUMENT_ID)),
   ]);
-  const { street, town, state = '', zip = '' } = shop?.location ?? {};
   return {
     name: shop?.name ?? job.shopName,
-    address: [street, town, `${state} ${zip}`.trim()].filter(Boolean).join(', '),
+    address: shop ? formatAddress(shop.location.street, shop.location) : '',
     businessId: business?.businessId ?? '',
   };
 }
@@ -54,7 +54,7 @@ async function mailReceipt({ db, mail }: ServerContext, source: ReceiptSource): 
   const content = buildReceiptContent(source, customer.locale);
   await mail.sendMail({
     to: customer.email,
-    subject: `${content.title} · ${content.businessName}`.replace(/\s+/g, ' '),
+    subject: `${content.title} · ${content.businessName}`,
     text: renderReceiptText(content, customer.locale),
     html: renderReceiptHtml(content, customer.locale),
   });

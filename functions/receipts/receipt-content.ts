@@ -1,3 +1,4 @@
+import { flattenText } from '@/domain/common/flatten-text';
 import { getFormatter, isolateLeftToRight } from '@/domain/common/format';
 import type { Language } from '@/domain/common/languages';
 import type { Job } from '@/domain/jobs/job';
@@ -24,8 +25,8 @@ function listBusinessRows({ receipt, job }: ReceiptSource, language: Language): 
   const t = getTranslate(language);
   const issueDate = getFormatter(language).formatInstant(receipt.issuedAt, 'date', job.timeZone);
   return [
-    { label: t('payments.receipt.address'), value: receipt.business.address },
-    { label: t('payments.receipt.businessId'), value: receipt.business.businessId },
+    { label: t('payments.receipt.address'), value: flattenText(receipt.business.address) },
+    { label: t('payments.receipt.businessId'), value: flattenText(receipt.business.businessId) },
     { label: t('payments.receipt.issued'), value: issueDate },
   ];
 }
@@ -36,10 +37,10 @@ function listJobRows({ job }: ReceiptSource, language: Language): Rows {
   const guaranteeEndDate = findGuaranteeEndDate(job);
   return [
     { label: t('payments.receipt.booking'), value: job.reference },
-    { label: t('payments.receipt.customer'), value: job.customer.name },
+    { label: t('payments.receipt.customer'), value: flattenText(job.customer.name) },
     {
       label: t('payments.receipt.car'),
-      value: isolateLeftToRight(getVehicleTitle(job.vehicle), language),
+      value: isolateLeftToRight(flattenText(getVehicleTitle(job.vehicle)), language),
     },
     { label: t('payments.receipt.plate'), value: `${plate} ${plateRegion}`.trim() },
     {
@@ -55,7 +56,7 @@ function listPriceRows({ job }: ReceiptSource, language: Language): Rows {
   const t = getTranslate(language);
   const { formatMoney } = getFormatter(language);
   const lineRows = job.priceLines.map(({ kind, label, quantity, unitCents }) => {
-    const name = label || t(`payments.receipt.priceLine.${kind}`);
+    const name = flattenText(label) || t(`payments.receipt.priceLine.${kind}`);
     const multiple = isolateLeftToRight(`${quantity} × ${formatMoney(unitCents)}`, language);
     return {
       label: quantity > 1 ? `${name} · ${multiple}` : name,
@@ -85,7 +86,7 @@ export function buildReceiptContent(source: ReceiptSource, language: Language): 
   const sections = [
     { title: t('payments.receipt.business'), rows: listBusinessRows(source, language) },
     {
-      title: job.title || t(`notices.category.${job.category}`),
+      title: flattenText(job.title) || t(`shared.category.${job.category}`),
       rows: listJobRows(source, language),
     },
     { title: t('payments.receipt.charges'), rows: listPriceRows(source, language) },
@@ -93,7 +94,7 @@ export function buildReceiptContent(source: ReceiptSource, language: Language): 
   ];
   return {
     title: t('payments.receipt.title', { number: formatReceiptNumber(receipt.number) }),
-    businessName: receipt.business.name,
+    businessName: flattenText(receipt.business.name),
     sections: sections.map(({ title, rows }) => ({ title, rows: rows.filter((row) => row.value) })),
     total: { label: t('payments.receipt.totalPaid'), amountCents: sumCents(entries) },
   };

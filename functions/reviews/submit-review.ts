@@ -1,18 +1,25 @@
 import { getMaskedFirstName, maskContacts } from '@/domain/chat/mask-contacts';
 import { DomainError } from '@/domain/common/domain-error';
-import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import type { Job } from '@/domain/jobs/job';
 import { getMembersPath } from '@/domain/members/member';
 import { getRemovalsPath } from '@/domain/members/removal';
-import { addRating, getReviewsPath, isJobReviewable, type Review } from '@/domain/reviews/review';
+import {
+  addRating,
+  getRemovedReviewsPath,
+  getReviewsPath,
+  isJobReviewable,
+  type Review,
+} from '@/domain/reviews/review';
 import { SHOPS_PATH } from '@/domain/shops/shop';
 import type { UserContext } from '../core/context';
 import { findDocument, getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { requireCustomerJob } from '../jobs/job-access';
 import { sendNotice } from '../notices/send-notice';
 
-async function requireReviewableJob({ db, uid }: UserContext, jobId: string): Promise<Job> {
-  const job = await requireDocument(getReference(db, JOBS_PATH, jobId));
-  if (job.customerId !== uid) throw new DomainError('common.errors.notFound');
+async function requireReviewableJob(context: UserContext, jobId: string): Promise<Job> {
+  const { db, uid } = context;
+  const job = await requireCustomerJob(context, jobId);
   if (!isJobReviewable(job)) throw new DomainError('reviews.errors.notReviewable');
   // The removal counts too, or a member could leave, review and rejoin.
   const [member, removal] = await Promise.all([
@@ -45,7 +52,11 @@ export async function submitReview(
   await db.runTransaction(async (transaction) => {
     const storedReview = await findDocument(reviewReference, transaction);
     if (storedReview?.rating === review.rating && storedReview.text === review.text) return;
-    if (storedReview) throw new DomainError('reviews.errors.alreadyReviewed');
+    const removal = await findDocument(
+      getReference(db, getRemovedReviewsPath(job.shopId), jobId),
+      transaction,
+    );
+    if (storedReview || removal) throw new DomainError('reviews.errors.alreadyReviewed');
     const shop = await requireDocument(shopReference, transaction);
     transaction.create(reviewReference, review);
     transaction.update(shopReference, addRating(shop, rating));

@@ -4,6 +4,7 @@ import type { ServerContext } from '@/functions/core/context';
 import { runQuery } from '@/functions/core/database';
 import { decideVerification } from '@/functions/verification/decide-verification';
 import { loadPlateTable } from './plate-table';
+import { removeReply, removeReview } from './reviews';
 import { describeShop, listPendingShops, setSuspended } from './shops';
 
 export type OperatorContext = Pick<ServerContext, 'db' | 'getNow'>;
@@ -62,6 +63,16 @@ const COMMANDS: Record<string, Command> = {
       const reports = await runQuery(getContext().db, queryLatestReports());
       return reports.map((report) => ({ ...report, at: new Date(report.at) }));
     },
+  },
+  'remove-review': {
+    parameters: ['SHOP_ID', 'REVIEW_ID'],
+    description: "Deletes a review and its stars for good. A report's contentPath holds both IDs.",
+    run: (getContext, shopId, reviewId) => removeReview(getContext(), shopId, reviewId),
+  },
+  'remove-reply': {
+    parameters: ['SHOP_ID', 'REVIEW_ID'],
+    description: "Deletes a shop's reply to a review.",
+    run: (getContext, shopId, reviewId) => removeReply(getContext(), shopId, reviewId),
   },
   'load-plates': {
     parameters: ['CSV_FILE'],

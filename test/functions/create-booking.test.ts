@@ -1,7 +1,13 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { readProcessorBooks } from '@/dev/payments/processor-store';
 import { buildTestCard } from '@/dev/payments/test-cards';
-import { insertFitter, insertTirePrices, insertUser } from '@/dev/sample-data/insert-records';
+import {
+  insertFitter,
+  insertJob,
+  insertTirePrices,
+  insertUser,
+} from '@/dev/sample-data/insert-records';
+import { MAX_PAY_ON_DAY_BOOKINGS } from '@/domain/common/limits';
 import { HOUR_MS } from '@/domain/common/time';
 import { bookJob, buildBookingInput, insertMarket, readStock } from '../support/book-job';
 import { createTestServer, TEST_START_TIME } from '../support/server';
@@ -151,5 +157,34 @@ describe('a card', () => {
     await sendBooking({ ...input, slotStart: TEST_START_TIME + 5 * HOUR_MS });
     const payments = await readProcessorBooks(server.context.db);
     expect(payments.map(({ state }) => state).sort()).toEqual(['held', 'released']);
+  });
+});
+
+describe('at the limit of bookings that are paid on the day', () => {
+  beforeEach(async () => {
+    const slotStart = TEST_START_TIME + HOUR_MS;
+    await Promise.all(
+      Array.from({ length: MAX_PAY_ON_DAY_BOOKINGS }, () =>
+        insertJob(server.context, market, { slotStart }),
+      ),
+    );
+  });
+
+  test('another is refused with the limit', async () => {
+    await expect(bookJob(server, market)).rejects.toMatchObject({
+      code: 'booking.errors.tooManyUnpaid',
+      params: { limit: MAX_PAY_ON_DAY_BOOKINGS },
+    });
+  });
+
+  test('a card booking is accepted', async () => {
+    expect(await bookJob(server, market, { card: buildTestCard() })).toMatchObject({
+      status: 'booked',
+    });
+  });
+
+  test('another is accepted once their slots have passed', async () => {
+    server.clock.now += HOUR_MS;
+    expect(await bookJob(server, market)).toMatchObject({ status: 'booked' });
   });
 });

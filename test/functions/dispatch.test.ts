@@ -6,6 +6,9 @@ import { getBlockedTimesPath } from '@/domain/dispatch/blocked-time';
 import { getConflictNotesPath } from '@/domain/jobs/conflict-note';
 import { deleteOldPositions } from '@/functions/dispatch/delete-old-positions';
 import { findFreeUnit } from '@/functions/scheduling/availability';
+import { bookJob, insertMarket } from '../support/book-job';
+import { foldChanges } from '../support/edit-batches';
+import { buildStatusChange } from '../support/job-edits';
 import { createTestServer, TEST_START_TIME } from '../support/server';
 
 const NOON = TEST_START_TIME + 3 * HOUR_MS;
@@ -111,6 +114,14 @@ describe('blockTime', () => {
     expect(await isBookable(shop, 'shop')).toBe(true);
   });
 
+  test("leaves a job's time taken when a block with the job's ID is removed", async () => {
+    const market = await insertMarket(server);
+    const job = await bookJob(server, market, { slotStart: NOON });
+    await server.call(market.admin, 'blockTime', { ...BLOCK, blockId: job.id });
+    await server.call(market.admin, 'unblockTime', { blockId: job.id });
+    expect(await isBookable(market.shop, 'home')).toBe(false);
+  });
+
   test('refuses a bay when none is free', async () => {
     const { admin } = await insertShop(context);
     await server.call(admin, 'blockTime', BLOCK);
@@ -174,4 +185,21 @@ test('the sweep deletes positions older than a shift', async () => {
   await deleteOldPositions(context);
   expect(await server.readCollection('jobs/finished/positions')).toEqual([]);
   expect(await server.readCollection('shops/open/positions')).toHaveLength(1);
+});
+
+test.each([
+  [
+    'starts',
+    ({ admin, job }) => foldChanges(server, admin, job.id, [buildStatusChange('in_progress')]),
+  ],
+  [
+    'is cancelled',
+    ({ admin, job }) => server.call(admin, 'cancelShopBooking', { jobId: job.id, reason: 'Rain' }),
+  ],
+])("the fitter's position is deleted when an en-route job %s", async (_event, endDrive) => {
+  const office = await insertOffice({ status: 'en_route', fitterId: 'fitter' });
+  const positionsPath = `jobs/${office.job.id}/positions`;
+  await context.db.doc(`${positionsPath}/fitter`).set({ fitterId: 'fitter' });
+  await endDrive(office);
+  expect(await server.readCollection(positionsPath)).toEqual([]);
 });

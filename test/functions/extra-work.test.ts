@@ -1,7 +1,13 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { readProcessorBooks } from '@/dev/payments/processor-store';
 import { buildTestCard } from '@/dev/payments/test-cards';
 import { insertJob } from '@/dev/sample-data/insert-records';
+import {
+  cancelAbandonedExtraWork,
+  EXTRA_WORK_GRACE_PERIOD_MS,
+} from '@/functions/bookings/abandoned-extra-work';
+import { foldChanges } from '../support/edit-batches';
+import { buildStatusChange } from '../support/job-edits';
 import { settleCompletedJob, insertParties } from '../support/payments';
 import { createTestServer } from '../support/server';
 
@@ -102,4 +108,40 @@ test("cancelling the visit releases the extra work's hold", async () => {
     reason: 'Van broke down',
   });
   expect(await readProcessorBooks(server.context.db)).toMatchObject([{ state: 'released' }]);
+});
+
+describe('when the main job could not be completed', () => {
+  let linkedJob;
+  beforeEach(async () => {
+    await acceptQuote();
+    [linkedJob] = await listLinkedJobs();
+    await foldChanges(server, parties.fitter, job.id, [
+      { kind: 'couldNotComplete', reason: 'No key' },
+    ]);
+  });
+
+  async function sweepAfter(delayMs) {
+    server.clock.now += delayMs;
+    await cancelAbandonedExtraWork(server.context);
+  }
+
+  test('unstarted extra work is cancelled after the grace period, and its hold released', async () => {
+    await sweepAfter(EXTRA_WORK_GRACE_PERIOD_MS);
+    expect(await listLinkedJobs()).toMatchObject([
+      { status: 'cancelled', cancellation: { reason: 'No key' } },
+    ]);
+    expect(await readProcessorBooks(server.context.db)).toMatchObject([{ state: 'released' }]);
+  });
+
+  test('extra work whose start arrives within the grace period goes on', async () => {
+    await sweepAfter(EXTRA_WORK_GRACE_PERIOD_MS - 1);
+    await foldChanges(
+      server,
+      parties.fitter,
+      linkedJob.id,
+      ['en_route', 'in_progress'].map(buildStatusChange),
+    );
+    await sweepAfter(1);
+    expect(await listLinkedJobs()).toMatchObject([{ status: 'in_progress', cancelAt: null }]);
+  });
 });

@@ -50,7 +50,7 @@ describe('blocks', () => {
     await blockInThread(admin);
     const [{ owner, target }] = await server.readCollection(`shops/${shop.id}/blocks`);
     await expect(server.call(customer, 'removeBlock', { owner, target })).rejects.toMatchObject({
-      code: 'common.errors.forbidden',
+      code: 'common.errors.notFound',
     });
   });
 

@@ -1,9 +1,13 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { insertFitter, insertJob, insertShop } from '@/dev/sample-data/insert-records';
 import { DAY_MS } from '@/domain/common/time';
+import { getConflictNotesPath } from '@/domain/jobs/conflict-note';
 import { UNPAID_BLOCK_DAYS } from '@/domain/privacy/deletion-blocker';
 import { settleJobPayment } from '@/functions/payments/settle-job-payment';
 import { bookRequest, insertJobChat, insertRequestChat, sendMessage } from '../support/chat';
+import { foldChanges, insertEditBatch } from '../support/edit-batches';
+import { buildAnswerChange, buildEdits, buildNoteChange } from '../support/job-edits';
+import { listAllDocuments } from '../support/list-documents';
 import { createTestServer } from '../support/server';
 
 let server;
@@ -28,15 +32,11 @@ async function insertCustomerHistory() {
   return { ...chat, job };
 }
 
-/** Returns the path of each document below `parent` whose data matches `pattern`. */
-async function findMatchingPaths(parent, pattern) {
-  const collections = (await parent.listCollections()).filter(({ id }) => id !== 'devInbox');
-  const references = (await Promise.all(collections.map((each) => each.listDocuments()))).flat();
-  const paths = references.map(async (reference) => {
-    const isMatch = pattern.test(JSON.stringify((await reference.get()).data() ?? {}));
-    return [...(isMatch ? [reference.path] : []), ...(await findMatchingPaths(reference, pattern))];
-  });
-  return (await Promise.all(paths)).flat();
+/** Returns the path of each document, other than a sent message, whose data matches `pattern`. */
+async function findMatchingPaths(pattern) {
+  return (await listAllDocuments(server))
+    .filter(({ path, text }) => !path.startsWith('devInbox/') && pattern.test(text))
+    .map(({ path }) => path);
 }
 
 async function expectDeletionRefused(user, error) {
@@ -96,10 +96,36 @@ describe("a customer's deletion", () => {
     const { customer, admin, threadId } = await insertCustomerHistory();
     await server.call(admin, 'blockAuthor', { content: { type: 'thread', threadId } });
     const pattern = new RegExp(`5125550142|${customer.email}|Reyes|Manchaca|LUG2254|30\\.21234`);
-    expect(await findMatchingPaths(server.context.db, pattern)).not.toEqual([]);
+    expect(await findMatchingPaths(pattern)).not.toEqual([]);
     await server.call(customer, 'deleteAccount');
-    expect(await findMatchingPaths(server.context.db, pattern)).toEqual([]);
+    expect(await findMatchingPaths(pattern)).toEqual([]);
     await expectAccountGone(customer);
+  });
+
+  test("leaves no contact or signature in a fitter's forms, edits or conflict notes", async () => {
+    const { customer, admin, job } = await insertCustomerHistory();
+    const signOff = (name, signature) => [
+      buildAnswerChange('signerName', name),
+      buildAnswerChange('signature', signature),
+    ];
+    await foldChanges(server, admin, job.id, signOff('Dana Reyes', 'M111 111L1 1'));
+    await foldChanges(server, admin, job.id, [
+      ...signOff('D. Reyes', 'M111 111L2 2'),
+      { kind: 'couldNotComplete', reason: `No answer at ${customer.phone}` },
+    ]);
+    const note = buildNoteChange(`Invoice to ${customer.email}`);
+    await foldChanges(server, { id: 'removed-fitter' }, job.id, [note]);
+    await insertEditBatch(server, admin, job.id, buildEdits([note], server.clock.now));
+
+    await server.call(customer, 'deleteAccount');
+
+    expect(await findMatchingPaths(new RegExp(`5125550142|${customer.email}|Reyes|M111`))).toEqual(
+      [],
+    );
+    expect(await server.readCollection(getConflictNotesPath(job.shopId))).toHaveLength(4);
+    expect((await server.readDocument(`jobs/${job.id}`)).notes).toMatchObject([
+      { text: 'Invoice to •••' },
+    ]);
   });
 
   test('leaves the shop its job, its receipt and its rating', async () => {
@@ -181,7 +207,7 @@ describe("a member's deletion", () => {
     await expectDeletionRefused(fitter, { code: 'privacy.errors.activeJob' });
   });
 
-  test("takes a sole owner's shop off the marketplace, with its papers", async () => {
+  test("takes a sole owner's shop off the marketplace, with its papers and street", async () => {
     const { shop, admin } = await insertShop(server.context);
     const papersPath = `shops/${shop.id}/office/verification/photos`;
     await server.context.db.doc(`${papersPath}/0`).set({ id: '0' });
@@ -191,6 +217,7 @@ describe("a member's deletion", () => {
       coverageZips: [],
     });
     expect(await server.readCollection(papersPath)).toEqual([]);
+    expect(await findMatchingPaths(new RegExp(shop.location.street))).toEqual([]);
     await expectAccountGone(admin);
   });
 

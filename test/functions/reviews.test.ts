@@ -1,6 +1,7 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { insertFitter, insertJob, insertShop, insertUser } from '@/dev/sample-data/insert-records';
 import { removeMember } from '@/functions/members/remove-member';
+import { runOperatorCommand } from '@/scripts/operator/commands';
 import { insertJobChat } from '../support/chat';
 import { createTestServer } from '../support/server';
 
@@ -101,4 +102,35 @@ test("a shop cannot reply to a rival's review", async () => {
   await expect(
     server.call(rival.admin, 'replyToReview', { jobId: job.id, text: 'Come to us' }),
   ).rejects.toMatchObject({ code: 'common.errors.notFound' });
+});
+
+describe('the operator', () => {
+  const runOperator = (command) =>
+    runOperatorCommand(() => server.context, [command, shop.id, job.id]);
+  beforeEach(async () => {
+    await submitReview(customer, job.id, { rating: 1 });
+  });
+
+  test('removes a review with its stars', async () => {
+    await submitReview(customer, (await insertCompletedJob(customer)).id, { rating: 4 });
+    await runOperator('remove-review');
+    expect(await readReview()).toBeUndefined();
+    expect(await readShop()).toMatchObject({ rating: 4, ratingCount: 1 });
+  });
+
+  test('leaves a shop unrated by removing its only review', async () => {
+    await runOperator('remove-review');
+    expect(await readShop()).toMatchObject({ rating: 0, ratingCount: 0 });
+  });
+
+  test('keeps a removed review from being posted again', async () => {
+    await runOperator('remove-review');
+    await expect(submitReview(customer, job.id)).rejects.toThrow('reviews.errors.alreadyReviewed');
+  });
+
+  test('removes a reply and leaves its review', async () => {
+    await server.call(admin, 'replyToReview', { jobId: job.id, text: 'Rude words' });
+    await runOperator('remove-reply');
+    expect(await readReview()).toMatchObject({ rating: 1, reply: null });
+  });
 });

@@ -135,6 +135,13 @@ describe('setContact', () => {
     expect(await signIn(await requestCode())).toBe(user.id);
   });
 
+  test('succeeds again when its reply was lost', async () => {
+    const user = await insertUser(server.context);
+    const input = { contact: EMAIL, code: await requestCode() };
+    await server.call(user, 'setContact', input);
+    await expect(server.call(user, 'setContact', input)).resolves.toEqual({});
+  });
+
   test('detaches the replaced address', async () => {
     const user = await insertUser(server.context, { email: EMAIL });
     await server.call(user, 'setContact', {

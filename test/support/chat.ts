@@ -3,6 +3,7 @@ import { insertCustomer, insertJob, insertShop } from '@/dev/sample-data/insert-
 import { appendMessage } from '@/domain/chat/append-message';
 import { getRequestThreadId } from '@/domain/chat/thread';
 import { bookJob } from './book-job';
+import { sendRequest } from './requests';
 
 const CUSTOMER_PHONE = '+15125550142';
 
@@ -24,23 +25,11 @@ export async function insertJobChat(server, jobOverrides) {
 /** Inserts a customer and a shop, and sends a request that reaches every shop inserted so far. */
 export async function insertRequestChat(server) {
   const parties = await insertParties(server);
-  const requestId = randomUUID();
-  await server.call(parties.customer, 'createRequest', {
-    requestId,
-    category: 'brakes',
-    symptoms: [],
-    positions: [],
-    faultCodes: [],
-    answers: {},
-    urgent: false,
-    summary: 'The brakes squeal.',
-    transcript: 'The brakes squeal.',
-    tires: [],
-    zip: '78745',
+  const text = 'The brakes squeal.';
+  const requestId = await sendRequest(server, parties.customer, {
+    summary: text,
+    transcript: text,
     installPlace: 'home',
-    targetShopId: null,
-    vehicleId: parties.customer.defaultVehicleId,
-    unsavedVehicle: null,
   });
   return { ...parties, requestId, threadId: getRequestThreadId(requestId, parties.shop.id) };
 }

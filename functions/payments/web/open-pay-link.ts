@@ -1,4 +1,5 @@
 import { DomainError } from '@/domain/common/domain-error';
+import { flattenText } from '@/domain/common/flatten-text';
 import { DEFAULT_LANGUAGE } from '@/domain/common/languages';
 import { JOBS_PATH } from '@/domain/jobs/job';
 import { findPaymentBlocker } from '@/domain/payments/attempts';
@@ -45,10 +46,12 @@ export async function openPayLink(
   const link = await findDocument(getPayLinkReference(context, token));
   if (!link) return { language: DEFAULT_LANGUAGE, state: 'expired' };
   const services = getPaymentServices(context);
-  const [{ shopName, reference, agreedPriceCents }, ledger] = await Promise.all([
+  const [job, ledger] = await Promise.all([
     requireDocument(getReference(context.db, JOBS_PATH, link.jobId)),
     refreshLedger(services, link.jobId),
   ]);
+  const { reference, agreedPriceCents } = job;
+  const shopName = flattenText(job.shopName);
   const page = choosePage({
     link,
     ledger,

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { removeDirectionOverrides } from '@/domain/chat/direction-overrides';
 import type { Language } from '@/domain/common/languages';
 import { TEXT_COLORS, type TextTone } from '@/src/constants/theme';
 import { useLanguage } from '@/src/i18n/language';
@@ -82,6 +83,7 @@ export function AppText({
   headingLevel,
   className = '',
   style,
+  children,
   ...props
 }: AppTextProps): ReactNode {
   const fonts = FONTS_BY_LANGUAGE[useLanguage()] ?? LATIN_FONTS;
@@ -100,6 +102,10 @@ export function AppText({
       maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_SCALE : undefined}
       {...headingProps}
       {...props}
-    />
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? removeDirectionOverrides(child) : child,
+      )}
+    </Text>
   );
 }

@@ -1,3 +1,4 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { DomainError } from '@/domain/common/domain-error';
 import { JOBS_PATH, type Job } from '@/domain/jobs/job';
 import { getMembersPath } from '@/domain/members/member';
@@ -10,8 +11,12 @@ export async function requireCustomerJob({ db, uid }: UserContext, jobId: string
   return job;
 }
 
-export async function requireShopJob({ db, shopId }: MemberContext, jobId: string): Promise<Job> {
-  const job = await requireDocument(getReference(db, JOBS_PATH, jobId));
+export async function requireShopJob(
+  { db, shopId }: MemberContext,
+  jobId: string,
+  transaction?: Transaction,
+): Promise<Job> {
+  const job = await requireDocument(getReference(db, JOBS_PATH, jobId), transaction);
   if (job.shopId !== shopId) throw new DomainError('common.errors.notFound');
   return job;
 }
