@@ -1,0 +1,29 @@
+import './hermes-runtime';
+import './mock-libraries';
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { format } from 'node:util';
+
+// The browser and emulator tests cover Firebase. Here the app's own API layer is replaced.
+jest.mock('firebase/app', () => ({ FirebaseError: class extends Error {} }));
+jest.mock('firebase/firestore', () => ({}));
+jest.mock('@/src/api/firebase', () => ({}));
+jest.mock('@/src/api/account', () => jest.requireActual('./api/account'));
+jest.mock('@/src/api/call-server', () => jest.requireActual('./api/call-server'));
+jest.mock('@/src/api/documents', () => jest.requireActual('./api/documents'));
+jest.mock('@/dev/app/connect-emulators', () => ({}));
+jest.mock('@/src/services/crash-reports', () => ({
+  startCrashReports: () => {},
+  reportError: (error) => console.error(error),
+}));
+
+const consoleMessages = [];
+console.error = console.warn = (...values) => consoleMessages.push(format(...values));
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  jest.requireMock('expo').isRunningInExpoGo.mockReturnValue(false);
+  await AsyncStorage.clear();
+});
+
+afterEach(() => expect(consoleMessages.splice(0)).toEqual([]));
