@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { lazy, Suspense, useEffect, type ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/src/components/ErrorBoundary';
 import { SplashView } from '@/src/components/SplashView';
@@ -15,14 +15,6 @@ const MainApp = lazy(async () => ({ default: (await getAppEntry().loadMainApp())
 function AppContent(): ReactNode {
   const isReady = useStartup();
   const mode = usePreferences((preferences) => preferences.mode);
-
-  useEffect(() => {
-    // Only a prefetch: a failure reaches the error boundary when MainApp renders.
-    if (isReady)
-      getAppEntry()
-        .loadMainApp()
-        .catch(() => {});
-  }, [isReady]);
 
   if (!isReady) return <SplashView />;
   return (

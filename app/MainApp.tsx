@@ -1,12 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
-import { ThemeProvider } from 'react-native-paper';
 import { queryClient } from '@/src/api/query-client';
 import { SessionContext } from '@/src/auth/useSession';
 import { useSessionStore, watchSession } from '@/src/auth/session-store';
 import { SplashView } from '@/src/components/SplashView';
 import { ToastHost } from '@/src/components/ui/Toast';
-import { paperTheme } from '@/src/constants/library-themes';
 import { setAdapters, type Adapters } from '@/src/services/adapters';
 import { listMissingSettings } from '@/src/services/app-config';
 import { getAppEntry } from '@/src/services/app-entry';
@@ -33,10 +31,8 @@ function MainApp(): ReactNode {
   if (missingSettings.length > 0) return <NotConfiguredScreen missingSettings={missingSettings} />;
   return (
     <QueryClientProvider client={queryClient}>
-      <ThemeProvider theme={paperTheme}>
-        <SessionGate />
-        <ToastHost />
-      </ThemeProvider>
+      <SessionGate />
+      <ToastHost />
     </QueryClientProvider>
   );
 }

@@ -1,5 +1,4 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { MD3DarkTheme, type MD3Theme } from 'react-native-paper';
 import { colors } from './theme';
 
 export const navigationTheme: Theme = {
@@ -14,10 +13,13 @@ export const navigationTheme: Theme = {
   },
 };
 
-export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+/**
+ * For a Paper component's `theme` prop. It does not extend MD3DarkTheme, which Paper's Babel plugin
+ * cannot import alone: that would bundle all of Paper and a 1.3 MB icon font.
+ */
+export const paperTheme = {
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
     primary: colors.accent,
     onPrimary: colors.page,
     onSurface: colors.text,

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { getFirstName } from '@/domain/account/profile';
 import type { Instant } from '@/domain/common/time';
 import type { DaySummary } from '@/domain/jobs/day-plan';
@@ -11,6 +10,7 @@ import { ShiftSwitch } from '../dispatch/ShiftSwitch';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { Divider } from '../ui/Divider';
 
 function Counter({ label, count }: { label: string; count: number }): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { AppText } from './AppText';
+import { Divider } from './Divider';
 
 export interface DetailRow {
   label: string;
@@ -21,7 +21,7 @@ export function DetailList({ rows }: { rows: DetailRow[] }): ReactNode {
               <AppText tone="muted" className="shrink grow basis-28">
                 {label}
               </AppText>
-              <AppText isBold selectable className="shrink" style={{ marginStart: 'auto' }}>
+              <AppText isBold selectable className="shrink">
                 {value}
               </AppText>
             </View>
