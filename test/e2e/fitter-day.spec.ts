@@ -92,6 +92,9 @@ test('an unfinished job that could not be completed moves from Today to the hist
   await openJobFromToday(page, earlierJob);
   await pressButton(page, 'Could not complete');
   await pressButton(page, 'Customer or car not there');
+  await pressButton(page, 'Close');
+  await expect(findText(page, 'Discard changes?')).toBeVisible();
+  await pressButton(page, 'Go back');
   await pressButton(page, 'Cancel the job');
   await expect(findText(page, 'Reason: Customer or car not there')).toBeVisible();
 

@@ -10,7 +10,7 @@ import { ErrorAlert } from '../ui/Alert';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormFields';
-import { Sheet } from '../ui/Sheet';
+import { FormSheet } from '../ui/FormSheet';
 
 interface CancelBookingProps {
   job: Job;
@@ -28,11 +28,7 @@ function CancelSheet({
   const form = useZodForm(bookingCalls[callName].input, { jobId: job.id, reason: '' });
   const cancel = useFormAction(form, (input) => callServer(callName, input).then(onClose));
   return (
-    <Sheet
-      title={t('booking.cancel.title')}
-      hasUnsavedChanges={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title={t('booking.cancel.title')} isDirty={form.formState.isDirty} onClose={onClose}>
       <AppText tone="muted">{t(`booking.cancel.messages.${audience}`)}</AppText>
       <FormTextField
         control={form.control}
@@ -48,7 +44,7 @@ function CancelSheet({
         onPress={cancel.run}
       />
       <Button label={t('booking.cancel.keep')} variant="secondary" onPress={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

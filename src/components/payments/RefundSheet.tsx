@@ -12,7 +12,7 @@ import { ErrorAlert } from '../ui/Alert';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormFields';
-import { Sheet } from '../ui/Sheet';
+import { FormSheet } from '../ui/FormSheet';
 import { showToast } from '../ui/Toast';
 
 export function RefundSheet({ job, onClose }: { job: Job; onClose: () => void }): ReactNode {
@@ -30,10 +30,10 @@ export function RefundSheet({ job, onClose }: { job: Job; onClose: () => void })
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('payments.refund.title')}
       onClose={onClose}
-      hasUnsavedChanges={form.formState.isDirty}
+      isDirty={form.formState.isDirty}
     >
       <AppText tone="muted">
         {t(job.cashReport ? 'payments.refund.cashDetail' : 'payments.refund.cardDetail')}
@@ -53,6 +53,6 @@ export function RefundSheet({ job, onClose }: { job: Job; onClose: () => void })
         isPending={refund.isPending}
         onPress={refund.run}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,8 +8,8 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { createId } from '@/src/services/create-id';
 import { ErrorAlert } from '../ui/Alert';
 import { Button } from '../ui/Button';
-import { ConfirmButton, ConfirmSheet } from '../ui/Confirm';
-import { Sheet } from '../ui/Sheet';
+import { ConfirmButton } from '../ui/Confirm';
+import { FormSheet } from '../ui/FormSheet';
 import { showToast } from '../ui/Toast';
 import { TireSizeField } from '../vehicles/TireSizeField';
 import { PriceAndStockFields, TireAttributeFields, TireNameFields } from './PriceFields';
@@ -25,9 +25,7 @@ export function PriceSheet({ price, onClose }: PriceSheetProps): ReactNode {
   const { formatCode } = useFormat();
   const [id] = useState(() => price?.id ?? createId());
   const [areAttributesShown, setAreAttributesShown] = useState(false);
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useZodForm(priceFormSchema, getPriceFormValues(price));
-  const { isDirty } = form.formState;
 
   const save = useFormAction(form, async (row) => {
     // An untouched count is not sent, as a job may have used some of these tires meanwhile.
@@ -41,10 +39,10 @@ export function PriceSheet({ price, onClose }: PriceSheetProps): ReactNode {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={price ? formatCode(price.tireSize) : t('prices.add')}
-      hasUnsavedChanges={isDirty}
-      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
     >
       {!price && (
         <TireSizeField control={form.control} name="tireSize" label={t('prices.fields.size')} />
@@ -75,15 +73,6 @@ export function PriceSheet({ price, onClose }: PriceSheetProps): ReactNode {
           }
         />
       )}
-      {isDiscarding && (
-        <ConfirmSheet
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          onConfirm={onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,7 +7,7 @@ import { ErrorAlert } from '../ui/Alert';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormFields';
-import { Sheet } from '../ui/Sheet';
+import { FormSheet } from '../ui/FormSheet';
 
 export function ReplySheet({
   review,
@@ -23,7 +23,7 @@ export function ReplySheet({
     onClose();
   });
   return (
-    <Sheet title={t('reviews.reply')} hasUnsavedChanges={form.formState.isDirty} onClose={onClose}>
+    <FormSheet title={t('reviews.reply')} isDirty={form.formState.isDirty} onClose={onClose}>
       {review.text ? (
         <AppText tone="muted" numberOfLines={4}>
           {review.text}
@@ -37,6 +37,6 @@ export function ReplySheet({
         isPending={post.isPending}
         onPress={post.run}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

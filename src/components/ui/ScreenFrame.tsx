@@ -28,7 +28,7 @@ function TopBar({ heading, actions, onBack }: ScreenFrameProps): ReactNode {
   const isDetailPane = use(DetailPaneContext);
   const leadingItem = tabActions ? <Logo /> : <BackButton onPress={onBack ?? goBack} />;
   return (
-    <View className={`flex-row items-center gap-2 py-2.5 ${COLUMN_CLASSES}`}>
+    <View className={`min-h-16 flex-row items-center gap-2 py-2.5 ${COLUMN_CLASSES}`}>
       {!isDetailPane && leadingItem}
       <View className="flex-1">{heading}</View>
       {actions}

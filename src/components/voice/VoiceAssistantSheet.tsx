@@ -11,7 +11,7 @@ import { useJobLabels } from '../jobs/useJobLabels';
 import { MicrophoneButton } from '../speech/MicrophoneButton';
 import { SpeechStatus } from '../speech/SpeechStatus';
 import { IconButton } from '../ui/IconButton';
-import { Sheet } from '../ui/Sheet';
+import { FormSheet } from '../ui/FormSheet';
 import { TextField } from '../ui/TextField';
 import { VoiceChoices } from './VoiceChoices';
 import { VoiceResponse } from './VoiceResponse';
@@ -52,8 +52,9 @@ export function VoiceAssistantSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('voice.title')}
+      isDirty={typedText !== ''}
       hasUnsavedChanges={typedText !== '' || question !== null || speech.isListening}
       onClose={onClose}
     >
@@ -83,6 +84,6 @@ export function VoiceAssistantSheet({
       </View>
       <SpeechStatus speech={speech} />
       <MicrophoneButton speech={speech} size="large" />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,7 +10,7 @@ import { Alert, ErrorAlert } from '../../ui/Alert';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormFields';
-import { Sheet } from '../../ui/Sheet';
+import { FormSheet } from '../../ui/FormSheet';
 import { useJobLabels } from '../useJobLabels';
 
 export function CompleteSheet({ job, onClose }: { job: Job; onClose: () => void }): ReactNode {
@@ -27,9 +27,9 @@ export function CompleteSheet({ job, onClose }: { job: Job; onClose: () => void 
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('fitter.complete.title')}
-      hasUnsavedChanges={form.formState.isDirty}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
     >
       <AppText tone="muted">{t('fitter.complete.message')}</AppText>
@@ -56,6 +56,6 @@ export function CompleteSheet({ job, onClose }: { job: Job; onClose: () => void 
         size="large"
         onPress={complete.run}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

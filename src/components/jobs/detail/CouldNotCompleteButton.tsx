@@ -10,7 +10,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chips';
 import { FormTextField } from '../../ui/FormFields';
-import { Sheet } from '../../ui/Sheet';
+import { FormSheet } from '../../ui/FormSheet';
 
 const COMMON_REASON_IDS = ['noShow', 'noKey', 'wrongParts', 'unsafe'] as const;
 
@@ -25,9 +25,9 @@ function ReasonSheet({ job, onClose }: { job: Job; onClose: () => void }): React
   const reasons = COMMON_REASON_IDS.map((id) => t(`fitter.couldNotComplete.reasons.${id}`));
 
   return (
-    <Sheet
+    <FormSheet
       title={t('fitter.couldNotComplete.title')}
-      hasUnsavedChanges={form.formState.isDirty}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
     >
       <AppText tone="muted">{t('fitter.couldNotComplete.message')}</AppText>
@@ -36,6 +36,7 @@ function ReasonSheet({ job, onClose }: { job: Job; onClose: () => void }): React
           <Chip
             key={reason}
             label={reason}
+            className="grow"
             onPress={() =>
               form.setValue('text', reason, { shouldDirty: true, shouldValidate: true })
             }
@@ -50,7 +51,7 @@ function ReasonSheet({ job, onClose }: { job: Job; onClose: () => void }): React
       />
       <ErrorAlert error={cancel.error} />
       <Button label={t('fitter.couldNotComplete.confirm')} variant="danger" onPress={cancel.run} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
