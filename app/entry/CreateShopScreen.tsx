@@ -59,6 +59,7 @@ export function CreateShopScreen(): ReactNode {
 
   return (
     <Screen
+      eyebrow={t('office.connect.title')}
       title={t('office.create.title')}
       detail={t('office.create.hint')}
       hasUnsavedChanges={form.formState.isDirty && !isPending}

@@ -39,6 +39,7 @@ function JoinForm({ initialCode }: { initialCode: string }): ReactNode {
 
   return (
     <Screen
+      eyebrow={t('office.connect.title')}
       title={t('office.join.title')}
       detail={t('office.join.detail')}
       footer={

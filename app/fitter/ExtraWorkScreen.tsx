@@ -5,15 +5,18 @@ import { extraWorkFormSchema, MAX_EXTRA_QUOTE_PHOTOS } from '@/domain/extra-work
 import type { LocalPhoto } from '@/domain/photos/photo';
 import { sendExtraQuote } from '@/src/api/extra-work';
 import { useProfile } from '@/src/auth/useSession';
+import { useJobLabels } from '@/src/components/jobs/useJobLabels';
 import { FormPhotoPicker } from '@/src/components/photos/FormPhotoPicker';
 import { ErrorAlert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
 import { FormTextField } from '@/src/components/ui/FormFields';
 import { Screen } from '@/src/components/ui/Screen';
+import { showToast } from '@/src/components/ui/Toast';
 import { DurationField } from '@/src/components/work-terms/DurationField';
 import { GuaranteeField } from '@/src/components/work-terms/GuaranteeField';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+import { useFitterJob } from '@/src/offline/useFitterJobs';
 import { createId } from '@/src/services/create-id';
 
 const INITIAL_VALUES = {
@@ -27,6 +30,8 @@ const INITIAL_VALUES = {
 export function ExtraWorkScreen({ route }: StaticScreenProps<{ jobId: string }>): ReactNode {
   const { t } = useTranslation();
   const { id: uid } = useProfile();
+  const { getReferenceLabel } = useJobLabels();
+  const job = useFitterJob(route.params.jobId).data;
   const goBack = useGoBack();
   const [quoteId] = useState(createId);
   const [photos, setPhotos] = useState<LocalPhoto[]>([]);
@@ -34,11 +39,13 @@ export function ExtraWorkScreen({ route }: StaticScreenProps<{ jobId: string }>)
   const { control } = form;
   const send = useFormAction(form, async (terms) => {
     await sendExtraQuote({ ...terms, jobId: route.params.jobId, quoteId }, photos, uid);
+    showToast(t('leads.quote.sent'));
     goBack();
   });
 
   return (
     <Screen
+      eyebrow={job ? getReferenceLabel(job) : undefined}
       title={t('payments.extra.offer')}
       detail={t('payments.extra.offerDetail')}
       hasUnsavedChanges={(form.formState.isDirty || photos.length > 0) && !send.isPending}

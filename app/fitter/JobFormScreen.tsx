@@ -15,13 +15,13 @@ import { ReadingFields } from '@/src/components/jobs/forms/ReadingFields';
 import { SidewallFields } from '@/src/components/jobs/forms/SidewallFields';
 import { SignOffFields } from '@/src/components/jobs/forms/SignOffFields';
 import { WheelLockFields } from '@/src/components/jobs/forms/WheelLockFields';
+import { useJobLabels } from '@/src/components/jobs/useJobLabels';
 import { SyncBanner } from '@/src/components/offline/SyncBanner';
 import { ErrorAlert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
-import { useFormat } from '@/src/i18n/useFormat';
 import { useFitterJob } from '@/src/offline/useFitterJobs';
 import { useQueueJobChanges } from '@/src/offline/useOutbox';
 
@@ -35,7 +35,7 @@ const FIELDS_BY_FORM: Record<JobFormId, ComponentType<AnswerFieldsProps>> = {
 
 function JobFormEditor({ job, formId }: { job: Job; formId: JobFormId }): ReactNode {
   const { t } = useTranslation();
-  const { formatCode } = useFormat();
+  const { getReferenceLabel } = useJobLabels();
   const goBack = useGoBack();
   const queueChanges = useQueueJobChanges();
   // Edits name the values that the fitter saw, so overwriting a newer one leaves a conflict note.
@@ -51,7 +51,7 @@ function JobFormEditor({ job, formId }: { job: Job; formId: JobFormId }): ReactN
 
   return (
     <Screen
-      eyebrow={t('fitter.job.reference', { reference: formatCode(`#${job.reference}`) })}
+      eyebrow={getReferenceLabel(job)}
       title={t(`fitter.forms.${formId}.title`)}
       detail={t(`fitter.forms.${formId}.detail`)}
       banner={<SyncBanner />}

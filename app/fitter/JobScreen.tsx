@@ -16,8 +16,10 @@ import { NotesSection } from '@/src/components/jobs/detail/NotesSection';
 import { OfficeSection } from '@/src/components/jobs/detail/OfficeSection';
 import { PhotosSection } from '@/src/components/jobs/detail/PhotosSection';
 import { PlaceSection } from '@/src/components/jobs/detail/PlaceSection';
+import { StatusActions } from '@/src/components/jobs/detail/StatusActions';
 import { TimelineSection } from '@/src/components/jobs/detail/TimelineSection';
 import { TiresSection } from '@/src/components/jobs/detail/TiresSection';
+import { useJobLabels } from '@/src/components/jobs/useJobLabels';
 import { SyncBanner } from '@/src/components/offline/SyncBanner';
 import { SyncIndicator } from '@/src/components/offline/SyncIndicator';
 import { ShopPaymentPanel } from '@/src/components/payments/ShopPaymentPanel';
@@ -34,16 +36,18 @@ function JobDetail({
   job: Job;
   onOpenJob: (jobId: string) => void;
 }): ReactNode {
-  const { t } = useTranslation();
   const { formatCode, formatWorkTitle } = useFormat();
+  const { getReferenceLabel } = useJobLabels();
   const author = useEditAuthor();
   const canWork = canWorkOnJob(job, author);
+  const isOwnJob = job.fitterId === author.id;
+  const isOfficeView = author.role === 'admin' && !isOwnJob;
 
   const visitSections = (
     <Fragment key="visit">
       <TiresSection job={job} />
       <PlaceSection job={job} />
-      <CustomerSection job={job} />
+      <CustomerSection job={job} isOwnJob={isOwnJob} />
       <CarSection job={job} />
     </Fragment>
   );
@@ -56,22 +60,29 @@ function JobDetail({
       <NotesSection job={job} />
     </Fragment>
   );
+  const businessSections = (
+    <>
+      {author.role === 'admin' && <OfficeSection job={job} />}
+      <ShopPaymentPanel job={job} />
+    </>
+  );
 
   return (
     <Screen
-      eyebrow={t('fitter.job.reference', { reference: formatCode(`#${job.reference}`) })}
+      eyebrow={getReferenceLabel(job)}
       title={formatWorkTitle(job)}
       detail={`${job.customer.name} · ${formatCode(getVehicleTitle(job.vehicle))}`}
       actions={<SyncIndicator />}
       banner={<SyncBanner />}
-      footer={canWork && <JobFooter job={job} onOpenJob={onOpenJob} />}
+      footer={isOwnJob && <JobFooter job={job} onOpenJob={onOpenJob} />}
     >
       <JobOverview job={job} canWork={canWork} />
-      {author.role === 'admin' && job.fitterId !== author.id && <OfficeSection job={job} />}
+      {isOfficeView && businessSections}
       {hasWorkStarted(job) ? [workSections, visitSections] : [visitSections, workSections]}
-      <ShopPaymentPanel job={job} />
+      {!isOfficeView && businessSections}
       <TimelineSection job={job} />
-      {author.role === 'admin' && job.fitterId === author.id && <OfficeSection job={job} />}
+      {/* Not pinned for the office, where a stray tap would tell the customer that a fitter set off. */}
+      {isOfficeView && isJobActive(job) && <StatusActions job={job} />}
       {canWork && isJobActive(job) && <CouldNotCompleteButton job={job} />}
     </Screen>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@/domain/jobs/job';
 import { getPaymentState } from '@/domain/payments/payment-state';
+import { useJobLabels } from '@/src/components/jobs/useJobLabels';
 import { OtherVisitBalances } from '@/src/components/payments/OtherVisitBalances';
 import { PaidCard } from '@/src/components/payments/PaidCard';
 import { PaymentMethods } from '@/src/components/payments/PaymentMethods';
@@ -15,7 +16,6 @@ import { Button } from '@/src/components/ui/Button';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { TotalBlock } from '@/src/components/ui/TotalBlock';
 import { useGoBack } from '@/src/hooks/useGoBack';
-import { useFormat } from '@/src/i18n/useFormat';
 import { useFitterJob } from '@/src/offline/useFitterJobs';
 
 function Balance({ job }: { job: Job }): ReactNode {
@@ -38,15 +38,16 @@ function Balance({ job }: { job: Job }): ReactNode {
 
 export function TakePaymentScreen({ route }: StaticScreenProps<{ jobId: string }>): ReactNode {
   const { t } = useTranslation();
-  const { formatCode } = useFormat();
+  const { getReferenceLabel } = useJobLabels();
   const goBack = useGoBack();
   const source = useFitterJob(route.params.jobId);
   return (
     <LoadedScreen source={source} title={t('payments.take.title')}>
       {(job) => (
         <Screen
-          eyebrow={`${formatCode(`#${job.reference}`)} · ${job.customer.name}`}
+          eyebrow={getReferenceLabel(job)}
           title={t('payments.take.title')}
+          detail={job.customer.name}
           footer={
             getPaymentState(job) !== 'due' && (
               <Button label={t('payments.take.done')} icon="check" size="large" onPress={goBack} />

@@ -20,7 +20,7 @@ export function AutoQuoteRulesScreen(): ReactNode {
 
   return (
     <ListScreen
-      eyebrow={t('common.tabs.Shop')}
+      eyebrow={t('office.hub.title')}
       title={t('leads.rules.title')}
       detail={t('leads.rules.detail')}
       header={canRulesOverlap && <Alert tone="neutral" message={t('leads.rules.priority')} />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { formatZipList, removeZips, zipListSchema } from '@/domain/shops/coverage';
 import type { Shop } from '@/domain/shops/shop';
-import { fetchZipsWithin, requireKnownZips } from '@/src/api/shops';
+import { requireKnownZips } from '@/src/api/shops';
 import { MapView } from '@/src/components/maps/MapView';
 import { CoveredTowns } from '@/src/components/shops/CoveredTowns';
 import { RadiusForm } from '@/src/components/shops/RadiusForm';

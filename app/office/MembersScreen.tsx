@@ -34,7 +34,7 @@ function MembersView({ shop }: { shop: Shop }): ReactNode {
 
   return (
     <Screen
-      eyebrow={shop.name}
+      eyebrow={t('office.hub.title')}
       title={t('office.menu.Members.title')}
       detail={t('office.members.detail')}
       footer={

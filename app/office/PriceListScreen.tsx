@@ -37,6 +37,7 @@ export function PriceListScreen(): ReactNode {
   return (
     <>
       <ListScreen
+        eyebrow={t('office.hub.title')}
         title={t('office.menu.PriceList.title')}
         detail={hasPrices ? t('prices.count', { count: allPrices.length }) : undefined}
         actions={
@@ -106,19 +107,19 @@ export function PriceListScreen(): ReactNode {
           )
         }
         footer={
-          <View className="flex-row gap-2.5">
+          <View className="flex-row flex-wrap gap-2.5">
             <Button
               label={t('prices.import.title')}
               icon="upload"
               variant={hasPrices ? 'secondary' : 'primary'}
-              className="flex-1"
+              className="grow"
               onPress={() => navigation.navigate('PriceImport')}
             />
             <Button
               label={t('prices.add')}
               icon="plus"
               variant={hasPrices ? 'primary' : 'secondary'}
-              className="flex-1"
+              className="grow"
               onPress={() => setEditor({ price: null })}
             />
           </View>

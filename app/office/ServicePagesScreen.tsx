@@ -23,7 +23,7 @@ export function ServicePagesScreen(): ReactNode {
     <LoadedScreen source={shop} title={t('providers.list.title')}>
       {(shopData) => (
         <ListScreen
-          eyebrow={t('common.tabs.Shop')}
+          eyebrow={t('office.hub.title')}
           title={t('providers.list.title')}
           detail={t('providers.list.detail')}
           actions={

@@ -42,7 +42,7 @@ function ShopDetailsEditor({ shop, business }: { shop: Shop; business: Business 
 
   return (
     <Screen
-      eyebrow={shop.name}
+      eyebrow={t('office.hub.title')}
       title={t('office.menu.ShopDetails.title')}
       detail={t('office.details.detail')}
       hasUnsavedChanges={form.formState.isDirty && !save.isPending}

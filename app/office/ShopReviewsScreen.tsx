@@ -28,7 +28,7 @@ export function ShopReviewsScreen(): ReactNode {
   return (
     <>
       <ListScreen
-        eyebrow={t('reviews.eyebrow')}
+        eyebrow={t('office.hub.title')}
         title={t('reviews.title')}
         detail={t('reviews.detail')}
         header={

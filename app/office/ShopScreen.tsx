@@ -64,7 +64,7 @@ export function ShopScreen(): ReactNode {
 
   return (
     <SplitView detail={panes} placeholder={t('office.hub.placeholder')}>
-      <Screen eyebrow={t('office.hub.eyebrow')} title={shop?.name ?? t('common.tabs.Shop')}>
+      <Screen eyebrow={shop?.name} title={t('office.hub.title')}>
         <PillRow>{shop && <ShopPills shop={shop} />}</PillRow>
         <Checklist onOpenStep={(id) => openDetail(SETTING_BY_STEP[id])} />
         <Button

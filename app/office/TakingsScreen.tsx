@@ -34,7 +34,7 @@ function ShopTakings({ shop }: { shop: Shop }): ReactNode {
 
   return (
     <Screen
-      eyebrow={shop.name}
+      eyebrow={t('office.hub.title')}
       title={t('payments.takings.title')}
       footer={
         Boolean(days.data?.length) && (

@@ -64,7 +64,7 @@ function VerificationView({
 
   return (
     <Screen
-      eyebrow={shop.name}
+      eyebrow={t('office.hub.title')}
       title={t('office.menu.Verification.title')}
       detail={t('office.verification.detail')}
       hasUnsavedChanges={canSubmit && photos.length > 0}

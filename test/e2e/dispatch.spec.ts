@@ -2,7 +2,9 @@ import { buildProfile } from '@/dev/sample-data/build-records';
 import { insertFitter, insertJob, insertShop } from '@/dev/sample-data/insert-records';
 import { addLocalDays, getInstant, getLocalDate } from '@/domain/common/local-date';
 import { getConflictNotesPath } from '@/domain/jobs/conflict-note';
+import { bookJob, insertMarket } from '../support/book-job';
 import { fillField, findText, pressButton } from './support/actions';
+import { chooseLaterDay } from './support/booking-actions';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 test('the office assigns a job past an overlap warning, then blocks and unblocks time', async ({
@@ -29,7 +31,7 @@ test('the office assigns a job past an overlap warning, then blocks and unblocks
   await expect(findText(page, 'Needs a fitter')).toBeHidden();
 
   await pressButton(page, 'Next day');
-  await expect(lane.getByText('No jobs')).toBeVisible();
+  await expect(findText(page, 'No jobs')).toBeVisible();
   await pressButton(page, 'Block time');
   await page.getByRole('radio', { name: /^11:00/ }).click();
   await fillField(page, 'Note (optional)', 'Blue Civic');
@@ -39,6 +41,22 @@ test('the office assigns a job past an overlap warning, then blocks and unblocks
   await pressButton(page, /^Unblock 11:00\sAM – 12:00\sPM/);
   await pressButton(page, 'Unblock');
   await expect(findText(page, 'Blocked time')).toBeHidden();
+});
+
+test('the office moves a booking to another day at the same price', async ({ server, openApp }) => {
+  const market = await insertMarket(server);
+  const job = await bookJob(server, market);
+  const page = await openApp(market.admin, { path: `/jobs/${job.id}` });
+
+  await pressButton(page, 'Reschedule');
+  await chooseLaterDay(page);
+  await page.getByRole('radio', { name: /^11:00/ }).click();
+  await pressButton(page, /^Move to/);
+
+  await expect(page).toHaveURL(`/jobs/${job.id}`);
+  const movedJob = await server.readDocument(`jobs/${job.id}`);
+  expect(movedJob.slotStart).toBeGreaterThan(job.slotStart);
+  expect(movedJob.agreedPriceCents).toBe(job.agreedPriceCents);
 });
 
 test('the office reads and clears a conflict note', async ({ server, openApp }) => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { MAX_MESSAGE_LENGTH } from '@/domain/common/limits';
 import { messageSchema } from '@/domain/common/schemas';
 import { useAction } from '@/src/hooks/useAction';
-import { useChatDraft } from '@/src/hooks/useChatDraft';
+import { useStoredDraft } from '@/src/hooks/useStoredDraft';
 import { useQueueMessage } from '@/src/offline/useOutbox';
 import { ErrorAlert } from '../ui/Alert';
 import { IconButton } from '../ui/IconButton';
@@ -12,7 +12,7 @@ import { MessageField } from './MessageField';
 
 export function Composer({ threadId }: { threadId: string }): ReactNode {
   const { t } = useTranslation();
-  const [draft, setDraft] = useChatDraft(threadId);
+  const [draft, setDraft] = useStoredDraft(`chat.${threadId}`);
   const queueMessage = useQueueMessage();
   const body = messageSchema.safeParse(draft);
   const isTooLong = body.error?.issues[0]?.code === 'too_big';

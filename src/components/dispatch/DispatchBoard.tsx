@@ -5,6 +5,7 @@ import { createDayBoard, getTimelineRange } from '@/domain/dispatch/day-board';
 import type { Job } from '@/domain/jobs/job';
 import { getOpeningRange } from '@/domain/scheduling/opening-hours';
 import type { Shop } from '@/domain/shops/shop';
+import { EmptyState } from '../ui/EmptyState';
 import { Section } from '../ui/Section';
 import { AssignFitterSheet } from './AssignFitterSheet';
 import { DispatchJobRow } from './DispatchJobRow';
@@ -30,6 +31,15 @@ export function DispatchBoard({ shop, date, jobs, members }: DispatchBoardProps)
     <DispatchJobRow key={job.id} job={job} onAssign={openAssignSheet} />
   );
 
+  if (jobs.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar"
+        title={t('dispatch.day.free')}
+        detail={t('dispatch.day.emptyDetail')}
+      />
+    );
+  }
   return (
     <>
       {unassignedJobs.length > 0 && (

@@ -76,11 +76,14 @@ export function LiveMapView({ shop, date }: { shop: Shop; date?: LocalDate }): R
   const now = useNow(CLOCK_INTERVAL_MS);
   const liveMap = useLiveMap(shop, date ?? getLocalDate(now, shop.location.timeZone), now);
   return (
-    <ScreenFrame>
-      <View className={`flex-1 gap-3 ${COLUMN_CLASSES}`}>
+    <ScreenFrame
+      heading={
         <AppText variant="heading" headingLevel={1}>
           {t('dispatch.map.title')}
         </AppText>
+      }
+    >
+      <View className={`flex-1 gap-3 ${COLUMN_CLASSES}`}>
         <Loaded source={liveMap}>
           {({ jobs, fitters }) => (
             <>

@@ -5,10 +5,13 @@ import { ANSWER_KEYS, splitAnswerKey, WHEEL_FIELDS } from '@/domain/jobs/answers
 import type { Job } from '@/domain/jobs/job';
 import { AppText } from '../ui/AppText';
 import { DetailList } from '../ui/DetailList';
+import { Field } from '../ui/Field';
 import { Section } from '../ui/Section';
 import { SignatureImage } from './forms/SignatureImage';
 import { WheelGrid } from './forms/WheelGrid';
 import { useJobLabels } from './useJobLabels';
+
+const SIGNATURE_KEYS = ['wheelLockSignature', 'signature'];
 
 function isWheelKey(key: string): boolean {
   return WHEEL_FIELDS.some((field) => field === splitAnswerKey(key).field);
@@ -21,7 +24,7 @@ export function JobReadings({ job: { formAnswers } }: { job: Job }): ReactNode {
   const answeredKeys = ANSWER_KEYS.filter((key) => formAnswers[key]);
   if (answeredKeys.length === 0) return null;
   const rows = answeredKeys
-    .filter((key) => !isWheelKey(key))
+    .filter((key) => !isWheelKey(key) && !SIGNATURE_KEYS.includes(key))
     .map((key) => ({
       label: getAnswerLabel(key),
       value: formatAnswer(key, formAnswers[key] ?? ''),
@@ -44,9 +47,11 @@ export function JobReadings({ job: { formAnswers } }: { job: Job }): ReactNode {
         </WheelGrid>
       )}
       {rows.length > 0 && <DetailList rows={rows} />}
-      {formAnswers.signature ? (
-        <SignatureImage value={formAnswers.signature} label={t('fitter.answers.signature')} />
-      ) : null}
+      {SIGNATURE_KEYS.filter((key) => formAnswers[key]).map((key) => (
+        <Field key={key} label={getAnswerLabel(key)}>
+          <SignatureImage value={formAnswers[key] ?? ''} label={getAnswerLabel(key)} />
+        </Field>
+      ))}
     </Section>
   );
 }

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { splitAnswerKey, type Wheel } from '@/domain/jobs/answers';
 import type { ConflictNote } from '@/domain/jobs/conflict-note';
+import type { Job } from '@/domain/jobs/job';
 import type { JobChange } from '@/domain/jobs/job-edit';
 import type { JobStatus, JobTask } from '@/domain/jobs/job-work';
 import type { StandardTaskId } from '@/domain/jobs/tasks';
+import { useFormat } from '@/src/i18n/useFormat';
 
 interface JobLabels {
+  getReferenceLabel: (job: Job) => string;
   getTaskLabel: (task: Pick<JobTask, 'id' | 'label'>) => string;
   getAnswerLabel: (key: string) => string;
   formatAnswer: (key: string, value: string) => string;
@@ -17,6 +20,11 @@ interface JobLabels {
 
 export function useJobLabels(): JobLabels {
   const { t } = useTranslation();
+  const { formatCode } = useFormat();
+
+  function getReferenceLabel({ reference }: Job): string {
+    return t('fitter.job.reference', { reference: formatCode(`#${reference}`) });
+  }
 
   function getTaskLabel({ id, label }: Pick<JobTask, 'id' | 'label'>): string {
     return label || t(`fitter.tasks.${id as StandardTaskId}`);
@@ -72,5 +80,12 @@ export function useJobLabels(): JobLabels {
     return t(`fitter.conflicts.${reason}`, { value: formatFieldValue(change, previousValue) });
   }
 
-  return { getTaskLabel, getAnswerLabel, formatAnswer, describeChange, describeConflict };
+  return {
+    getReferenceLabel,
+    getTaskLabel,
+    getAnswerLabel,
+    formatAnswer,
+    describeChange,
+    describeConflict,
+  };
 }

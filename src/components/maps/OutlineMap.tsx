@@ -67,7 +67,7 @@ export function OutlineMap({
         <LeaderLines placedMarkers={placedMarkers} />
       </MapDrawing>
       {tile?.highlightedAreas ? <Footnote text={t('maps.approximateAreas')} /> : null}
-      {hasFailed && !tile && <Footnote text={t('maps.noDetail')} />}
+      {!tile && <Footnote text={t(hasFailed ? 'maps.noDetail' : 'common.loading')} />}
       <MarkerBadges placedMarkers={placedMarkers} />
     </View>
   );

@@ -26,12 +26,10 @@ export function PriceRow({ row, onPress, children }: PriceRowProps): ReactNode {
           </AppText>
           <AppText variant="subheading">{formatMoney(row.unitPrice)}</AppText>
         </View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <AppText isBold className="shrink">{`${row.brand} ${row.model}`}</AppText>
-          <AppText variant="detail" tone="muted">
-            {t('prices.plusFitting', { fee: formatMoney(row.fittingFee ?? 0) })}
-          </AppText>
-        </View>
+        <AppText isBold>{`${row.brand} ${row.model}`}</AppText>
+        <AppText variant="detail" tone="muted">
+          {t('prices.plusFitting', { fee: formatMoney(row.fittingFee ?? 0) })}
+        </AppText>
       </View>
       <PillRow>
         <Pill icon="package" label={t('prices.stockCount', { number: row.stock })} />

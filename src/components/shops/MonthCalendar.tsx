@@ -73,7 +73,8 @@ export function MonthCalendar({ today, selectedDates, onToggle }: MonthCalendarP
           onPress={() => setMonthStart(getAdjacentMonthStart(monthStart, 1))}
         />
       </View>
-      <View aria-hidden className="flex-row">
+      {/* The rows reach into the sheet's padding, so that seven 44 px days fit a 320 px phone. */}
+      <View aria-hidden className="-mx-[13px] flex-row">
         {WEEKDAY_DATES.map((date) => (
           <View key={date} className="flex-1 items-center">
             <AppText variant="caption" tone="muted" numberOfLines={1}>
@@ -83,7 +84,7 @@ export function MonthCalendar({ today, selectedDates, onToggle }: MonthCalendarP
         ))}
       </View>
       {listMonthWeeks(monthStart).map((week, weekIndex) => (
-        <View key={weekIndex} className="min-h-11 flex-row">
+        <View key={weekIndex} className="-mx-[13px] min-h-11 flex-row">
           {week.map(renderDay)}
         </View>
       ))}

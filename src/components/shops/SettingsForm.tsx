@@ -63,7 +63,7 @@ export function SettingsForm<Input extends FieldValues, Output>({
 
   return (
     <Screen
-      eyebrow={shop.name}
+      eyebrow={t('office.hub.title')}
       title={title}
       detail={detail}
       hasUnsavedChanges={form.formState.isDirty && !save.isPending}

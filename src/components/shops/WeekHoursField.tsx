@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { WEEKDAY_DATES } from '@/domain/shops/month-grid';
 import type { OpeningHours } from '@/domain/shops/shop';
 import {
@@ -15,6 +15,8 @@ import { Button } from '../ui/Button';
 import { CheckboxRow } from '../ui/ToggleRows';
 import { TIME_STEP_MIN, TimeButton } from './TimeButton';
 
+const MIN_DAY_WIDTH = 132;
+
 interface DayRowProps {
   day: string;
   hours: OpeningHours | null;
@@ -23,9 +25,10 @@ interface DayRowProps {
 
 function DayRow({ day, hours, onChange }: DayRowProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
-      <View className="min-w-[132px] flex-1">
+      <View className="flex-1" style={{ minWidth: MIN_DAY_WIDTH * fontScale }}>
         <CheckboxRow
           label={day}
           value={hours !== null}
@@ -33,7 +36,7 @@ function DayRow({ day, hours, onChange }: DayRowProps): ReactNode {
         />
       </View>
       {hours ? (
-        <View className="grow basis-[204px] flex-row gap-2">
+        <View className="max-w-full grow flex-row flex-wrap gap-2">
           <TimeButton
             label={t('office.hours.opens', { day })}
             value={hours.openMin}

@@ -57,7 +57,11 @@ export function SummaryTiles({ summary, nextJob, now, onOpenJob }: SummaryTilesP
     <View className="flex-row gap-3">
       <Tile
         icon="navigation"
-        label={t('fitter.today.nextJob')}
+        label={
+          nextJob && nextJob.status !== 'booked'
+            ? t(`common.jobStatus.${nextJob.status}`)
+            : t('fitter.today.nextJob')
+        }
         value={nextJob ? formatSlot(nextJob) : '–'}
         detail={nextJob?.customer.name ?? t('fitter.today.noNextJob')}
         onPress={nextJob ? () => onOpenJob(nextJob.id) : undefined}

@@ -24,5 +24,5 @@ export function PresetChips<Values extends FieldValues, Output>({
     .filter((value) => typeof value === 'number')
     .sort((first, second) => first - second)
     .map((value) => ({ value, label: formatValue(value) }));
-  return <FormRadioChips options={options} {...fieldProps} />;
+  return <FormRadioChips options={options} isStretched {...fieldProps} />;
 }

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   requestBackgroundPermissionsAsync,
   requestForegroundPermissionsAsync,
@@ -10,6 +9,7 @@ import { isFixStale, shouldPublishFix, type Fix } from '@/domain/positions/posit
 import { hasShiftExpired, type Shift } from '@/domain/positions/shift';
 import { publishPosition } from '@/src/api/positions';
 import { reportError } from '../crash-reports';
+import { readStoredJson, writeStoredJson } from '../json-storage';
 import { resolveWithin } from '../resolve-within';
 import { startTracking, stopTracking } from './tracker';
 import type { TrackingStatus } from './tracking-observer';
@@ -31,8 +31,8 @@ let trackerQueue: Promise<void> = Promise.resolve();
 let publishedFix: Fix | null = null;
 
 async function readShift(): Promise<Shift | null> {
-  restoration ??= AsyncStorage.getItem(STORAGE_KEY)
-    .then((json) => useShift.setState({ shift: json ? (JSON.parse(json) as Shift) : null }))
+  restoration ??= readStoredJson<Shift>(STORAGE_KEY)
+    .then((shift) => useShift.setState({ shift }))
     .catch(reportError);
   await restoration;
   return useShift.getState().shift;
@@ -42,10 +42,7 @@ function saveShift(shift: Shift | null): Promise<void> {
   useShift.setState({ shift });
   // Whoever is newly entitled to the position gets the next fix, whatever the throttle says.
   publishedFix = null;
-  const write = shift
-    ? AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(shift))
-    : AsyncStorage.removeItem(STORAGE_KEY);
-  return write.catch(reportError);
+  return writeStoredJson(STORAGE_KEY, shift).catch(reportError);
 }
 
 function setTrackingStatus(trackingStatus: TrackingStatus): void {

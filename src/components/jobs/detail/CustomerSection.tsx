@@ -14,7 +14,7 @@ import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { QuickMessages } from './QuickMessages';
 
-export function CustomerSection({ job }: { job: Job }): ReactNode {
+export function CustomerSection({ job, isOwnJob }: { job: Job; isOwnJob: boolean }): ReactNode {
   const { t } = useTranslation();
   const { formatCode } = useFormat();
   const { name, phone, email } = job.customer;
@@ -46,7 +46,7 @@ export function CustomerSection({ job }: { job: Job }): ReactNode {
           <ChatButton threadId={job.threadId} className="grow" />
         </View>
         <ErrorAlert error={call.error} />
-        <QuickMessages job={job} />
+        {isOwnJob && <QuickMessages job={job} />}
       </Card>
     </Section>
   );

@@ -15,10 +15,9 @@ interface JobFooterProps {
   onOpenJob: (jobId: string) => void;
 }
 
-function NextAction({ job, onOpenJob }: JobFooterProps): ReactNode {
+function ClosedJobAction({ job, onOpenJob }: JobFooterProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (isJobActive(job)) return <StatusActions job={job} />;
   if (getCentsToCollect(job) === 0) return <NextJobButton onOpenJob={onOpenJob} />;
   return (
     <Button
@@ -30,13 +29,16 @@ function NextAction({ job, onOpenJob }: JobFooterProps): ReactNode {
   );
 }
 
-export function JobFooter(props: JobFooterProps): ReactNode {
+export function JobFooter({ job, onOpenJob }: JobFooterProps): ReactNode {
+  // The voice button stays in one place in the tree, so that completing a job by voice keeps its sheet open.
   return (
-    <View className="flex-row items-end gap-2.5">
-      <VoiceAssistantButton job={props.job} />
-      <View className="min-h-16 flex-1 justify-center gap-2.5">
-        <NextAction {...props} />
-      </View>
-    </View>
+    <StatusActions job={job}>
+      <VoiceAssistantButton job={job} />
+      {!isJobActive(job) && (
+        <View className="flex-1 justify-center">
+          <ClosedJobAction job={job} onOpenJob={onOpenJob} />
+        </View>
+      )}
+    </StatusActions>
   );
 }

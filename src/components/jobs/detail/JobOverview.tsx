@@ -1,13 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '@/domain/common/time';
 import type { Job } from '@/domain/jobs/job';
 import { hasWorkStarted, isJobActive, type Cancellation } from '@/domain/jobs/job-work';
 import { getTimeWorkedMs } from '@/domain/jobs/time-worked';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useNow } from '@/src/hooks/useNow';
 import { useFormat } from '@/src/i18n/useFormat';
 import { Alert } from '../../ui/Alert';
 import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Pill, PillRow } from '../../ui/Pill';
 import { SizeMismatchAlert } from '../forms/SizeMismatchAlert';
@@ -36,7 +40,9 @@ function CancellationAlert({ by, couldNotComplete, reason }: Cancellation): Reac
 /** A job's state, and whatever the fitter must know before starting. */
 export function JobOverview({ job, canWork }: { job: Job; canWork: boolean }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDuration, formatInstant } = useFormat();
+  useAnnouncement(t(`common.jobStatus.${job.status}`));
   const slot = formatInstant(job.slotStart, 'dayTime', job.timeZone);
   const needsConsent = job.wheelLockKey === 'no_key' && !job.formAnswers.wheelLockConsent;
   const assignmentMessage = job.fitterId
@@ -45,7 +51,9 @@ export function JobOverview({ job, canWork }: { job: Job; canWork: boolean }): R
   return (
     <>
       <PillRow>
-        <JobStatusPill status={job.status} />
+        <View aria-live="polite">
+          <JobStatusPill status={job.status} />
+        </View>
         <Pill icon="clock" label={`${slot} · ${formatDuration(job.durationMin)}`} />
         <PaymentPill job={job} />
         {hasWorkStarted(job) && <TimeWorkedPill job={job} />}
@@ -55,7 +63,18 @@ export function JobOverview({ job, canWork }: { job: Job; canWork: boolean }): R
         <>
           {!canWork && <Alert message={assignmentMessage} />}
           {needsConsent && (
-            <Alert tone="warning" icon="key" message={t('fitter.job.needsConsent')} />
+            <Alert tone="warning" icon="key" message={t('fitter.job.needsConsent')}>
+              {canWork && (
+                <Button
+                  label={t('fitter.forms.wheelLock.title')}
+                  variant="secondary"
+                  size="small"
+                  onPress={() =>
+                    navigation.navigate('JobForm', { jobId: job.id, formId: 'wheelLock' })
+                  }
+                />
+              )}
+            </Alert>
           )}
           <SizeMismatchAlert job={job} answers={job.formAnswers} />
         </>

@@ -30,7 +30,7 @@ export function QuickMessages({ job }: { job: Job }): ReactNode {
     <Field label={t('fitter.quickMessages.title')}>
       <View className="flex-row flex-wrap gap-2">
         {texts.map((text) => (
-          <Chip key={text} label={text} onPress={() => send.run(text)} />
+          <Chip key={text} label={text} className="grow" onPress={() => send.run(text)} />
         ))}
       </View>
       {lastText !== null && (

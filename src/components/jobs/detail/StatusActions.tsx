@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Job } from '@/domain/jobs/job';
@@ -34,7 +34,7 @@ function SquareButton({ label, icon, isDisabled, onPress }: ActionButtonProps): 
     <Touchable
       disabled={isDisabled}
       onPress={onPress}
-      className="min-h-16 min-w-16 items-center justify-center gap-1 rounded-md border border-outline px-1.5"
+      className="min-h-16 min-w-16 grow items-center justify-center gap-1 rounded-md border border-outline px-1.5"
     >
       <Icon name={icon} size={22} />
       <AppText variant="caption" isBold>
@@ -44,8 +44,8 @@ function SquareButton({ label, icon, isDisabled, onPress }: ActionButtonProps): 
   );
 }
 
-/** The next steps of an open job, sized for a gloved thumb. */
-export function StatusActions({ job }: { job: Job }): ReactNode {
+/** The next steps of an open job, sized for a gloved thumb. `children` start the row of buttons. */
+export function StatusActions({ job, children }: PropsWithChildren<{ job: Job }>): ReactNode {
   const { t } = useTranslation();
   const queueChanges = useQueueJobChanges();
   const [isCompleting, setIsCompleting] = useState(false);
@@ -63,13 +63,14 @@ export function StatusActions({ job }: { job: Job }): ReactNode {
     <>
       <ErrorAlert error={changeStatus.error} />
       <View className="flex-row flex-wrap gap-2.5">
+        {children}
         {otherAction && <SquareButton {...otherAction} />}
         {mainAction && (
           <Button
             {...mainAction}
             icon={otherAction ? undefined : mainAction.icon}
             size="large"
-            className="grow"
+            className={otherAction ? 'grow-[8]' : 'flex-1'}
           />
         )}
       </View>

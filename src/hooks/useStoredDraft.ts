@@ -3,9 +3,11 @@ import { useProfile } from '@/src/auth/useSession';
 import { reportError } from '@/src/services/crash-reports';
 import { readStoredJson, writeStoredJson } from '@/src/services/json-storage';
 
-/** A thread's unsent text, stored on the device so that it survives closing the chat or the app. */
-export function useChatDraft(threadId: string): [draft: string, saveDraft: (text: string) => void] {
-  const storageKey = `chatDrafts.${useProfile().id}.${threadId}`;
+/** Unsent text, stored on the device so that it survives closing its screen or the app. */
+export function useStoredDraft(
+  draftKey: string,
+): [draft: string, saveDraft: (text: string) => void] {
+  const storageKey = `drafts.${useProfile().id}.${draftKey}`;
   const [draft, setDraft] = useState<string | null>(null);
 
   useEffect(() => {
