@@ -12,6 +12,11 @@ html :focus-visible {
   outline-offset: 2px;
 }
 
+html :is(input, textarea):focus-visible {
+  outline-color: theme('colors.accent');
+  outline-offset: -1px;
+}
+
 /* A multiline input grows with its text, as it does on phones. */
 textarea {
   field-sizing: content;

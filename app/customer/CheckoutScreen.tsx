@@ -27,6 +27,7 @@ import { Section } from '@/src/components/ui/Section';
 import { Skeleton } from '@/src/components/ui/Skeleton';
 import { showToast } from '@/src/components/ui/Toast';
 import { useCallQuery } from '@/src/hooks/useCallQuery';
+import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 import { useVehicles } from '@/src/hooks/useVehicles';
 import { useFormat } from '@/src/i18n/useFormat';
 import { useIsCustomerHome } from '../navigation/access';
@@ -54,10 +55,11 @@ function Checkout(source: CheckoutSource): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatWorkTitle } = useFormat();
   const checkout = useCheckoutForm(source);
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const submit = useSubmitBooking(checkout, {
     onBooked: useOpenBooking(),
-    onCardError: () => scrollRef.current?.scrollToEnd(),
+    onCardError: () => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced }),
   });
   const { street, accessNotes } = checkout.form.formState.dirtyFields;
   const { terms } = source.preview.work;

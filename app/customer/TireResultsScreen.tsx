@@ -9,6 +9,7 @@ import {
   type SearchParams,
 } from '@/domain/tires/search-params';
 import { sortOffers, type OfferSort } from '@/domain/tires/tire-offer';
+import { NoMatchingOffers } from '@/src/components/tires/NoMatchingOffers';
 import { NoOffers } from '@/src/components/tires/NoOffers';
 import { OfferCard } from '@/src/components/tires/OfferCard';
 import { OfferToolbar } from '@/src/components/tires/OfferToolbar';
@@ -84,14 +85,16 @@ export function TireResultsScreen({
           />
         )}
         emptyState={
-          <NoOffers
-            search={search}
-            isFilteredOut={offers.length > 0}
-            onClearFilters={() => setFilters(NO_FILTERS)}
-            onPlaceChange={(installPlace) =>
-              navigation.navigate('TireResults', { ...search, installPlace })
-            }
-          />
+          offers.length > 0 ? (
+            <NoMatchingOffers search={search} onClearFilters={() => setFilters(NO_FILTERS)} />
+          ) : (
+            <NoOffers
+              search={search}
+              onPlaceChange={(installPlace) =>
+                navigation.navigate('TireResults', { ...search, installPlace })
+              }
+            />
+          )
         }
       />
     </SplitView>

@@ -88,8 +88,8 @@ function VehicleEditor({ vehicle }: { vehicle?: Vehicle }): ReactNode {
           onPress={() => setLookupResult('skipped')}
         />
       )}
-      {vehicle && <ServiceHistory vehicleId={vehicle.id} />}
       {vehicle && <VehicleActions vehicle={vehicle} onDeleted={goBack} />}
+      {vehicle && <ServiceHistory vehicleId={vehicle.id} />}
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export function MessagesScreen(): ReactNode {
       detail={selectedId && <ChatView key={selectedId} threadId={selectedId} />}
     >
       <ListScreen
-        eyebrow={t('chat.title')}
+        eyebrow={t('booking.myJobs.eyebrow')}
         title={t('common.tabs.Messages')}
         detail={t(`chat.listDetail.${side}`)}
         source={threads}

@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { isRightToLeft } from '@/domain/common/languages';
 import { navigationTheme } from '@/src/constants/library-themes';
+import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 import { useLanguage } from '@/src/i18n/language';
 import { getAppEntry } from '@/src/services/app-entry';
 import { routes } from './routes';
@@ -14,7 +15,10 @@ import { SessionServices } from './SessionServices';
 enableScreens();
 
 const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  screenOptions: () => ({
+    headerShown: false,
+    animation: useReducedMotion.getState() ? 'none' : 'default',
+  }),
   layout: ({ children }) => <SessionServices>{children}</SessionServices>,
   screens: routes,
 });

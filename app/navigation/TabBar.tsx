@@ -52,10 +52,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             aria-selected={isSelected}
             aria-label={count > 0 ? t('common.withNewCount', { label, number: count }) : label}
             onPress={() => navigation.navigate(route.name)}
-            className={`items-center gap-0.5 px-0.5 py-2 ${isWide ? '' : 'shrink grow basis-auto'}`}
+            className={`items-center gap-0.5 px-0.5 py-2 ${isWide ? '' : 'min-w-14 shrink grow basis-auto'}`}
           >
             <View
-              className={`h-8 w-14 items-center justify-center rounded-full ${isSelected ? 'bg-accent/12' : ''}`}
+              className={`h-8 w-14 max-w-full items-center justify-center rounded-full ${isSelected ? 'bg-accent/12' : ''}`}
             >
               <Icon name={TAB_ICONS[name]} size={21} tone={tone} />
               <CountBadge count={count} />

@@ -71,3 +71,16 @@ export function getFormatter(language: Language): Formatter {
 export function isolateLeftToRight(text: string, language: Language): string {
   return isRightToLeft(language) ? `\u2066${text}\u2069` : text;
 }
+
+const PART_SEPARATOR = ' · ';
+const ARABIC_LETTER = /[\u0621-\u064a]/;
+
+/**
+ * Orders the dot-separated parts of an Arabic line from right to left, each in its own direction.
+ * Otherwise a Latin name sets the whole line's direction, and a number after it leaves its unit.
+ */
+export function isolateLineParts(line: string): string {
+  if (!line.includes(PART_SEPARATOR) || !ARABIC_LETTER.test(line)) return line;
+  const parts = line.split(PART_SEPARATOR).map((part) => `\u2068${part}\u2069`);
+  return `\u200f${parts.join(PART_SEPARATOR)}`;
+}

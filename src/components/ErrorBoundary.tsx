@@ -1,10 +1,12 @@
 import { reloadAppAsync } from 'expo';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { COLUMN_CLASSES } from '../constants/theme';
 import { i18n } from '../i18n/i18n';
 import { reportError } from '../services/crash-reports';
 import { Button } from './ui/Button';
-import { EmptyState } from './ui/EmptyState';
+import { LogoMark } from './ui/Logo';
+import { ScreenHeader } from './ui/ScreenHeader';
 
 interface ErrorBoundaryState {
   hasFailed: boolean;
@@ -24,18 +26,19 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
   override render(): ReactNode {
     if (!this.state.hasFailed) return this.props.children;
     return (
-      <View role="alert" className="flex-1 justify-center bg-page p-page">
-        <EmptyState
-          icon="alert-triangle"
-          title={i18n.t('common.crash.title')}
-          detail={i18n.t('common.crash.detail')}
-        >
+      <View role="main" className="flex-1 justify-center bg-page">
+        <View role="alert" className={`gap-4 ${COLUMN_CLASSES}`}>
+          <LogoMark size={56} />
+          <ScreenHeader
+            title={i18n.t('common.crash.title')}
+            detail={i18n.t('common.crash.detail')}
+          />
           <Button
             label={i18n.t('common.crash.restart')}
             icon="refresh-cw"
             onPress={() => reloadAppAsync()}
           />
-        </EmptyState>
+        </View>
       </View>
     );
   }

@@ -33,6 +33,7 @@ export function LanguagePicker(): ReactNode {
             label={t('account.language')}
             isLabelHidden
             isStretched
+            chipClassName="min-w-[30%]"
             options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
             value={language}
             onChange={choose.run}

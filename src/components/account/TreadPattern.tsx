@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { LogoMark } from '../ui/Logo';
 
 const BLOCK_OPACITIES = [0.06, 0.12, 0.2, 0.32, 0.48, 0.7];
 const ROW_SKEWS = ['28deg', '-28deg'];
+// In a lower window the picture would push Welcome's second button out of view.
+const MIN_WINDOW_HEIGHT = 720;
 
 /** Welcome's picture: the wheel, with the track that it has left. */
 export function TreadPattern(): ReactNode {
+  const { height } = useWindowDimensions();
+  if (height < MIN_WINDOW_HEIGHT) return <View className="grow" />;
   return (
     <View
       aria-hidden

@@ -21,7 +21,7 @@ export function ChatHeading({ thread }: { thread: Thread | undefined }): ReactNo
   const { t } = useTranslation();
   return (
     <>
-      <AppText variant="subheading" headingLevel={1} numberOfLines={1}>
+      <AppText variant="subheading" headingLevel={1} numberOfLines={2}>
         {useOtherName(thread)}
       </AppText>
       {thread && (

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Provider } from '@/domain/providers/provider';
 import { useFormat } from '@/src/i18n/useFormat';
+import { ShopPills } from '../shops/ShopPills';
 import { AppText } from '../ui/AppText';
 import { Icon, IconCircle } from '../ui/Icon';
-import { Pill } from '../ui/Pill';
-import { ProviderPills } from './ProviderPills';
+import { PillRow } from '../ui/Pill';
 
 interface ProviderOverviewProps {
   provider: Provider;
@@ -21,6 +21,11 @@ export function ProviderOverview({ provider, distanceKm }: ProviderOverviewProps
   // Distances run between ZIP centers, so a shop in the searched ZIP is at zero.
   if (distanceKm !== undefined)
     locationParts.push(distanceKm < 1 ? t('providers.search.nearby') : formatDistance(distanceKm));
+  const coverageParts = [
+    provider.mobile && t('providers.refine.mobile'),
+    provider.hasBays && t('common.atPlace.shop'),
+    t('providers.coverage.count', { count: provider.coverageZipCount }),
+  ];
 
   return (
     <>
@@ -37,12 +42,12 @@ export function ProviderOverview({ provider, distanceKm }: ProviderOverviewProps
         </View>
         <Icon name="chevron-right" tone="muted" />
       </View>
-      <ProviderPills provider={provider}>
-        <Pill
-          icon="map"
-          label={t('providers.coverage.count', { count: provider.coverageZipCount })}
-        />
-      </ProviderPills>
+      <PillRow>
+        <ShopPills shop={provider} />
+      </PillRow>
+      <AppText variant="detail" tone="muted">
+        {coverageParts.filter(Boolean).join(' · ')}
+      </AppText>
     </>
   );
 }

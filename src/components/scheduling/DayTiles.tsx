@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { isRightToLeft } from '@/domain/common/languages';
@@ -20,9 +20,18 @@ export function DayTiles({ dates, value, onChange }: DayTilesProps): ReactNode {
   const { formatLocalDate } = useFormat();
   const scrollRef = useRef<ScrollView>(null);
   const isRtl = isRightToLeft(useLanguage());
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [tileCenter, setTileCenter] = useState(0);
 
-  function scrollToTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - 2 * layout.width), animated: false });
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, tileCenter - viewportWidth / 2),
+      animated: false,
+    });
+  }, [tileCenter, viewportWidth]);
+
+  function centerTile({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setTileCenter(layout.x + layout.width / 2);
   }
 
   return (
@@ -33,6 +42,7 @@ export function DayTiles({ dates, value, onChange }: DayTilesProps): ReactNode {
       keyboardShouldPersistTaps="handled"
       style={{ direction: 'ltr' }}
       contentContainerClassName="grow"
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
     >
       <View
         role="radiogroup"
@@ -47,7 +57,7 @@ export function DayTiles({ dates, value, onChange }: DayTilesProps): ReactNode {
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(date)}
-              onLayout={(event) => isSelected && scrollToTile(event)}
+              onLayout={(event) => isSelected && centerTile(event)}
               className={`min-w-[76px] items-center rounded-lg border px-3 py-2 ${isSelected ? 'border-accent bg-accent/12' : 'border-border bg-card'}`}
             >
               <AppText variant="detail" tone={isSelected ? 'accent' : 'muted'} isBold>

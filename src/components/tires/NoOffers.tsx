@@ -1,35 +1,43 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '@/domain/common/domain-error';
 import type { InstallPlace } from '@/domain/shops/shop';
 import type { SearchParams } from '@/domain/tires/search-params';
+import { useCallQuery } from '@/src/hooks/useCallQuery';
+import { useGoBack } from '@/src/hooks/useGoBack';
+import { describeError } from '@/src/i18n/error-messages';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { TireRequestButton } from './TireRequestButton';
 
+const UNSERVED_ZIP_CODES = ['requests.errors.noShop.zip', 'requests.errors.noShop.kind'] as const;
+
 interface NoOffersProps {
   search: SearchParams;
-  /** True where the search has offers and the filters hide them all. */
-  isFilteredOut: boolean;
-  onClearFilters: () => void;
   onPlaceChange: (installPlace: InstallPlace) => void;
 }
 
-export function NoOffers({
-  search,
-  isFilteredOut,
-  onClearFilters,
-  onPlaceChange,
-}: NoOffersProps): ReactNode {
+/** Offers a request for quotes, unless no shop would receive it. */
+export function NoOffers({ search, onPlaceChange }: NoOffersProps): ReactNode {
   const { t } = useTranslation();
-  if (isFilteredOut) {
+  const goBack = useGoBack();
+  const { zip, installPlace } = search;
+  const { error } = useCallQuery('countRecipients', {
+    category: 'tire_replacement',
+    zip,
+    installPlace,
+    targetShopId: null,
+  });
+
+  if (UNSERVED_ZIP_CODES.some((code) => hasErrorCode(error, code))) {
     return (
-      <EmptyState icon="sliders" title={t('tires.results.noMatches')}>
-        <Button label={t('tires.filters.clear')} onPress={onClearFilters} />
-        <TireRequestButton search={search} variant="secondary" />
+      <EmptyState icon="map" title={describeError(error)}>
+        <Button label={t('common.goBack')} onPress={goBack} />
       </EmptyState>
     );
   }
-  const isAtShop = search.installPlace === 'shop';
+
+  const isAtShop = installPlace === 'shop';
   return (
     <EmptyState
       icon="disc"

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { hasErrorCode } from '@/domain/common/domain-error';
 import { TINT_CLASSES, type Tone } from '@/src/constants/theme';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { describeError } from '@/src/i18n/error-messages';
@@ -16,6 +17,8 @@ const TONE_ICONS: Record<Tone, IconName> = {
   warning: 'alert-triangle',
   danger: 'alert-circle',
 };
+
+const PERMANENT_ERROR_CODES = ['common.errors.notFound', 'common.errors.inputInvalid'] as const;
 
 interface AlertProps extends PropsWithChildren {
   message: string;
@@ -58,9 +61,10 @@ export function ErrorAlert({
 }): ReactNode {
   const { t } = useTranslation();
   if (!error) return null;
+  const isPermanent = PERMANENT_ERROR_CODES.some((code) => hasErrorCode(error, code));
   return (
     <Alert tone="danger" message={describeError(error)}>
-      {onRetry && (
+      {onRetry && !isPermanent && (
         <Button
           label={t('common.retry')}
           icon="refresh-cw"

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { removeDirectionOverrides } from '@/domain/chat/direction-overrides';
+import { isolateLineParts } from '@/domain/common/format';
 import type { Language } from '@/domain/common/languages';
 import { TEXT_COLORS, type TextTone } from '@/src/constants/theme';
 import { useLanguage } from '@/src/i18n/language';
@@ -104,7 +105,7 @@ export function AppText({
       {...props}
     >
       {Children.map(children, (child) =>
-        typeof child === 'string' ? removeDirectionOverrides(child) : child,
+        typeof child === 'string' ? isolateLineParts(removeDirectionOverrides(child)) : child,
       )}
     </Text>
   );

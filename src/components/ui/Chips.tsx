@@ -49,6 +49,7 @@ export interface ChipGroupProps<Value> extends FieldProps {
   options: readonly ChipOption<Value>[];
   /** Stretches the chips to fill each row. */
   isStretched?: boolean;
+  chipClassName?: string;
 }
 
 interface ChipListProps<Value> extends ChipGroupProps<Value> {
@@ -60,6 +61,7 @@ interface ChipListProps<Value> extends ChipGroupProps<Value> {
 function ChipList<Value>({
   options,
   isStretched,
+  chipClassName = '',
   role,
   selectedValues,
   onPress,
@@ -80,7 +82,7 @@ function ChipList<Value>({
             icon={icon}
             isSelected={selectedValues.includes(value)}
             onPress={() => onPress(value)}
-            className={isStretched ? 'grow' : ''}
+            className={`${isStretched ? 'min-w-16 grow' : ''} ${chipClassName}`}
           />
         ))}
       </View>
