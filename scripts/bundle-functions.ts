@@ -1,5 +1,5 @@
 import { context } from 'esbuild';
-import { writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import rootPackage from '@/package.json';
 
@@ -9,12 +9,14 @@ interface FunctionsBundle {
 }
 
 const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions'] as const;
+const DATA_DIRECTORY = 'data';
 
 export async function bundleFunctions(
   entryPath: string,
   outputDirectory: string,
   shouldWatch: boolean = false,
 ): Promise<FunctionsBundle> {
+  await rm(path.join(outputDirectory, DATA_DIRECTORY), { recursive: true, force: true });
   const bundler = await context({
     entryPoints: [entryPath],
     outfile: path.join(outputDirectory, 'index.js'),
@@ -22,6 +24,9 @@ export async function bundleFunctions(
     platform: 'node',
     target: 'node20',
     external: [...EXTERNAL_PACKAGES],
+    // Inlined as JavaScript, the ZIP table and the borders take 35 MB more memory to load.
+    loader: { '.json': 'copy' },
+    assetNames: `${DATA_DIRECTORY}/[name]-[hash]`,
     metafile: true,
   });
   const { metafile } = await bundler.rebuild();
