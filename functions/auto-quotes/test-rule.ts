@@ -40,7 +40,7 @@ export async function testRule(
     requireDocument(getReference(db, SHOPS_PATH, shopId)),
   ]);
   const subject = parseSample(shop, input);
-  const outcome = await applyRule(context, shop, rule, subject);
+  const outcome = await applyRule(context, { shop, rule, subject });
   // The terms that were read are recorded, so an edit made during the test is still untested.
   await ruleReference.update({
     testedTerms: serializeTerms(rule),

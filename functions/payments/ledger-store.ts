@@ -6,7 +6,7 @@ import { getJobPaymentFields } from '@/domain/payments/balance';
 import { LEDGERS_PATH, type Ledger } from '@/domain/payments/ledger';
 import { listPaymentNotices } from '@/domain/payments/payment-notices';
 import type { ServerContext } from '../core/context';
-import { findDocument, getReference } from '../core/database';
+import { findDocument, findDocuments, getReference } from '../core/database';
 import { sendNotice } from '../notices/send-notice';
 import { recordTakings } from '../takings/record-takings';
 import type { LedgerUpdate } from './engine/services';
@@ -19,10 +19,11 @@ async function writeLedger(
 ): Promise<{ ledger: Ledger; notices: NoticeEvent[] }> {
   const ledgerReference = getReference(db, LEDGERS_PATH, jobId);
   const jobReference = getReference(db, JOBS_PATH, jobId);
-  const [previous, job] = await Promise.all([
-    findDocument(ledgerReference, transaction),
-    findDocument(jobReference, transaction),
-  ]);
+  const references = [ledgerReference, jobReference];
+  const [previous, job] = (await findDocuments<Ledger | Job>(references, transaction)) as [
+    Ledger | null,
+    Job | null,
+  ];
   const ledger = update(previous, job);
   if (!isDeepStrictEqual(ledger, previous)) transaction.set(ledgerReference, ledger);
   if (!job) return { ledger, notices: [] };

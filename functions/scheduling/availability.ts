@@ -32,21 +32,23 @@ export function resolveVisit(shop: Shop, { installPlace, zip, durationMin }: Slo
 }
 
 /**
- * Finds the earliest slot of each of `shops`. Each round reads the next weeks that any of them needs
+ * Finds the earliest slot for each of `searches`. Each round reads the next weeks that any of them needs
  * in one round trip. The shops share `maxReadCount` calendar reads, so a full shop can use those that
  * the others did not need. One that is unresolved when they run out gets null.
  */
 export async function findEarliestSlots(
   context: ServerContext,
-  shops: Shop[],
-  need: SlotNeed,
-  maxReadCount: number,
+  searches: { shop: Shop; need: SlotNeed }[],
+  maxReadCount: number = Infinity,
 ): Promise<(Instant | null)[]> {
   const now = context.getNow();
-  const calendars = shops.map((shop) => ({ shop, weeks: new Map<string, Reservation[]>() }));
+  const calendars = searches.map((search) => ({
+    ...search,
+    weeks: new Map<string, Reservation[]>(),
+  }));
   let remainingReadCount = maxReadCount;
   while (true) {
-    const scans = calendars.map(({ shop, weeks }) => ({
+    const scans = calendars.map(({ shop, need, weeks }) => ({
       shopId: shop.id,
       weeks,
       ...scanForEarliestSlot(shop, weeks, resolveVisit(shop, need), now),
@@ -59,15 +61,6 @@ export async function findEarliestSlots(
     const results = await readWeeks(context, reads);
     reads.forEach(({ weeks, weekId }, index) => weeks.set(weekId, results[index] ?? []));
   }
-}
-
-export async function findEarliestSlot(
-  context: ServerContext,
-  shop: Shop,
-  need: SlotNeed,
-): Promise<Instant | null> {
-  const [slotStart] = await findEarliestSlots(context, [shop], need, Infinity);
-  return slotStart ?? null;
 }
 
 /** The free-slot check. Returns what to pass to `addReservation`, or null if the slot is closed or taken. */

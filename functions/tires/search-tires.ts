@@ -77,7 +77,11 @@ export async function searchTires(
   const shops = await listStockedShops(context, await listEligibleShops(context, search), tires);
   // Each shop has cost one read for itself and one for each size.
   const calendarReadCount = shops.length * (MAX_READS_PER_SHOP - 1 - tires.length);
-  const earliestSlots = await findEarliestSlots(context, shops, need, calendarReadCount);
+  const earliestSlots = await findEarliestSlots(
+    context,
+    shops.map((shop) => ({ shop, need })),
+    calendarReadCount,
+  );
   const offers = shops.flatMap((shop, index) => {
     const terms = {
       shop: getShopSummary(shop),
