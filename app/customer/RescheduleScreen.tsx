@@ -9,8 +9,8 @@ import { callServer } from '@/src/api/call-server';
 import { refreshCall } from '@/src/api/query-client';
 import { useProfile } from '@/src/auth/useSession';
 import { SlotPicker } from '@/src/components/scheduling/SlotPicker';
+import { ActionButton } from '@/src/components/ui/ActionButton';
 import { ErrorAlert } from '@/src/components/ui/Alert';
-import { Button } from '@/src/components/ui/Button';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { showToast } from '@/src/components/ui/Toast';
 import { useAction } from '@/src/hooks/useAction';
@@ -45,19 +45,15 @@ function RescheduleForm({ job }: { job: Job }): ReactNode {
   });
 
   const footer = (
-    <>
-      <ErrorAlert error={move.error} />
-      <Button
-        label={
-          isChanged
-            ? t('booking.reschedule.submit', { time: formatSlot(slotStart) })
-            : t('booking.reschedule.choose')
-        }
-        isDisabled={!isChanged}
-        isPending={move.isPending}
-        onPress={move.run}
-      />
-    </>
+    <ActionButton
+      label={
+        isChanged
+          ? t('booking.reschedule.submit', { time: formatSlot(slotStart) })
+          : t('booking.reschedule.choose')
+      }
+      isDisabled={!isChanged}
+      action={move}
+    />
   );
   return (
     <Screen

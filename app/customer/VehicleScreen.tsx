@@ -7,6 +7,7 @@ import { callServer } from '@/src/api/call-server';
 import { addVehicle, updateVehicle } from '@/src/api/vehicles';
 import { useProfile } from '@/src/auth/useSession';
 import { ServiceHistory } from '@/src/components/receipts/ServiceHistory';
+import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Alert, ErrorAlert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
@@ -55,17 +56,7 @@ function VehicleEditor({ vehicle }: { vehicle?: Vehicle }): ReactNode {
       detail={vehicle ? undefined : t('garage.addDetail')}
       hasUnsavedChanges={form.formState.isDirty && !save.isPending}
       footer={
-        areFieldsShown && (
-          <>
-            <ErrorAlert error={save.error} />
-            <Button
-              label={t('garage.save')}
-              icon="check"
-              isPending={save.isPending}
-              onPress={save.run}
-            />
-          </>
-        )
+        areFieldsShown && <ActionButton label={t('garage.save')} icon="check" action={save} />
       }
     >
       <PlateFields control={form.control} onSubmit={lookUp.run} />

@@ -7,8 +7,7 @@ import { sendExtraQuote } from '@/src/api/extra-work';
 import { useProfile } from '@/src/auth/useSession';
 import { useJobLabels } from '@/src/components/jobs/useJobLabels';
 import { FormPhotoPicker } from '@/src/components/photos/FormPhotoPicker';
-import { ErrorAlert } from '@/src/components/ui/Alert';
-import { Button } from '@/src/components/ui/Button';
+import { ActionButton } from '@/src/components/ui/ActionButton';
 import { FormTextField } from '@/src/components/ui/FormFields';
 import { Screen } from '@/src/components/ui/Screen';
 import { showToast } from '@/src/components/ui/Toast';
@@ -49,17 +48,7 @@ export function ExtraWorkScreen({ route }: StaticScreenProps<{ jobId: string }>)
       title={t('payments.extra.offer')}
       detail={t('payments.extra.offerDetail')}
       hasUnsavedChanges={(form.formState.isDirty || photos.length > 0) && !send.isPending}
-      footer={
-        <>
-          <ErrorAlert error={send.error} />
-          <Button
-            label={t('payments.extra.send')}
-            icon="send"
-            isPending={send.isPending}
-            onPress={send.run}
-          />
-        </>
-      }
+      footer={<ActionButton label={t('payments.extra.send')} icon="send" action={send} />}
     >
       <FormTextField control={control} name="title" label={t('payments.extra.name')} />
       <FormTextField

@@ -15,7 +15,7 @@ import { getOpeningRange } from '@/domain/scheduling/opening-hours';
 import type { Shop } from '@/domain/shops/shop';
 import { callServer } from '@/src/api/call-server';
 import { TimeGrid } from '@/src/components/scheduling/TimeGrid';
-import { ErrorAlert } from '@/src/components/ui/Alert';
+import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { Field } from '@/src/components/ui/Field';
@@ -73,12 +73,7 @@ function BlockTimeForm({ shop, chosenDate }: { shop: Shop; chosenDate?: LocalDat
       {...header}
       detail={t('dispatch.block.detail')}
       hasUnsavedChanges={form.formState.dirtyFields.note === true && !save.isPending}
-      footer={
-        <>
-          <ErrorAlert error={save.error} />
-          <Button label={header.title} icon="slash" isPending={save.isPending} onPress={save.run} />
-        </>
-      }
+      footer={<ActionButton label={header.title} icon="slash" action={save} />}
     >
       <FormRadioChips
         control={control}

@@ -8,8 +8,7 @@ import { refreshCall } from '@/src/api/query-client';
 import { InviteSheet } from '@/src/components/members/InviteSheet';
 import { MemberCard } from '@/src/components/members/MemberCard';
 import { OpenInvites } from '@/src/components/members/OpenInvites';
-import { ErrorAlert } from '@/src/components/ui/Alert';
-import { Button } from '@/src/components/ui/Button';
+import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Loaded } from '@/src/components/ui/Loaded';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { useAction } from '@/src/hooks/useAction';
@@ -38,15 +37,7 @@ function MembersView({ shop }: { shop: Shop }): ReactNode {
       title={t('office.menu.Members.title')}
       detail={t('office.members.detail')}
       footer={
-        <>
-          <ErrorAlert error={createInvite.error} />
-          <Button
-            label={t('office.invites.create')}
-            icon="user-plus"
-            isPending={createInvite.isPending}
-            onPress={createInvite.run}
-          />
-        </>
+        <ActionButton label={t('office.invites.create')} icon="user-plus" action={createInvite} />
       }
     >
       <Loaded source={members}>

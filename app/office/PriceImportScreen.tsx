@@ -8,8 +8,7 @@ import { loadPriceListFile, type PriceListFile } from '@/src/api/price-list';
 import { useShopId } from '@/src/auth/useSession';
 import { ImportChoicesStep } from '@/src/components/price-list/ImportChoicesStep';
 import { ImportPreviewStep } from '@/src/components/price-list/ImportPreviewStep';
-import { ErrorAlert } from '@/src/components/ui/Alert';
-import { Button } from '@/src/components/ui/Button';
+import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { Screen } from '@/src/components/ui/Screen';
 import { useAction } from '@/src/hooks/useAction';
@@ -66,15 +65,7 @@ export function PriceImportScreen(): ReactNode {
       title={t('prices.import.title')}
       detail={t('prices.import.detail')}
       footer={
-        <>
-          <ErrorAlert error={chooseFile.error} />
-          <Button
-            label={t('prices.import.chooseFile')}
-            icon="file-plus"
-            isPending={chooseFile.isPending}
-            onPress={chooseFile.run}
-          />
-        </>
+        <ActionButton label={t('prices.import.chooseFile')} icon="file-plus" action={chooseFile} />
       }
     >
       <EmptyState

@@ -8,8 +8,8 @@ import {
 } from '@/domain/providers/service-page-form';
 import { deleteServicePage, saveServicePage } from '@/src/api/providers';
 import { useShopId } from '@/src/auth/useSession';
-import { Alert, ErrorAlert } from '@/src/components/ui/Alert';
-import { Button } from '@/src/components/ui/Button';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Alert } from '@/src/components/ui/Alert';
 import { ConfirmButton } from '@/src/components/ui/Confirm';
 import { FormTextField } from '@/src/components/ui/FormFields';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
@@ -57,13 +57,7 @@ function ServicePageEditor({ servicePage }: { servicePage?: ServicePage }): Reac
       footer={
         <>
           {hasFieldErrors && <Alert tone="danger" message={t('common.errors.inputInvalid')} />}
-          <ErrorAlert error={save.error} />
-          <Button
-            label={t('common.save')}
-            icon="check"
-            isPending={save.isPending}
-            onPress={save.run}
-          />
+          <ActionButton label={t('common.save')} icon="check" action={save} />
         </>
       }
     >

@@ -14,8 +14,8 @@ import { callServer } from '@/src/api/call-server';
 import { useShopId } from '@/src/auth/useSession';
 import { CloseShopButton } from '@/src/components/shops/CloseShopButton';
 import { ShopDetailsFields } from '@/src/components/shops/ShopDetailsFields';
-import { Alert, ErrorAlert } from '@/src/components/ui/Alert';
-import { Button } from '@/src/components/ui/Button';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Alert } from '@/src/components/ui/Alert';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { useFinishEditing } from '@/src/hooks/useFinishEditing';
 import { useLiveDocument } from '@/src/hooks/useLive';
@@ -51,13 +51,7 @@ function ShopDetailsEditor({ shop, business }: { shop: Shop; business: Business 
           {hasVerification && hasIdentityChanged(savedDetails, typedDetails) && (
             <Alert tone="warning" message={t('office.details.clearsVerification')} />
           )}
-          <ErrorAlert error={save.error} />
-          <Button
-            label={t('common.save')}
-            icon="check"
-            isPending={save.isPending}
-            onPress={save.run}
-          />
+          <ActionButton label={t('common.save')} icon="check" action={save} />
         </>
       }
     >

@@ -9,8 +9,7 @@ import { callServer } from '@/src/api/call-server';
 import { NoGatewayAlert } from '@/src/components/payments/NoGatewayAlert';
 import { TakingsReport } from '@/src/components/takings/TakingsReport';
 import { UnpaidJobs } from '@/src/components/takings/UnpaidJobs';
-import { ErrorAlert } from '@/src/components/ui/Alert';
-import { Button } from '@/src/components/ui/Button';
+import { ActionButton } from '@/src/components/ui/ActionButton';
 import { RadioChips } from '@/src/components/ui/Chips';
 import { Loaded } from '@/src/components/ui/Loaded';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
@@ -38,16 +37,12 @@ function ShopTakings({ shop }: { shop: Shop }): ReactNode {
       title={t('payments.takings.title')}
       footer={
         Boolean(days.data?.length) && (
-          <>
-            <ErrorAlert error={exportCsv.error} />
-            <Button
-              label={t('payments.takings.export')}
-              icon="download"
-              variant="secondary"
-              isPending={exportCsv.isPending}
-              onPress={exportCsv.run}
-            />
-          </>
+          <ActionButton
+            label={t('payments.takings.export')}
+            icon="download"
+            variant="secondary"
+            action={exportCsv}
+          />
         )
       }
     >

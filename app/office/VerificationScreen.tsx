@@ -10,9 +10,9 @@ import { submitPapers } from '@/src/api/verification';
 import { useProfile } from '@/src/auth/useSession';
 import { PhotoGrid } from '@/src/components/photos/PhotoGrid';
 import { FormPhotoPicker } from '@/src/components/photos/FormPhotoPicker';
-import { Alert, ErrorAlert } from '@/src/components/ui/Alert';
+import { ActionButton } from '@/src/components/ui/ActionButton';
+import { Alert } from '@/src/components/ui/Alert';
 import { AppText } from '@/src/components/ui/AppText';
-import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
 import { ConfirmButton } from '@/src/components/ui/Confirm';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
@@ -70,15 +70,7 @@ function VerificationView({
       hasUnsavedChanges={canSubmit && photos.length > 0}
       footer={
         canSubmit && (
-          <>
-            <ErrorAlert error={submit.error} />
-            <Button
-              label={t('office.verification.submit')}
-              icon="send"
-              isPending={submit.isPending}
-              onPress={submit.run}
-            />
-          </>
+          <ActionButton label={t('office.verification.submit')} icon="send" action={submit} />
         )
       }
     >

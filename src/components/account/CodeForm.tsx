@@ -5,7 +5,8 @@ import { CODE_LIFETIME_MIN } from '@/domain/account/sign-in-code';
 import { useAction } from '@/src/hooks/useAction';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 import { useFormat } from '@/src/i18n/useFormat';
-import { Alert, ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
+import { Alert } from '../ui/Alert';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormFields';
 
@@ -56,15 +57,12 @@ export function CodeForm({
         autoFocus
         onSubmitEditing={submit.run}
       />
-      <ErrorAlert error={submit.error} />
-      <Button label={submitLabel} icon="check" isPending={submit.isPending} onPress={submit.run} />
-      <ErrorAlert error={resend.error} />
-      <Button
+      <ActionButton label={submitLabel} icon="check" action={submit} />
+      <ActionButton
         label={t('account.code.resend')}
         icon="refresh-cw"
         variant="secondary"
-        isPending={resend.isPending}
-        onPress={resend.run}
+        action={resend}
       />
       <Button label={t('account.code.changeAddress')} variant="text" onPress={onChangeAddress} />
     </>

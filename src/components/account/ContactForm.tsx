@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { accountCalls } from '@/domain/account/calls';
 import type { Contact } from '@/domain/account/contact';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
-import { ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
 import { FormTextField } from '../ui/FormFields';
 
 const contactFormSchema = accountCalls.sendCode.input.pick({ contact: true });
@@ -34,13 +33,7 @@ export function ContactForm({ channel, initialText, onSubmit }: ContactFormProps
         enterKeyHint="send"
         onSubmitEditing={submit.run}
       />
-      <ErrorAlert error={submit.error} />
-      <Button
-        label={t('account.code.send')}
-        icon="arrow-right"
-        isPending={submit.isPending}
-        onPress={submit.run}
-      />
+      <ActionButton label={t('account.code.send')} icon="arrow-right" action={submit} />
     </>
   );
 }

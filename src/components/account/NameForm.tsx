@@ -5,8 +5,7 @@ import { nameSchema } from '@/domain/common/schemas';
 import { saveName } from '@/src/api/account';
 import { useProfile } from '@/src/auth/useSession';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
-import { ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
 import { FormTextField } from '../ui/FormFields';
 
 const nameFormSchema = z.object({ name: nameSchema });
@@ -36,8 +35,7 @@ export function NameForm({
         autoFocus
         onSubmitEditing={save.run}
       />
-      <ErrorAlert error={save.error} />
-      <Button label={submitLabel} icon="check" isPending={save.isPending} onPress={save.run} />
+      <ActionButton label={submitLabel} icon="check" action={save} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import type { RuleEditor } from '@/src/hooks/useRuleEditor';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 import { useLanguage } from '@/src/i18n/language';
 import { PlaceChips } from '../bookings/PlaceChips';
-import { ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormFields';
 import { Sheet } from '../ui/Sheet';
@@ -77,13 +77,7 @@ export function RuleTestSheet({ editor, shop, isOpen, onClose }: RuleTestSheetPr
             value={placeField.value}
             onChange={placeField.onChange}
           />
-          <ErrorAlert error={test.error} />
-          <Button
-            label={t('leads.test.run')}
-            icon="play"
-            isPending={test.isPending}
-            onPress={test.run}
-          />
+          <ActionButton label={t('leads.test.run')} icon="play" action={test} />
         </>
       )}
     </Sheet>

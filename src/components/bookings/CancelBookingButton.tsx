@@ -6,7 +6,7 @@ import type { Job } from '@/domain/jobs/job';
 import { isJobActive } from '@/domain/jobs/job-work';
 import { callServer } from '@/src/api/call-server';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
-import { ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormFields';
@@ -36,13 +36,7 @@ function CancelSheet({
         label={t(`booking.cancel.reasons.${audience}`)}
         multiline
       />
-      <ErrorAlert error={cancel.error} />
-      <Button
-        label={t('booking.cancel.label')}
-        variant="danger"
-        isPending={cancel.isPending}
-        onPress={cancel.run}
-      />
+      <ActionButton label={t('booking.cancel.label')} variant="danger" action={cancel} />
       <Button label={t('booking.cancel.keep')} variant="secondary" onPress={onClose} />
     </FormSheet>
   );

@@ -10,9 +10,8 @@ import { useAction } from '@/src/hooks/useAction';
 import { useLiveDocument } from '@/src/hooks/useLive';
 import { usePaymentOptions } from '@/src/hooks/usePaymentOptions';
 import { CardPaymentField } from '../payments/CardPaymentField';
-import { ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { RadioChips } from '../ui/Chips';
 import { Loaded } from '../ui/Loaded';
 import { Sheet } from '../ui/Sheet';
@@ -64,13 +63,7 @@ export function AcceptExtraWorkSheet({
               />
             )}
             {!isPaidOnDay && <CardPaymentField value={card} onChange={setCard} />}
-            <ErrorAlert error={accept.error} />
-            <Button
-              label={t('payments.extra.confirm')}
-              icon="check"
-              isPending={accept.isPending}
-              onPress={accept.run}
-            />
+            <ActionButton label={t('payments.extra.confirm')} icon="check" action={accept} />
           </>
         )}
       </Loaded>

@@ -41,7 +41,7 @@ export function useJobLabels(): JobLabels {
   function formatAnswer(key: string, value: string): string {
     if (value === '') return t('fitter.values.blank');
     if (key === 'signature' || key === 'wheelLockSignature') return t('fitter.values.signed');
-    if (key !== 'wheelLockConsent') return value;
+    if (key !== 'wheelLockConsent') return key === 'signerName' ? value : formatCode(value);
     return t(value === 'agreed' ? 'fitter.values.agreed' : 'fitter.values.declined');
   }
 

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { ContentLocator } from '@/domain/moderation/report';
 import { callServer } from '@/src/api/call-server';
 import { useAction } from '@/src/hooks/useAction';
-import { ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { showToast } from '../ui/Toast';
@@ -60,13 +59,11 @@ export function ModerationSheet({
       {step === 'block' && (
         <>
           <AppText tone="muted">{blockEffect}</AppText>
-          <ErrorAlert error={block.error} />
-          <Button
+          <ActionButton
             label={t('chat.moderation.block')}
             icon="slash"
             variant="danger"
-            isPending={block.isPending}
-            onPress={block.run}
+            action={block}
           />
         </>
       )}

@@ -4,8 +4,7 @@ import { REPORT_REASONS, reportFormSchema, type ContentLocator } from '@/domain/
 import { callServer } from '@/src/api/call-server';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 import { createId } from '@/src/services/create-id';
-import { ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
 import { FormRadioChips, FormTextField } from '../ui/FormFields';
 import { showToast } from '../ui/Toast';
 
@@ -40,13 +39,7 @@ export function ReportForm({ content, onSent }: ReportFormProps): ReactNode {
         label={t('chat.moderation.comment')}
         multiline
       />
-      <ErrorAlert error={send.error} />
-      <Button
-        label={t('chat.moderation.sendReport')}
-        icon="flag"
-        isPending={send.isPending}
-        onPress={send.run}
-      />
+      <ActionButton label={t('chat.moderation.sendReport')} icon="flag" action={send} />
     </>
   );
 }

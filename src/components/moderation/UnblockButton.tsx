@@ -3,24 +3,19 @@ import { useTranslation } from 'react-i18next';
 import type { Block } from '@/domain/moderation/block';
 import { callServer } from '@/src/api/call-server';
 import { useAction } from '@/src/hooks/useAction';
-import { ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
 
 export function UnblockButton({ block }: { block: Block }): ReactNode {
   const { t } = useTranslation();
   const { owner, target, targetName } = block;
   const unblock = useAction(() => callServer('removeBlock', { owner, target }));
   return (
-    <>
-      <ErrorAlert error={unblock.error} />
-      <Button
-        label={t('chat.moderation.unblock')}
-        accessibilityLabel={t('chat.moderation.unblockName', { name: targetName })}
-        variant="secondary"
-        size="small"
-        isPending={unblock.isPending}
-        onPress={unblock.run}
-      />
-    </>
+    <ActionButton
+      label={t('chat.moderation.unblock')}
+      accessibilityLabel={t('chat.moderation.unblockName', { name: targetName })}
+      variant="secondary"
+      size="small"
+      action={unblock}
+    />
   );
 }

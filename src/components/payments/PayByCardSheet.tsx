@@ -6,9 +6,8 @@ import type { Card } from '@/domain/payments/card';
 import { callServer } from '@/src/api/call-server';
 import { useAction } from '@/src/hooks/useAction';
 import { useFormat } from '@/src/i18n/useFormat';
-import { ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { CardPaymentField } from './CardPaymentField';
 
@@ -26,12 +25,10 @@ export function PayByCardSheet({ job, onClose }: { job: Job; onClose: () => void
     <Sheet title={t('payments.card.add')} onClose={onClose} hasUnsavedChanges={card !== null}>
       {!isChargedNow && <AppText tone="muted">{t('payments.card.holdDetail')}</AppText>}
       <CardPaymentField value={card} onChange={setCard} isChargedNow={isChargedNow} />
-      <ErrorAlert error={pay.error} />
-      <Button
+      <ActionButton
         label={t(isChargedNow ? 'payments.card.pay' : 'payments.card.hold', { amount })}
         icon="lock"
-        isPending={pay.isPending}
-        onPress={pay.run}
+        action={pay}
       />
     </Sheet>
   );

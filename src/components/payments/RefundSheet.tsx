@@ -8,9 +8,8 @@ import { callServer } from '@/src/api/call-server';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 import { useFormat } from '@/src/i18n/useFormat';
 import { createId } from '@/src/services/create-id';
-import { ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormFields';
 import { FormSheet } from '../ui/FormSheet';
 import { showToast } from '../ui/Toast';
@@ -46,13 +45,7 @@ export function RefundSheet({ job, onClose }: { job: Job; onClose: () => void })
         inputMode="decimal"
       />
       <FormTextField control={form.control} name="reason" label={t('payments.refund.reason')} />
-      <ErrorAlert error={refund.error} />
-      <Button
-        label={t('payments.refund.confirm')}
-        variant="danger"
-        isPending={refund.isPending}
-        onPress={refund.run}
-      />
+      <ActionButton label={t('payments.refund.confirm')} variant="danger" action={refund} />
     </FormSheet>
   );
 }

@@ -10,8 +10,8 @@ import { resolveColumns } from '@/domain/price-list/resolve-columns';
 import { fetchTirePrices, type PriceListFile } from '@/src/api/price-list';
 import { useShopId } from '@/src/auth/useSession';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
-import { Alert, ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
+import { Alert } from '../ui/Alert';
 import { RadioChips } from '../ui/Chips';
 import { Screen } from '../ui/Screen';
 import { ColumnMapping } from './ColumnMapping';
@@ -74,17 +74,7 @@ export function ImportChoicesStep({
       title={t('prices.import.checkTitle')}
       detail={file.name}
       onBack={onBack}
-      footer={
-        <>
-          <ErrorAlert error={preview.error} />
-          <Button
-            label={t('prices.import.preview')}
-            icon="eye"
-            isPending={preview.isPending}
-            onPress={preview.run}
-          />
-        </>
-      }
+      footer={<ActionButton label={t('prices.import.preview')} icon="eye" action={preview} />}
     >
       {file.rememberedChoices && <Alert message={t('prices.import.remembered')} />}
       {file.sheets.length > 1 && (

@@ -4,8 +4,7 @@ import type { ImportChoices } from '@/domain/price-list/import-choices';
 import type { ImportPlan } from '@/domain/price-list/import-plan';
 import { callServer } from '@/src/api/call-server';
 import { useAction } from '@/src/hooks/useAction';
-import { ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
 import { RadioChips } from '../ui/Chips';
 import { EmptyState } from '../ui/EmptyState';
 import { ListScreen } from '../ui/ListScreen';
@@ -84,16 +83,14 @@ export function ImportPreviewStep({
               fraction={progress.rowCount / totalRowCount}
             />
           )}
-          <ErrorAlert error={importRows.error} />
-          <Button
+          <ActionButton
             label={
               totalRowCount > 0
                 ? t('prices.import.submit', { count: totalRowCount })
                 : t('prices.import.finish')
             }
             icon="check"
-            isPending={importRows.isPending}
-            onPress={importRows.run}
+            action={importRows}
           />
         </>
       }

@@ -6,7 +6,7 @@ import { callServer } from '@/src/api/call-server';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 import { useFormat } from '@/src/i18n/useFormat';
 import { createId } from '@/src/services/create-id';
-import { ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
 import { Button } from '../ui/Button';
 import { ConfirmButton } from '../ui/Confirm';
 import { FormSheet } from '../ui/FormSheet';
@@ -60,8 +60,7 @@ export function PriceSheet({ price, onClose }: PriceSheetProps): ReactNode {
           onPress={() => setAreAttributesShown(true)}
         />
       )}
-      <ErrorAlert error={save.error} />
-      <Button label={t('common.save')} icon="check" isPending={save.isPending} onPress={save.run} />
+      <ActionButton label={t('common.save')} icon="check" action={save} />
       {price && (
         <ConfirmButton
           label={t('prices.delete')}

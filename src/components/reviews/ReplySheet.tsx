@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { replyFormSchema, type Review } from '@/domain/reviews/review';
 import { callServer } from '@/src/api/call-server';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
-import { ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormFields';
 import { FormSheet } from '../ui/FormSheet';
 
@@ -30,13 +29,7 @@ export function ReplySheet({
         </AppText>
       ) : null}
       <FormTextField control={form.control} name="text" label={t('reviews.replyField')} multiline />
-      <ErrorAlert error={post.error} />
-      <Button
-        label={t('reviews.postReply')}
-        icon="send"
-        isPending={post.isPending}
-        onPress={post.run}
-      />
+      <ActionButton label={t('reviews.postReply')} icon="send" action={post} />
     </FormSheet>
   );
 }

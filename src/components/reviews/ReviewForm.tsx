@@ -5,9 +5,8 @@ import type { Job } from '@/domain/jobs/job';
 import { reviewFormSchema } from '@/domain/reviews/review';
 import { callServer } from '@/src/api/call-server';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
-import { ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormFields';
 import { showToast } from '../ui/Toast';
@@ -41,13 +40,7 @@ export function ReviewForm({ job }: { job: Job }): ReactNode {
             hint={t('reviews.textHint')}
             multiline
           />
-          <ErrorAlert error={submit.error} />
-          <Button
-            label={t('reviews.submit')}
-            icon="star"
-            isPending={submit.isPending}
-            onPress={submit.run}
-          />
+          <ActionButton label={t('reviews.submit')} icon="star" action={submit} />
         </>
       )}
       {form.formState.dirtyFields.text && <UnsavedChangesGuard />}

@@ -5,8 +5,7 @@ import { milesSchema } from '@/domain/geo/miles';
 import { DEFAULT_RADIUS_MILES } from '@/domain/shops/coverage';
 import { fetchZipsWithin } from '@/src/api/shops';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
-import { ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormFields';
 
@@ -34,13 +33,11 @@ export function RadiusForm({ centerZip, onApply }: RadiusFormProps): ReactNode {
         inputMode="numeric"
         onSubmitEditing={() => apply.run()}
       />
-      <ErrorAlert error={apply.error} />
-      <Button
+      <ActionButton
         label={t('office.coverage.applyRadius')}
         icon="target"
         variant="secondary"
-        isPending={apply.isPending}
-        onPress={apply.run}
+        action={apply}
       />
     </Card>
   );

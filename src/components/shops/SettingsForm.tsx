@@ -10,7 +10,8 @@ import { updateShopSettings } from '@/src/api/shops';
 import { useFinishEditing } from '@/src/hooks/useFinishEditing';
 import { useFormAction } from '@/src/hooks/useZodForm';
 import { useFormat } from '@/src/i18n/useFormat';
-import { Alert, ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
+import { Alert } from '../ui/Alert';
 import { Button } from '../ui/Button';
 import { DetailList } from '../ui/DetailList';
 import { Screen } from '../ui/Screen';
@@ -55,10 +56,7 @@ export function SettingsForm<Input extends FieldValues, Output>({
     finishEditing();
   });
   const renderSaveButton = (label: string): ReactNode => (
-    <>
-      <ErrorAlert error={save.error} />
-      <Button label={label} icon="check" isPending={save.isPending} onPress={save.run} />
-    </>
+    <ActionButton label={label} icon="check" action={save} />
   );
 
   return (

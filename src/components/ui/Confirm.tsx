@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/src/hooks/useAction';
-import { ErrorAlert } from './Alert';
+import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Sheet } from './Sheet';
@@ -32,12 +32,10 @@ export function ConfirmSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <AppText tone="muted">{message}</AppText>
-      <ErrorAlert error={confirm.error} />
-      <Button
+      <ActionButton
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
-        isPending={confirm.isPending}
-        onPress={confirm.run}
+        action={confirm}
       />
       <Button label={t('common.goBack')} variant="secondary" onPress={onClose} />
     </Sheet>
