@@ -165,6 +165,8 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   combine('near', TIRES, ['cracked'], { tire_replacement: 3.5 }),
   combine('sentence', TIRES, ['cord'], { tire_replacement: 2.5, electrical: -2 }),
   combine('sentence', ['wheel'], ['fastener'], { wheel_service: 4 }),
+  // The key to a locking lug nut is no job for a locksmith.
+  combine('near', ['lug'], ['other_work'], { wheel_service: 3, other: -3 }),
   combine('near', ['tire'], ['warning_light'], { flat_repair: 3, wheel_service: 2.5 }),
   combine('near', ['tire'], ['two', 'four'], { tire_replacement: 0.8 }),
   combine('sentence', ['sidewall'], ['puncture', 'cracked', 'bulge'], { tire_replacement: 5 }),
@@ -234,13 +236,14 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   combine('text', ['climate'], ['overheating', 'stalling', 'rough_running'], { climate: -2.5 }),
   combine('sentence', [...NOISES, 'vibration'], ['engine', 'under_hood', 'idle'], { engine: 2.6 }),
   combine('sentence', ['squeal', 'rattle', 'clunk'], ['starting', 'accelerating'], { engine: 1.8 }),
-  combine('near', ['oil'], ['leak', 'burning_smell', 'smoke'], { engine: 4 }),
+  combine('near', ['oil'], ['leak', 'fluid_loss', 'burning_smell', 'smoke'], { engine: 4 }),
   combine('near', ['oil'], ['need'], { oil_maintenance: 2 }),
   combine('near', ['fuel'], ['leak', 'smell'], { engine: 3.5, other: 1 }),
   combine('near', ['throttle'], ['stuck'], { engine: 4 }),
   combine('near', ['leak'], ['dark'], { engine: 3, oil_maintenance: 1.5 }),
   combine('near', ['leak'], ['red'], { transmission: 4.5, steering_suspension: 1.5 }),
   combine('near', ['leak'], ['coolant_color', 'coolant', 'cooling_part'], { cooling: 4.5 }),
+  combine('near', ['coolant'], ['low'], { cooling: 2.5 }),
   combine('near', ['leak'], ['water'], { climate: 1.6, cooling: 1.2, glass_body: 1.2 }),
   combine('sentence', ['smell', 'leak', 'smoke'], ['sweet'], { cooling: 4 }),
   combine('near', ['temperature'], ['high', 'red', 'warning_light'], { cooling: 4.5 }),
@@ -262,7 +265,7 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   combine(
     'sentence',
     ['gear'],
-    ['jerking', 'grinding', 'clunk', 'stuck', 'stiff', 'hum', 'not_working'],
+    ['jerking', 'grinding', 'clunk', 'stuck', 'stiff', 'hum', 'not_working', 'power_loss'],
     { transmission: 3.2 },
   ),
   combine('near', ['transmission'], ['leak', 'soft', 'jerking', 'overheating', 'oil', ...NOISES], {
@@ -281,15 +284,18 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
     ['not_working', 'stuck', 'flashing', 'drained'],
     { electrical: 3 },
   ),
+  // Wipers are said to die in the same words as an engine.
+  combine('near', ['wiper'], ['stalling'], { electrical: 3, engine: -3 }),
   combine('sentence', ['smoke', 'burning_smell'], ['cabin', 'electrical', 'accessory'], {
     electrical: 3.5,
   }),
   combine(
     'near',
     ['window', 'glass', 'panel'],
-    ['cracked', 'chip', 'dent', 'rust', 'leak', 'bent'],
+    ['cracked', 'chip', 'dent', 'rust', 'leak', 'water', 'bent'],
     { glass_body: 3.5 },
   ),
+  combine('near', ['glass'], ['loose', 'missing'], { glass_body: 3 }),
   combine('near', ['safety_lamp'], ['cracked', 'collision'], { glass_body: 3 }),
   combine('near', ['inspection', 'official_inspection'], ['need'], { inspection: 1 }),
 ];

@@ -123,6 +123,7 @@ const CONTEXT_CONCEPTS = [
   'age',
   'severe',
   'sudden',
+  'rapid',
   'steady',
   'white',
   'blue',

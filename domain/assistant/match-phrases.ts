@@ -62,6 +62,8 @@ function extendCandidate(tokens: ResolvedToken[], prefix: Candidate): Candidate[
   for (let skipCount = 0; skipCount <= skipLimit; skipCount += 1) {
     const next = tokens[prefix.nextIndex + skipCount];
     if (next?.token.clauseIndex !== prefix.lastToken.clauseIndex) break;
+    // The last syllable of one Korean word does not begin a phrase with the next word.
+    if (prefix.keyCount === 1 && !prefix.lastToken.startsWord && next.token.startsWord) break;
     for (const key of next.keys) {
       const node = prefix.node.children?.get(key);
       if (!node) continue;

@@ -202,6 +202,7 @@ const RISK_PAIRS_BY_CATEGORY: Partial<Record<RequestCategory, readonly Combinati
       second: ['driving', 'highway'],
     },
   ],
+  flat_repair: [{ range: 'near', first: ['air_loss', 'leak', 'low'], second: ['rapid'] }],
   tire_replacement: [
     { range: 'text', first: ['cracked'], second: ['pothole', 'sidewall', 'severe'] },
   ],
