@@ -30,6 +30,7 @@ export const PRICE_LIST_OPTION_NAMES = [
   'sheet',
   'markup',
   'default-stock',
+  'default-brand',
   'default-fitting-fee',
   'decimal-separator',
   ...COLUMN_FIELDS.map(getColumnOptionName),
@@ -88,6 +89,7 @@ function parseChoices(options: PriceListOptions, sheets: Sheet[]): ImportChoices
     columns: Object.fromEntries(columns.filter(([, index]) => index !== undefined)),
     markupPercent: options.markup && Number(options.markup),
     defaultStock: options['default-stock'] && Number(options['default-stock']),
+    defaultBrand: options['default-brand'],
     defaultFittingFee: amountSchema.safeParse(fittingFee).data ?? fittingFee,
     decimalSeparator: options['decimal-separator'],
   });
@@ -111,7 +113,8 @@ function describeOpenChoice(choice: OpenChoice): string {
         unclear: 'The price column may not be dollars for one tire without fitting',
       };
       const names = choice.options.map(({ header, index }) => header || String(index + 1));
-      return `${causes[choice.cause]}: choose with --${getColumnOptionName(choice.field)} from ${formatNames(names)}`;
+      const alternative = choice.field === 'brand' ? 'pass --default-brand NAME or ' : '';
+      return `${causes[choice.cause]}: ${alternative}choose with --${getColumnOptionName(choice.field)} from ${formatNames(names)}`;
     }
   }
 }

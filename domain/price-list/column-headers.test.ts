@@ -24,14 +24,33 @@ describe('classifyHeader', () => {
     ],
     [
       'otherPrice',
-      ['Installed Price', 'Price incl. mounting', 'Set of 4', 'priceCents', 'Price (€)'],
+      [
+        'Installed Price',
+        'Price incl. mounting',
+        'Set of 4',
+        'priceCents',
+        'Price (€)',
+        'Цена за комплект',
+      ],
     ],
     ['fittingFee', ['Install Price', 'Mount & Balance', 'Fitting Cost', 'FITTINGFEE']],
     ['stock', ['Qty On Hand', 'In Stock', 'Count', 'Остаток']],
     ['loadIndex', ['Load Index', 'Load/Speed', 'loadindex']],
     [
       null,
-      ['Stock #', 'Stock No.', 'Min Qty', 'Brand Logo', 'Load Range', 'Price Date', 'Rating', ''],
+      [
+        'Stock #',
+        'Stock No.',
+        'Min Qty',
+        'Brand Logo',
+        'Load Range',
+        'Price Date',
+        'Rating',
+        'manage_stock',
+        'Vendor Name',
+        'Vehicle Make',
+        '',
+      ],
     ],
   ])('%s', (expected, headers) => {
     it.each(headers)('is the kind of "%s"', (header) => {

@@ -32,9 +32,11 @@ const HEADER_RULES: [kind: HeaderKind | null, phrases: string][] = [
   [null, 'min|minimum|max|maximum|reorder|order(?:ed)?|sold|reserved'],
   [null, '(?:stock|item|part|product|brand|mfr|mfg|manufacturer) (?:code|number|num|no)'],
   [null, '(?:rim|tread) width|(?:stock|inventory|retail|total) value'],
+  [null, '(?:supplier|vendor|store|website|warehouse) name|(?:vehicle|car) (?:make|brand|model)'],
+  [null, 'is in stock|(?:manage|low) stock'],
   [
     'otherPrice',
-    'installed|out the door|cents|set of|(?:set|pair|total|extended) price|per (?:set|pair)',
+    'installed|out the door|cents|set of|(?:set|pair|total|extended) price|per (?:set|pair)|комплект\\S*',
   ],
   [
     'otherPrice',
@@ -58,9 +60,10 @@ const HEADER_RULES: [kind: HeaderKind | null, phrases: string][] = [
   ['width', 'width|section|ancho|ширина'],
   ['aspect', 'aspect|ratio|profile|series|height|perfil|профиль|высота'],
   ['rim', 'rim|diameter|dia|wheel|rin|диаметр|радиус'],
-  ['size', '(?:t[iy]re)?sizes?|dimensions?|medida|tamano|(?:типо)?размер'],
+  ['size', '(?:t[iy]re|raw)?sizes?|dimensions?|medida|tamano|(?:типо)?размер'],
+  ['description', '(?:brand|make) (?:and )?(?:model|product|pattern)'],
   ['brand', 'brand|make|manufacturer|mfr|mfg|marca|бренд|марка|производитель'],
-  ['model', 'model|pattern|tread|product line|modelo|модель'],
+  ['model', 'model|pattern|tread|style|design|product line|modelo|модель'],
   // A yes-or-no column, such as IsWinterTire.
   [null, '(?<=^ )(?:is|has)'],
   [
@@ -86,7 +89,7 @@ export function normalizeHeader(header: string): string {
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/[#%€£₽]/g, ' $& ')
-    .replace(/[\s_.,:;()[\]/$*?&"'-]+/g, ' ')
+    .replace(/[\s_.,:;()[\]/$*?&+"'-]+/g, ' ')
     .trim();
 }
 

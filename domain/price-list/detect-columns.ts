@@ -17,6 +17,7 @@ export interface Column {
 export type ColumnMap = Partial<Record<ColumnField, number | null>>;
 
 const SAMPLE_CELL_COUNT = 300;
+const PROSE_OR_URL = /[a-z]{2}\. [A-Z]|\w: |:\/\//;
 
 export function describeColumns({ headers, rows }: Sheet): Column[] {
   return headers.map((header, index) => {
@@ -52,8 +53,20 @@ function scoreNameCell(cell: string): number {
   return isNumberCell(cell) ? 1 : 2;
 }
 
-function countWords(cell: string): number {
-  return isNumberCell(cell) ? 0 : cell.split(' ').length;
+/** The fullest product name wins, over both a short item code and a web shop's sales text. */
+function scoreDescriptionCell(cell: string): number {
+  if (isNumberCell(cell)) return 0;
+  return PROSE_OR_URL.test(cell) ? 1 : cell.split(' ').length;
+}
+
+/** Beside a brand column, "Make" and the "Model" after it name the car that the tire fits. */
+function removeVehicleColumns(columns: Column[]): Column[] {
+  const brands = columns.filter(({ kind }) => kind === 'brand');
+  const make = brands.find(({ header }) => /^make$/i.test(header));
+  if (!make || !brands.some(({ header }) => /brand/i.test(header))) return columns;
+  return columns.filter(
+    ({ index, kind }) => index !== make.index && !(kind === 'model' && index === make.index + 1),
+  );
 }
 
 /**
@@ -61,8 +74,9 @@ function countWords(cell: string): number {
  * is not so for price, fitting fee and stock.
  */
 export function detectTireColumns(columns: Column[]): ColumnMap {
+  const tireColumns = removeVehicleColumns(columns);
   const filterByKind = (...kinds: (HeaderKind | null)[]): Column[] =>
-    columns.filter(({ kind }) => kinds.includes(kind));
+    tireColumns.filter(({ kind }) => kinds.includes(kind));
 
   // A column with an unknown header counts as a description when it holds written-out sizes.
   const descriptionWithSize = findBestColumn(
@@ -70,17 +84,21 @@ export function detectTireColumns(columns: Column[]): ColumnMap {
     (cell) => !isNumberCell(cell) && findTireSize(cell) !== null,
   );
   const size = findBestColumn(filterByKind('size'), scoreSizeCell);
-  const description = findBestColumn(filterByKind('description'), countWords);
+  const description = findBestColumn(filterByKind('description'), scoreDescriptionCell);
+  const width = findBestColumn(filterByKind('width'), (cell) => /^\D*\d{3}(?!\d)/.test(cell));
+  const aspect = findBestColumn(filterByKind('aspect'), (cell) => /^\d[05](?!\d)/.test(cell));
+  const rim = findBestColumn(filterByKind('rim'), (cell) => /^\D*(?:1\d|2[0-4])(?!\d)/.test(cell));
+  const hasSizeColumns = size !== null || ![width, aspect, rim].includes(null);
 
   return {
     size,
-    width: findBestColumn(filterByKind('width'), (cell) => /^\D*\d{3}(?!\d)/.test(cell)),
-    aspect: findBestColumn(filterByKind('aspect'), (cell) => /^\d[05](?!\d)/.test(cell)),
-    rim: findBestColumn(filterByKind('rim'), (cell) => /^\D*(?:1\d|2[0-4])(?!\d)/.test(cell)),
+    width,
+    aspect,
+    rim,
     sizePrefix: findBestColumn(filterByKind('sizePrefix', 'season'), (cell) =>
       /^(?:lt|st)$/i.test(cell),
     ),
-    description: size === null ? (descriptionWithSize ?? description) : description,
+    description: hasSizeColumns ? description : (descriptionWithSize ?? description),
     brand: findBestColumn(filterByKind('brand'), scoreNameCell),
     model: findBestColumn(filterByKind('model'), scoreNameCell),
     season: findBestColumn(filterByKind('season'), (cell) => findSeason(cell) !== null),

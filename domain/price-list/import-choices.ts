@@ -21,6 +21,8 @@ export const importChoicesSchema = z
     defaultFittingFee: centsSchema,
     /** For rows that state no count. */
     defaultStock: z.number().int().min(0).max(MAX_TIRE_STOCK),
+    /** For rows that name no brand, as in a manufacturer's own list. */
+    defaultBrand: nameSchema,
     /** Settles numbers that would be skipped as ambiguous. */
     decimalSeparator: z.enum(['.', ',']),
     /** Brands to find in descriptions besides the well-known ones. */

@@ -27,6 +27,7 @@ export const importFormSchema = z
     markupPercent: allowBlank(percentSchema, null),
     defaultFittingFee: allowBlank(amountSchema, null),
     defaultStock: allowBlank(stockTextSchema, null),
+    defaultBrand: allowBlank(shape.defaultBrand.unwrap(), null),
     decimalSeparator: shape.decimalSeparator.unwrap().nullable(),
     extraBrands: allowBlank(brandListSchema, null),
   })
@@ -44,6 +45,7 @@ export function getImportFormValues(choices: ImportChoices): ImportFormValues {
     defaultFittingFee:
       choices.defaultFittingFee === undefined ? '' : formatAmountInput(choices.defaultFittingFee),
     defaultStock: String(choices.defaultStock ?? ''),
+    defaultBrand: choices.defaultBrand ?? '',
     decimalSeparator: choices.decimalSeparator ?? null,
     extraBrands: choices.extraBrands?.join(', ') ?? '',
   };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_NAME_LENGTH } from '@/domain/common/limits';
 import { centsSchema, nameSchema } from '@/domain/common/schemas';
 import { tireSizeSchema } from '@/domain/tires/tire-size';
 
@@ -18,7 +19,8 @@ export type TireSeason = (typeof TIRE_SEASONS)[number];
 export const priceListRowSchema = z.object({
   tireSize: tireSizeSchema,
   brand: nameSchema,
-  model: nameSchema,
+  /** Empty for a tire that is sold by its brand alone. */
+  model: z.string().trim().max(MAX_NAME_LENGTH),
   unitPrice: centsSchema.min(1),
   fittingFee: centsSchema.nullable(),
   stock: z.number().int().min(0).max(MAX_TIRE_STOCK),
@@ -50,6 +52,7 @@ type SkipReason =
   | 'size-prefix-missing'
   /** No brand cell, and no listed brand in the description or the section's title. */
   | 'brand-not-recognized'
+  /** No model to tell it from an earlier row of the same size and brand. */
   | 'model-not-found'
   | 'name-too-long'
   | 'price-missing'

@@ -74,10 +74,50 @@ describe('readPriceList rows', () => {
       'Tire 225/45R18W Pirelli P Zero RFT',
       { brand: 'Pirelli', model: 'P Zero RFT', speedRating: 'W', runFlat: true },
     ],
+    ['Pirelli Corsa 245/35R19 (93Y)XL', { loadIndex: '93', speedRating: 'Y' }],
     ['Hankook Dynapro RF10 265/70R17', { model: 'Dynapro RF10', runFlat: false, season: null }],
   ])('reads the description "%s"', async (description, row) => {
     expect(await readCsv(['Description,Price,Qty', `${description},90,4`])).toMatchObject({
       accepted: [{ row }],
+    });
+  });
+
+  it('reads a list with no model column', async () => {
+    expect(await readCsv(['Size,Brand,Price,Qty', '205/55R16,Acme,90,4'])).toMatchObject({
+      accepted: [{ row: { brand: 'Acme', model: '' } }],
+    });
+  });
+
+  it('skips a row that has no model to tell it from an earlier one', async () => {
+    expect(await readCsv([HEADER, '205/55R16,Acme,,90,4', '205/55R16,Acme,,120,4'])).toMatchObject({
+      skipped: [{ rowNumber: 3, reason: 'model-not-found' }],
+    });
+  });
+
+  it.each([
+    ['a model cell that repeats the brand', 'Size,Brand,Model', '205/55R16,Kumho,KUMHO Tour'],
+    ['one column for both', 'Size,Brand/Model', '205/55R16,Kumho Tour'],
+    [
+      "a list that names the tire's car",
+      'Make,Model,Size,Brand,Pattern',
+      'Ford,Focus,205/55R16,Kumho,Tour',
+    ],
+    [
+      'a web shop export',
+      'SKU,Name,Description,Brand,Width,Ratio,Rim',
+      'KU-2055516,Tour,A quiet ride. Size: 205/55R16,Kumho,205,55,16',
+    ],
+  ])('reads brand and model from %s', async (_, headers, cells) => {
+    expect(await readCsv([`${headers},Price,Qty`, `${cells},90,4`])).toMatchObject({
+      accepted: [{ row: { brand: 'Kumho', model: 'Tour' } }],
+    });
+  });
+
+  it('reads T and F in a run-flat column', async () => {
+    expect(
+      await readCsv([`${HEADER},Run Flat`, `${TIRE},120,4,T`, `${TIRE},90,4,F`]),
+    ).toMatchObject({
+      accepted: [{ row: { runFlat: true } }, { row: { runFlat: false } }],
     });
   });
 
@@ -125,7 +165,6 @@ describe('readPriceList rows', () => {
     ['size-out-of-range', '145/80R12,Acme,Tour,90,4'],
     ['brand-not-recognized', '205/55R16,,T100,90,4'],
     ['brand-not-recognized', '205/55R16,,Grand Tour,90,4'],
-    ['model-not-found', '205/55R16,Acme,,90,4'],
     ['name-too-long', `${TIRE}${'r'.repeat(80)},90,4`],
     ['price-missing', `${TIRE},,4`],
     ['price-invalid', `${TIRE},Call,4`],
@@ -295,7 +334,13 @@ describe('readPriceList brands in descriptions', () => {
 
   it('does not take the word for studded as a model', async () => {
     expect(await readCsv([LINES[0] ?? '', 'Автошина 185/70 R14 Hankook шип.,90,4'])).toMatchObject({
-      skipped: [{ reason: 'model-not-found' }],
+      accepted: [{ row: { brand: 'Hankook', model: '' } }],
+    });
+  });
+
+  it('applies the default brand only to rows that name none', async () => {
+    expect(await readCsv(LINES, { defaultBrand: 'Acme' })).toMatchObject({
+      accepted: [{ row: { brand: 'Satoya' } }, { row: { brand: 'Acme', model: 'Safari 540' } }, {}],
     });
   });
 

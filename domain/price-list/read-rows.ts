@@ -79,7 +79,8 @@ export function readRows(
     chosenSeparator: choices.decimalSeparator,
     observedSeparator: detectDecimalSeparator(priceCells),
   };
-  const findBrand = createBrandFinder(choices.extraBrands);
+  const findListedBrand = createBrandFinder(choices.extraBrands);
+  const findBrand: BrandFinder = (text) => findListedBrand(text) ?? choices.defaultBrand ?? null;
   const context = { headers: sheet.headers, columnMap, choices, numberFormat, findBrand };
   const acceptedByTireKey = new Map<string, AcceptedRow>();
   const skipped: SkippedRow[] = [];
@@ -94,8 +95,8 @@ export function readRows(
     }
     const tireKey = getTireKey(result);
     if (acceptedByTireKey.has(tireKey)) {
-      const text = `${result.tireSize} ${result.brand} ${result.model}`;
-      skipped.push({ rowNumber, reason: 'duplicate', text });
+      const text = `${result.tireSize} ${result.brand} ${result.model}`.trim();
+      skipped.push({ rowNumber, reason: result.model ? 'duplicate' : 'model-not-found', text });
     } else {
       acceptedByTireKey.set(tireKey, { rowNumber, row: result });
     }

@@ -16,7 +16,7 @@ import {
   parseSpeedRating,
   UNKNOWN_SEASON_CELL,
 } from './tire-attributes';
-import { extractModel, type BrandFinder } from './tire-names';
+import { extractModel, removeBrandPrefix, type BrandFinder } from './tire-names';
 
 /** A row's cell for each field, empty where no column supplies the field. */
 export type RowCells = Record<ColumnField, string>;
@@ -26,7 +26,7 @@ type TireNames = Pick<PriceListRow, 'brand' | 'model'>;
 type TireAttributes = Pick<PriceListRow, 'season' | 'loadIndex' | 'speedRating' | 'runFlat'>;
 type Tire = { tireSize: string } & TireNames & TireAttributes;
 
-const TRUE_CELL = /^(?:y|yes|true|1|x|✓|s[ií]|да)$/i;
+const TRUE_CELL = /^(?:y|yes|t|true|1|x|✓|s[ií]|да)$/i;
 const PREFIXED_CLASS_WORD = /\btrailer\b|\((?:lt|st)\)/i;
 const ZERO_FRACTION = /[.,]0+$/;
 
@@ -74,8 +74,8 @@ function readNames(
   const brand = cells.brand || findBrand(`${cells.description} ${cells.model} ${sectionTitle}`);
   if (!brand) return { reason: 'brand-not-recognized', text };
 
-  const model = cells.brand && cells.model ? cells.model : extractModel(text, brand);
-  if (!model) return { reason: 'model-not-found', text: text || brand };
+  const model =
+    cells.brand && cells.model ? removeBrandPrefix(cells.model, brand) : extractModel(text, brand);
   const isTooLong = Math.max(brand.length, model.length) > MAX_NAME_LENGTH;
   return isTooLong ? { reason: 'name-too-long', text: `${brand} ${model}` } : { brand, model };
 }

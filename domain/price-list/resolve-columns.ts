@@ -76,7 +76,6 @@ function listTireChoices(
   const getSample = (field: ColumnField): string[] =>
     getColumn(columns, columnMap, field)?.sample ?? [];
   const names = [...getSample('description'), ...getSample('model')];
-  const hasProductNames = getSample('description').some((cell) => /[^\d\s/]{3}/.test(cell));
 
   const isFound = {
     size:
@@ -86,11 +85,11 @@ function listTireChoices(
     brand:
       isMapped('brand') ||
       choices.columns?.brand === null ||
+      Boolean(choices.defaultBrand) ||
       // Section titles, which may name the brand, often stand in the size column.
       [...names, ...getSample('size')].some(createBrandFinder(choices.extraBrands)),
-    model: isMapped('model') || hasProductNames,
   };
-  return (['size', 'brand', 'model'] as const)
+  return (['size', 'brand'] as const)
     .filter((field) => !isFound[field])
     .map((field) => createColumnChoice(field, 'not-found', columns));
 }

@@ -28,7 +28,7 @@ const LATIN_BY_CYRILLIC: Record<string, string> = { Н: 'H', Т: 'T', Р: 'P', �
 const SPEED_RATING = `[HJ-NP-WYZ${Object.keys(LATIN_BY_CYRILLIC).join('')}]`;
 const SPEED_RATING_CELL = new RegExp(String.raw`^[\d/ (]*([A-Z]|${SPEED_RATING})R?(?=$|[ )])`, 'i');
 const SERVICE_DESCRIPTION = new RegExp(
-  String.raw`(?<=^|[ ,)])\(?(${LOAD_INDEX}) ?(${SPEED_RATING})R?\)?(?=$|[ ,(])`,
+  String.raw`(?<=^|[ ,)])\(?(${LOAD_INDEX}) ?(${SPEED_RATING})R?\)?(?=$|[ ,(]|XL\b)`,
   'i',
 );
 /** A rating with no load index is recognized only directly after the size: `225/45R18W XL`. */

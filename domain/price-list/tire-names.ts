@@ -41,6 +41,12 @@ export function createBrandFinder(extraBrands: string[] = []): BrandFinder {
   return (text) => pattern.exec(text)?.[0] ?? null;
 }
 
+/** Suppliers often repeat the brand in the model column: "Acme", "Acme Tour". */
+export function removeBrandPrefix(model: string, brand: string): string {
+  const prefix = `${brand} `;
+  return model.toLowerCase().startsWith(prefix.toLowerCase()) ? model.slice(prefix.length) : model;
+}
+
 /** Returns what a product description says besides its size, ratings and `brand`. */
 export function extractModel(description: string, brand: string): string {
   const brandPattern = buildBrandPattern([brand, brand.replace(COMPANY_SUFFIX, '')]);

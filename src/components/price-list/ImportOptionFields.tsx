@@ -40,6 +40,14 @@ export function ImportOptionFields({ control, openChoices }: ImportOptionFieldsP
       />
       <FormTextField
         control={control}
+        name="defaultBrand"
+        label={t('prices.fields.brand')}
+        hint={t('prices.import.defaultHint')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
         name="extraBrands"
         label={t('prices.import.extraBrands')}
         hint={t('prices.import.extraBrandsHint')}

@@ -23,11 +23,13 @@ export function OfferCard({ offer, onPress, isSelected }: OfferCardProps): React
       <View className="gap-1">
         <View className="flex-row gap-3">
           <View className="flex-1">
-            <AppText variant="caption" tone="accent" isBold className="uppercase">
-              {labels.brand}
-            </AppText>
+            {labels.model !== '' && (
+              <AppText variant="caption" tone="accent" isBold className="uppercase">
+                {labels.brand}
+              </AppText>
+            )}
             <AppText variant="large" isBold>
-              {labels.model}
+              {labels.model || labels.brand}
             </AppText>
           </View>
           <View className="max-w-[50%] items-end">
