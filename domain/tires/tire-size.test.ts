@@ -44,6 +44,10 @@ describe('parseTireSize', () => {
     '205/55 16"',
     '205/55 Р16',
     'R16 205/55',
+    '16" 205/55',
+    '205/R55/16',
+    '205/55 on 16s',
+    '205 slash 55 R 16',
     '205 by 55 by 16',
     '205/55 rin 16',
     '２０５／５５Ｒ１６',
@@ -70,6 +74,8 @@ describe('parseTireSize', () => {
     ['215/75C R16', '215/75R16C'],
     ['225/70R19.5', '225/70R19.5'],
     ['225/70 R19,5', '225/70R19.5'],
+    ['L/T 245/75R16', 'LT245/75R16'],
+    ['225/70R195', '225/70R19.5'],
     ['22570195', '225/70R19.5'],
   ])('keeps the tire class and rim of "%s"', (input, size) => {
     expect(parseTireSize(input)).toEqual({ size });
@@ -152,6 +158,8 @@ describe('findTireSize', () => {
   it.each([
     ['Acme Trail A/T 265/70R17 115T', '265/70R17'],
     ['Acme Sport GT 215/60R16', '215/60R16'],
+    ['Acme Sport ST 275/55R20', '275/55R20'],
+    ['Acme Hauler ST 205/75R15', 'ST205/75R15'],
     ['215/60R16 Cruiser', '215/60R16'],
     ['205/75R15 C Load', '205/75R15'],
     ['265/70R17 LTX M/S', '265/70R17'],

@@ -29,16 +29,17 @@ export interface TireSizeMatch {
   textAfter: string;
 }
 
-const SEPARATOR = String.raw`(?:[ /\\x×х*.,_|:-]{1,3}| by | over )`;
+const SEPARATOR = String.raw`(?:[ /\\x×х*.,_|:-]{1,3}| (?:by|over|on|slash) )`;
 // The Cyrillic letters are look-alikes that Russian keyboards produce for R and C.
 const CONSTRUCTION = '(?:[zvhswy] ?)?[rр]f?|[zdb]|ri[mn]|aro';
 
 const METRIC_SIZE = new RegExp(
   [
-    String.raw`(?:(?<![a-z\d/])(?<prefix>lt|st|hl|[ptр])[ -]?)?`,
-    String.raw`(?<!\d)(?<width>\d{3})(?:${SEPARATOR}|r)?`,
+    // No trailer tire has a low profile, so an ST that stands apart from one ends a model's name.
+    String.raw`(?:(?<![a-z\d/])(?<prefix>l/?t|st(?! \d{3}/[2-6])|hl|[ptр])[ -]?)?`,
+    String.raw`(?<!\d)(?<width>\d{3})(?:${SEPARATOR}|/?r)?`,
     String.raw`(?<aspect>\d{2})(?<innerSuffix>[cс](?= ?[rр]))?${SEPARATOR}?(?:(?:${CONSTRUCTION})[ /-]?)?`,
-    String.raw`(?<rim>\d{2})(?<halfInch>[.,]5|(?<=\d{7})5)?`,
+    String.raw`(?<rim>\d{2})(?<halfInch>[.,]5|(?<=\d{7}|r(?:19|22))5)?`,
     // A digit may follow only as a load index typed without its space: 225/45R1794W.
     String.raw`(?=\D|$|\d{2,3}[h-z]\b)`,
     // A lone C is no suffix in the load range "C load", nor in the Russian for "with a tube".
@@ -47,8 +48,8 @@ const METRIC_SIZE = new RegExp(
   'gi',
 );
 
-/** `R17 225/45`, the order usual in Russian. */
-const RIM_FIRST_SIZE = /(?<![a-z\d])([rр] ?\d{2}[cс]?),? (\d{3}\/\d{2})(?! ?[\d/rzр-])/gi;
+/** `R17 225/45`, the order usual in Russian, or `17" 225/45`. */
+const RIM_FIRST_SIZE = /(?<![a-z\d])([rр] ?\d{2}[cс]?|\d{2}["”]),? (\d{3}\/\d{2})(?! ?[\d/rzр-])/gi;
 
 /** Real notations that the search has no index for. */
 const UNSUPPORTED_SIZE = new RegExp(
@@ -121,7 +122,7 @@ function listSizeMatches(text: string): TireSizeMatch[] {
   const normalized = normalizeDigits(text)
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(RIM_FIRST_SIZE, '$2$1');
+    .replace(RIM_FIRST_SIZE, '$2 $1');
   const matches = [...normalized.matchAll(METRIC_SIZE)]
     .map((match) => toSizeMatch(match, readMetricMatch(match)))
     .filter(({ result }) => 'size' in result || result.problem !== 'invalid');
