@@ -24,7 +24,7 @@ const DIGIT_GROUP = new RegExp(
 );
 
 const LETTER_O_AS_ZERO = /(?<![a-z])o(?=\d)|(?<=\d)o(?![a-z])/g;
-const SEPARATOR = /^(?:[\s.()[\]/\\_*~|·•-]{0,4}| (?:dash|dot|hyphen) )$/;
+const SEPARATOR = /^(?:[\s.()[\]/\\_*~|·•-]{0,4}| {1,2}(?:dash|dot|hyphen|then) )$/;
 /** Commas join dictated words, but between written numbers they mark a list or thousands. */
 const DICTATION_SEPARATOR = /^[,、] ?$/;
 

@@ -41,6 +41,13 @@ const EMAIL_LABEL =
 const SHOPPING_CONTEXT =
   /\b(?:saw|see|found|bought|buy|got|order|look|check|cheap|price|sale|avail|online|tires?\b)[^.!?]{0,40}$|\b(?:it|them|ones?|is|are|me|us|you|\d\S*)$/;
 
+// A digit, period or underscore tells a user name from the word in "my gmail is full".
+const BARE_USER_NAME = String.raw`\b[a-z]{1,32}(?:\d|[._][a-z\d])(?:\.?\w){0,32}`;
+const USER_NAME_BESIDE_PROVIDER = new RegExp(
+  String.raw`(?<=\b(?:${MAIL_PROVIDERS})(?: is|:) )${BARE_USER_NAME}(?![\w@]|\.\w| at )|${BARE_USER_NAME}(?= on (?:${MAIL_PROVIDERS})\b)`,
+  'g',
+);
+
 interface Candidate {
   textBefore: string;
   localPart: string;
@@ -64,8 +71,7 @@ function isEmail({ textBefore, localPart, atSign, domain }: Candidate): boolean 
   );
 }
 
-/** Finds email addresses, plain or spelled out, in a normalized, lower-case text. */
-export function findEmails(text: string): TextSpan[] {
+function findAddresses(text: string): TextSpan[] {
   return [...text.matchAll(AT_SIGN)].flatMap((match) => {
     const atSign = match[0];
     const domainStart = match.index + atSign.length;
@@ -79,4 +85,13 @@ export function findEmails(text: string): TextSpan[] {
       ? { start: match.index - localPart.length, end: domainStart + domain.length }
       : [];
   });
+}
+
+/** Finds email addresses, plain or spelled out, in a normalized, lower-case text. */
+export function findEmails(text: string): TextSpan[] {
+  const userNames = [...text.matchAll(USER_NAME_BESIDE_PROVIDER)].map((match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+  return [...findAddresses(text), ...userNames];
 }

@@ -48,7 +48,7 @@ const EXIT_CODE = /^(?:011|00)/;
 const PLUS_SIGN = /(?:\+|plus) ?\(?$/;
 
 const PHONE_WORDS = [
-  String.raw`\b(?:call|text|txt|ring|dial|reach|cell|mobile|ph|tel|sms|whatsapp|wechat|zalo|viber)`,
+  String.raw`\b(?:call|text|txt|ring|dial|reach|cell|mobile|landline|ph|tel|sms|whatsapp|wechat|zalo|viber)`,
   String.raw`phone|\bmy (?:number|num|#)|tel[eé]fon\S*|ll[aá]m\S+|cel+ular\S*|m[oó]vil|appel\S+|portable`,
   String.raw`\b(?:mi|mon|meu|mio) n[uú]m[eé]ro|ligue|chiama\S*|handy\S*|meine nummer|zadzwo\S+|m[oó]j numer`,
   'điện thoại|sđt|gọi|тел|телефон|звоните|мой номер|电话|手机|微信|전화|휴대폰|연락처|رقمي|هاتفي?|جوالي?|اتصل',
@@ -59,13 +59,14 @@ const LINKING_WORDS =
 const PHONE_LABEL = new RegExp(
   String.raw`(?:${PHONE_WORDS})(?: ?(?:${LINKING_WORDS})){0,3}[\s.:#(-]*$`,
 );
-const TRAILING_PHONE_LABEL = /^ ?(?:is my (?:number|cell|mobile|phone)|으?로 (?:연락|전화))/;
+const TRAILING_PHONE_LABEL =
+  /^ ?(?:is my (?:number|cell|mobile|phone|landline)|으?로 (?:연락|전화))/;
 const REFERENCE_LABEL =
   /\b(?:part|p\/?n|sku|oem|item|serial|order|invoice|tracking|policy|claim)(?: (?:number|no|is)){0,2}[\s.:#]*$/;
 
 /** Three numbers in a phone number's groups, which may also be a list: "600, 800, 1000". */
-const NUMBER_LIST = /(?<![\d+][ .-]?)\d{3}(?:, ?| )\d{3}(?:, ?| )\d{4}(?!\d)/g;
-const ROUND_AMOUNTS = /^(?:[1-9]\d+[059](?:[, ]+|$))+$/;
+const NUMBER_LIST = /(?<![\d+][ .-]?)(?:\d{3}(?:,? then |, ?| )){2}\d{4}(?!\d)/g;
+const ROUND_AMOUNTS = /^(?:[1-9]\d+[059](?:\D+|$))+$/;
 /** No place has an area code such as 600. */
 const NON_GEOGRAPHIC_AREA_CODE = /^\d00/;
 
@@ -75,7 +76,7 @@ function resolveNumberList(match: string, textBefore: string): string {
   const isInvalid = NON_GEOGRAPHIC_AREA_CODE.test(digits) || !isValidPhoneNumber(digits, 'US');
   const isRound = ROUND_AMOUNTS.test(match);
   // Commas suggest a list and spaces a phone number, so spaces need both signs of a list.
-  const isList = match.includes(',') ? isInvalid || isRound : isInvalid && isRound;
+  const isList = /,|then/.test(match) ? isInvalid || isRound : isInvalid && isRound;
   return isList && !PHONE_LABEL.test(textBefore) ? blankText(match) : match.replace(/,/g, ' ');
 }
 
