@@ -79,8 +79,9 @@ describe('sheets', () => {
   test('every file that renders a sheet has a case', () => {
     const fileNames = ['app', 'src']
       .flatMap((root) => readdirSync(root, { recursive: true }).map((path) => join(root, path)))
-      .filter((path) => path.endsWith('.tsx') && /<Sheet\s/.test(readFileSync(path, 'utf8')))
-      .map((path) => basename(path, '.tsx'));
+      .filter((path) => path.endsWith('.tsx') && /<(Form)?Sheet\s/.test(readFileSync(path, 'utf8')))
+      .map((path) => basename(path, '.tsx'))
+      .filter((fileName) => fileName !== 'FormSheet');
     expect(Object.keys(CASE_BY_SHEET_FILE).sort()).toEqual(fileNames.sort());
   });
 

@@ -57,7 +57,7 @@ export const CASES_BY_ROUTE = {
   UnsentChanges: [[fitter, '/unsent', t('fitter.sync.allSent')]],
   CreateShop: [[fitterWithoutShop, '/connect/new', t('office.create.hint')]],
   JoinShop: [[fitterWithoutShop, '/join/K7M2-Q9XD', t('office.join.detail')]],
-  ShopDetails: [[admin, '/shop/details', shop.name]],
+  ShopDetails: [[admin, '/shop/details', t('office.details.businessIdHint')]],
   Coverage: [[admin, '/shop/coverage', 'Austin']],
   Hours: [[admin, '/shop/hours', '8:00']],
   Members: [[admin, '/shop/team', fitter.name]],

@@ -17,6 +17,9 @@ jest.mock('@/src/services/crash-reports', () => ({
   reportError: (error) => console.error(error),
 }));
 
+// React captures a stack for each element that it creates, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 8;
+
 const consoleMessages = [];
 console.error = console.warn = (...values) => consoleMessages.push(format(...values));
 
