@@ -26,3 +26,8 @@ textarea {
 html[dir='rtl'] [dir='auto']:not([class*='text-center'], [class*='r-textAlign']) {
   text-align: right;
 }
+
+/* Korean wraps between words. By default a browser breaks after any syllable. */
+html[lang='ko'] {
+  word-break: keep-all;
+}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { COLUMN_FIELDS, type ColumnField } from '@/domain/price-list/column-headers';
 import type { ResolvedColumns } from '@/domain/price-list/resolve-columns';
 import { Alert } from '../ui/Alert';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chips';
 import { Section } from '../ui/Section';
@@ -55,6 +56,11 @@ export function ColumnMapping({ resolved, onChange }: ColumnMappingProps): React
             }
             onSelect={(index) => onChange(question.field, index)}
           />
+          {question.field === 'brand' && (
+            <AppText variant="detail">
+              {t('prices.import.oneBrandHint', { section: t('prices.import.options') })}
+            </AppText>
+          )}
         </Alert>
       )}
       <View className="flex-row flex-wrap gap-2">

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PriceListRow } from '@/domain/price-list/price-list-row';
+import { getTireName } from '@/domain/tires/tire-set';
 import { useFormat } from '@/src/i18n/useFormat';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -26,7 +27,7 @@ export function PriceRow({ row, onPress, children }: PriceRowProps): ReactNode {
           </AppText>
           <AppText variant="subheading">{formatMoney(row.unitPrice)}</AppText>
         </View>
-        <AppText isBold>{`${row.brand} ${row.model}`}</AppText>
+        <AppText isBold>{getTireName(row)}</AppText>
         <AppText variant="detail" tone="muted">
           {t('prices.plusFitting', { fee: formatMoney(row.fittingFee ?? 0) })}
         </AppText>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPriceFormValues, priceFormSchema } from '@/domain/price-list/price-form';
 import type { TirePrice } from '@/domain/tires/tire-price';
+import { getTireName } from '@/domain/tires/tire-set';
 import { callServer } from '@/src/api/call-server';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 import { useFormat } from '@/src/i18n/useFormat';
@@ -65,7 +66,7 @@ export function PriceSheet({ price, onClose }: PriceSheetProps): ReactNode {
         <ConfirmButton
           label={t('prices.delete')}
           icon="trash-2"
-          title={`${price.brand} ${price.model}`}
+          title={getTireName(price)}
           message={t('prices.deleteMessage')}
           onConfirm={() =>
             callServer('deleteTirePrice', { id, tireSize: price.tireSize }).then(onClose)

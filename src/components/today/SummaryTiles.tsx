@@ -16,11 +16,12 @@ interface TileProps {
   value: string;
   detail: string;
   onPress?: () => void;
+  className: string;
 }
 
-function Tile({ icon, label, value, detail, onPress }: TileProps): ReactNode {
+function Tile({ icon, label, value, detail, onPress, className }: TileProps): ReactNode {
   return (
-    <Card onPress={onPress} tone={onPress && 'accent'} className="flex-1">
+    <Card onPress={onPress} tone={onPress && 'accent'} className={className}>
       <View className="gap-1">
         <View className="flex-row items-center gap-1.5">
           <Icon name={icon} size={14} tone="accent" />
@@ -57,6 +58,7 @@ export function SummaryTiles({ summary, nextJob, now, onOpenJob }: SummaryTilesP
     <View className="flex-row gap-3">
       <Tile
         icon="navigation"
+        className="flex-1"
         label={
           nextJob && nextJob.status !== 'booked'
             ? t(`common.jobStatus.${nextJob.status}`)
@@ -68,6 +70,8 @@ export function SummaryTiles({ summary, nextJob, now, onOpenJob }: SummaryTilesP
       />
       <Tile
         icon="dollar-sign"
+        // Sized by its content, so that an amount never wraps.
+        className="min-w-[48%] max-w-[60%]"
         label={t('fitter.today.toCollect')}
         value={formatMoney(summary.unpaidCents)}
         detail={t('fitter.today.jobCount', { count: summary.unpaidCount })}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@/domain/jobs/job';
+import { getTireName } from '@/domain/tires/tire-set';
 import { useFormat } from '@/src/i18n/useFormat';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
@@ -16,7 +17,7 @@ export function TiresSection({ job }: { job: Job }): ReactNode {
           key={`${priceId} ${tireSize}`}
           icon="disc"
           title={formatCode(`${quantity} × ${tireSize}`)}
-          detail={`${brand} ${model}`.trim()}
+          detail={getTireName({ brand, model })}
         />
       ))}
     </Section>
