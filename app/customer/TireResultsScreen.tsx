@@ -57,7 +57,7 @@ export function TireResultsScreen({
             ? t('tires.results.count', { count: matches.length })
             : t('tires.results.title')
         }
-        detail={searchSummary.join(' · ')}
+        detail={search.tireSize && searchSummary.join(' · ')}
         source={{ ...results, data: matches }}
         header={
           <>

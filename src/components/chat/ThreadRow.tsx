@@ -29,7 +29,7 @@ export function ThreadRow({ thread, side, isSelected, onPress }: ThreadRowProps)
     <Card onPress={onPress} isSelected={isSelected}>
       <View className="gap-0.5">
         <View className="flex-row items-center gap-2">
-          <AppText variant="large" isBold numberOfLines={1} className="flex-1">
+          <AppText variant="large" isBold numberOfLines={2} className="flex-1">
             {getSideName(thread, getOtherSide(side))}
           </AppText>
           <RecentTime at={thread.lastMessageAt ?? 0} />

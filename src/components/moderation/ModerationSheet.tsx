@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ContentLocator } from '@/domain/moderation/report';
+import { reportFormSchema, type ContentLocator } from '@/domain/moderation/report';
 import { callServer } from '@/src/api/call-server';
 import { useAction } from '@/src/hooks/useAction';
+import { useZodForm } from '@/src/hooks/useZodForm';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
+import { FormSheet } from '../ui/FormSheet';
 import { ListRow } from '../ui/ListRow';
-import { Sheet } from '../ui/Sheet';
 import { showToast } from '../ui/Toast';
 import { ReportForm } from './ReportForm';
 
@@ -24,6 +25,7 @@ export function ModerationSheet({
 }: ModerationSheetProps): ReactNode {
   const { t } = useTranslation();
   const [step, setStep] = useState<'menu' | 'report' | 'block'>('menu');
+  const reportForm = useZodForm(reportFormSchema, { reason: 'abuse', comment: '' });
   const block = useAction(async () => {
     await callServer('blockAuthor', { content });
     showToast(t('chat.moderation.blocked'));
@@ -37,7 +39,7 @@ export function ModerationSheet({
   };
 
   return (
-    <Sheet title={titles[step]} hasUnsavedChanges={step === 'report'} onClose={onClose}>
+    <FormSheet title={titles[step]} isDirty={reportForm.formState.isDirty} onClose={onClose}>
       {step === 'menu' && (
         <>
           <ListRow
@@ -55,7 +57,7 @@ export function ModerationSheet({
           />
         </>
       )}
-      {step === 'report' && <ReportForm content={content} onSent={onClose} />}
+      {step === 'report' && <ReportForm form={reportForm} content={content} onSent={onClose} />}
       {step === 'block' && (
         <>
           <AppText tone="muted">{blockEffect}</AppText>
@@ -67,6 +69,6 @@ export function ModerationSheet({
           />
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,22 +1,28 @@
 import { useState, type ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { REPORT_REASONS, reportFormSchema, type ContentLocator } from '@/domain/moderation/report';
+import type { z } from 'zod';
+import {
+  REPORT_REASONS,
+  type reportFormSchema,
+  type ContentLocator,
+} from '@/domain/moderation/report';
 import { callServer } from '@/src/api/call-server';
-import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+import { useFormAction } from '@/src/hooks/useZodForm';
 import { createId } from '@/src/services/create-id';
 import { ActionButton } from '../ui/ActionButton';
 import { FormRadioChips, FormTextField } from '../ui/FormFields';
 import { showToast } from '../ui/Toast';
 
 interface ReportFormProps {
+  form: UseFormReturn<z.infer<typeof reportFormSchema>>;
   content: ContentLocator;
   onSent: () => void;
 }
 
-export function ReportForm({ content, onSent }: ReportFormProps): ReactNode {
+export function ReportForm({ form, content, onSent }: ReportFormProps): ReactNode {
   const { t } = useTranslation();
   const [reportId] = useState(createId);
-  const form = useZodForm(reportFormSchema, { reason: 'abuse', comment: '' });
   const send = useFormAction(form, async (values) => {
     await callServer('reportContent', { ...values, reportId, content });
     showToast(t('chat.moderation.reported'));

@@ -12,6 +12,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Pill, PillRow } from '../ui/Pill';
+import { TitleRow } from '../ui/TitleRow';
 import { Touchable } from '../ui/Touchable';
 
 function TermRow({ icon, text }: { icon: IconName; text: string }): ReactNode {
@@ -41,20 +42,23 @@ export function QuoteCard({ quote, isCheapest, isEarliest }: QuoteCardProps): Re
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
+      <TitleRow
+        trailing={
+          <AppText variant="heading" tone="accent">
+            {price}
+          </AppText>
+        }
+      >
         <Touchable
           onPress={() => navigation.navigate('Provider', { shopId })}
-          className="min-h-11 flex-1 flex-row items-center gap-1"
+          className="min-h-11 flex-row items-center gap-1"
         >
           <AppText variant="large" isBold className="shrink">
             {shop.name}
           </AppText>
           <Icon name="chevron-right" tone="muted" />
         </Touchable>
-        <AppText variant="heading" tone="accent">
-          {price}
-        </AppText>
-      </View>
+      </TitleRow>
       <PillRow>
         {isCheapest && <Pill tone="accent" label={t('requests.quotes.lowestPrice')} />}
         {isEarliest && <Pill tone="info" label={t('requests.quotes.earliestSlot')} />}

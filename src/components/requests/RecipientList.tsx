@@ -27,7 +27,7 @@ function RecipientRow({ request, shopId }: { request: Request; shopId: string })
     <Loaded source={source} skeletonRows={1}>
       {(shop) => (
         <Card className="flex-row flex-wrap items-center py-3">
-          <View className="min-w-28 flex-1">
+          <View className="shrink grow">
             <AppText isBold>{shop.name}</AppText>
             <AppText variant="detail" tone="muted">
               {request.passedShopIds.includes(shopId)

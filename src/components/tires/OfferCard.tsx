@@ -6,6 +6,7 @@ import { ShopPills } from '../shops/ShopPills';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Pill, PillRow } from '../ui/Pill';
+import { TitleRow } from '../ui/TitleRow';
 import { TireSpecs } from './TireSpecs';
 import { useOfferLabels } from './useOfferLabels';
 
@@ -21,26 +22,27 @@ export function OfferCard({ offer, onPress, isSelected }: OfferCardProps): React
   return (
     <Card onPress={onPress} isSelected={isSelected}>
       <View className="gap-1">
-        <View className="flex-row gap-3">
-          <View className="flex-1">
-            {labels.model !== '' && (
-              <AppText variant="caption" tone="accent" isBold className="uppercase">
-                {labels.brand}
+        <TitleRow
+          trailing={
+            <>
+              <AppText variant="heading" tone="accent">
+                {formatMoney(offer.totalCents)}
               </AppText>
-            )}
-            <AppText variant="large" isBold>
-              {labels.model || labels.brand}
+              <AppText variant="caption" tone="muted">
+                {labels.quantity}
+              </AppText>
+            </>
+          }
+        >
+          {labels.model !== '' && (
+            <AppText variant="caption" tone="accent" isBold className="uppercase">
+              {labels.brand}
             </AppText>
-          </View>
-          <View className="max-w-[50%] items-end">
-            <AppText variant="heading" tone="accent">
-              {formatMoney(offer.totalCents)}
-            </AppText>
-            <AppText variant="caption" tone="muted">
-              {labels.quantity}
-            </AppText>
-          </View>
-        </View>
+          )}
+          <AppText variant="large" isBold>
+            {labels.model || labels.brand}
+          </AppText>
+        </TitleRow>
         <TireSpecs tires={offer.tires} />
       </View>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 border-t border-border pt-3">

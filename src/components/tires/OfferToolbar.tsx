@@ -16,14 +16,15 @@ export function OfferToolbar({ sort, onSortChange, ...filterProps }: OfferToolba
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const filterCount = countActiveFilters(filterProps.filters);
   return (
-    <View className="flex-row flex-wrap justify-between gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <RadioChips
         label={t('tires.results.sort')}
         isLabelHidden
         options={OFFER_SORTS.map((value) => ({ value, label: t(`tires.results.sorts.${value}`) }))}
         value={sort}
         onChange={onSortChange}
-        className="shrink"
+        isStretched
+        className="shrink grow-[2]"
       />
       <Chip
         icon="sliders"
@@ -34,6 +35,7 @@ export function OfferToolbar({ sort, onSortChange, ...filterProps }: OfferToolba
         }
         isSelected={filterCount > 0}
         onPress={() => setIsSheetOpen(true)}
+        className="grow"
       />
       {isSheetOpen && <OfferFilterSheet {...filterProps} onClose={() => setIsSheetOpen(false)} />}
     </View>

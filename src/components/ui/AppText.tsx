@@ -13,8 +13,8 @@ const BODY_VARIANTS = {
   caption: { fontSize: 12, lineHeight: 16 },
 };
 const DISPLAY_SIZES = { total: 50, title: 44, heading: 30, subheading: 22 };
-// Display sizes are already large; past this factor one long word no longer fits a phone.
-const MAX_DISPLAY_SCALE = 1.2;
+// Past these factors one long word no longer fits a phone. Each still exceeds body text at 200%.
+const MAX_DISPLAY_SCALES = { total: 1.2, title: 1.2, heading: 1.45, subheading: 1.75 };
 
 type BodyVariant = keyof typeof BODY_VARIANTS;
 type DisplayVariant = keyof typeof DISPLAY_SIZES;
@@ -100,7 +100,8 @@ export function AppText({
         { color: TEXT_COLORS[tone] },
         style,
       ]}
-      maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_SCALE : undefined}
+      maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_SCALES[variant] : undefined}
+      lineBreakStrategyIOS="hangul-word"
       {...headingProps}
       {...props}
     >

@@ -32,7 +32,7 @@ export function Chip({
       className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-md border px-3 py-2 ${isSelected ? 'border-accent bg-accent/12' : 'border-border bg-card'} ${className}`}
     >
       {shownIcon && <Icon name={shownIcon} size={16} tone={tone} />}
-      <AppText tone={tone} isBold={isSelected} className="shrink">
+      <AppText tone={tone} isBold={isSelected} className="shrink text-center">
         {label}
       </AppText>
     </Touchable>

@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { translateFieldError } from '@/src/i18n/validation-messages';
 import { CheckboxChips, RadioChips, type ChipGroupProps } from './Chips';
 import { Stepper, type StepperProps } from './Stepper';
@@ -84,7 +85,13 @@ export function FormStepper<Values extends FieldValues, Output>({
   return <Stepper value={field.value} onChange={field.onChange} {...props} />;
 }
 
-/** Places fields side by side. Give each `className="flex-1"`. */
+/** Places fields side by side, or one to a row with large text. Give each `className="flex-1"`. */
 export function FieldRow({ children }: PropsWithChildren): ReactNode {
-  return <View className="flex-row gap-3">{children}</View>;
+  const isTextLarge = useIsTextLarge();
+  const rows = isTextLarge ? Children.toArray(children) : [children];
+  return rows.map((row, index) => (
+    <View key={index} className="flex-row gap-3">
+      {row}
+    </View>
+  ));
 }

@@ -1,6 +1,7 @@
 import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { HiddenPaneContext } from './screen-context';
 import type { SheetProps } from './SheetContent';
 import { SheetPanel } from './SheetPanel';
 
@@ -46,5 +47,5 @@ export function Sheet(props: SheetProps): ReactNode {
     return () => setNestedSheet?.(null);
   }, [setNestedSheet, props]);
 
-  return setNestedSheet ? null : <SheetModal {...props} />;
+  return use(HiddenPaneContext) || setNestedSheet ? null : <SheetModal {...props} />;
 }

@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useIsWide } from '@/src/hooks/useIsWide';
+import { HiddenPaneContext } from './screen-context';
 import { SheetContent, type SheetProps } from './SheetContent';
 
 /** In a browser a sheet is a dialog, which traps focus and closes on Escape. */
 export function Sheet(props: SheetProps): ReactNode {
   const { title, onClose, hasUnsavedChanges } = props;
   const isWide = useIsWide();
+  if (use(HiddenPaneContext)) return null;
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <View className={`flex-1 items-center ${isWide ? 'justify-center' : 'justify-end'}`}>

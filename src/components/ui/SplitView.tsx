@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useIsWide } from '@/src/hooks/useIsWide';
 import { AppText } from './AppText';
 import { LogoMark } from './Logo';
-import { DetailPaneContext } from './screen-context';
+import { DetailPaneContext, HiddenPaneContext } from './screen-context';
 
 interface DetailSelection<Id> {
   /** Always null on a phone. */
@@ -52,16 +52,18 @@ export function SplitView({ detail, placeholder, children }: SplitViewProps): Re
   return (
     <View className="flex-1 flex-row bg-page">
       <View className={isWide ? 'w-[45%] min-w-[320px] max-w-md' : 'flex-1'}>{children}</View>
-      <Activity mode={isWide ? 'visible' : 'hidden'}>
-        <View className="w-px bg-border" />
-        <View className="flex-1">
-          <RetainedDetailPane
-            detail={isWide && detail}
-            placeholder={placeholder}
-            isHidden={!isWide}
-          />
-        </View>
-      </Activity>
+      <HiddenPaneContext value={!isWide}>
+        <Activity mode={isWide ? 'visible' : 'hidden'}>
+          <View className="w-px bg-border" />
+          <View className="flex-1">
+            <RetainedDetailPane
+              detail={isWide && detail}
+              placeholder={placeholder}
+              isHidden={!isWide}
+            />
+          </View>
+        </Activity>
+      </HiddenPaneContext>
     </View>
   );
 }

@@ -5,3 +5,6 @@ export const TabActionsContext = createContext<ReactNode>(null);
 
 /** True for a screen shown beside its list, which needs neither a logo nor a back button. */
 export const DetailPaneContext = createContext(false);
+
+/** True in a detail pane that a narrow window hides. A modal is not hidden with its parent. */
+export const HiddenPaneContext = createContext(false);

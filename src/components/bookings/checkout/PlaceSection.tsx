@@ -32,7 +32,7 @@ function AddressFields({ form: { control } }: Pick<CheckoutForm, 'form'>): React
           label={t('booking.checkout.street')}
           autoComplete="street-address"
           autoCapitalize="words"
-          className="flex-1"
+          className="flex-[2]"
         />
         <FormTextField
           control={control}
@@ -40,7 +40,7 @@ function AddressFields({ form: { control } }: Pick<CheckoutForm, 'form'>): React
           label={t('common.zip')}
           inputMode="numeric"
           autoComplete="postal-code"
-          className="w-[30%]"
+          className="flex-1"
         />
       </FieldRow>
       <CheckboxRow
