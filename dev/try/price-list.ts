@@ -141,11 +141,11 @@ export async function describePriceList(
   }
 
   const choices = parseChoices(options, file.sheets);
-  const result = readPriceList(file.sheets, choices);
+  const result = await readPriceList(file.sheets, choices);
   if ('accepted' in result) return describeRows(result, true);
 
   // A list that lacks only its stock can still show how every other cell is read.
-  const resultWithoutStock = readPriceList(file.sheets, { ...choices, defaultStock: 0 });
+  const resultWithoutStock = await readPriceList(file.sheets, { ...choices, defaultStock: 0 });
   if ('accepted' in resultWithoutStock) return describeRows(resultWithoutStock, false);
   throw new Error(result.openChoices.map(describeOpenChoice).join('\n'));
 }

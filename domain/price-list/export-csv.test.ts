@@ -56,7 +56,7 @@ describe('exportPriceListCsv', () => {
         async (rows) => {
           const file = await readSheets(Buffer.from(exportPriceListCsv(rows)));
           assert('sheets' in file);
-          expect(readPriceList(file.sheets)).toEqual({
+          expect(await readPriceList(file.sheets)).toEqual({
             accepted: rows.map((row, index) => ({ rowNumber: index + 2, row })),
             skipped: [],
           });

@@ -289,14 +289,14 @@ describe('readPriceList choices', () => {
       rows: [{ rowNumber: 2, cells: [...TIRE.split(','), price, '4'] }],
     }));
 
-    it('asks for the sheet', () => {
-      expect(readPriceList(sheets)).toMatchObject({
+    it('asks for the sheet', async () => {
+      expect(await readPriceList(sheets)).toMatchObject({
         openChoices: [{ kind: 'sheet', options: [{ name: 'Sheet1' }, { name: 'Sheet2' }] }],
       });
     });
 
-    it('reads the chosen sheet', () => {
-      expect(readPriceList(sheets, { sheetIndex: 1 })).toMatchObject({
+    it('reads the chosen sheet', async () => {
+      expect(await readPriceList(sheets, { sheetIndex: 1 })).toMatchObject({
         accepted: [{ row: { unitPrice: 12_000 } }],
       });
     });

@@ -13,7 +13,10 @@ export function findChosenSheet(sheets: Sheet[], sheetIndex: number | null): She
  * Reads the rows of the sheets from `readSheets`, or returns the questions that stand in the way.
  * Call it again with the answers added to `choices`; an answer can raise a further question.
  */
-export function readPriceList(sheets: Sheet[], choices: ImportChoices = {}): PriceListResult {
+export async function readPriceList(
+  sheets: Sheet[],
+  choices: ImportChoices = {},
+): Promise<PriceListResult> {
   const sheet = findChosenSheet(sheets, choices.sheetIndex ?? null);
   if (!sheet) {
     const options = sheets.map(({ name, rows }, index) => ({ index, name, rowCount: rows.length }));

@@ -30,6 +30,8 @@ interface SheetContext {
   findBrand: BrandFinder;
 }
 
+/** A long list takes seconds on a phone, whose screen would not respond without a pause. */
+const ROWS_PER_TASK = 500;
 const TOTAL_LABEL = /^(?:(?:grand |sub-?)?totals?|итого):?$/i;
 
 function getCell(cells: string[], columnIndex: number | null | undefined): string {
@@ -69,11 +71,11 @@ function readRow(
   return 'reason' in terms ? terms : { ...tire, ...terms };
 }
 
-export function readRows(
+export async function readRows(
   sheet: Sheet,
   columnMap: ColumnMap,
   choices: ImportChoices,
-): PriceListRows {
+): Promise<PriceListRows> {
   const priceCells = sheet.rows.map(({ cells }) => getCell(cells, columnMap.price));
   const numberFormat = {
     chosenSeparator: choices.decimalSeparator,
@@ -86,7 +88,8 @@ export function readRows(
   const skipped: SkippedRow[] = [];
   let sectionTitle = '';
 
-  for (const { rowNumber, cells } of sheet.rows) {
+  for (const [index, { rowNumber, cells }] of sheet.rows.entries()) {
+    if ((index + 1) % ROWS_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve, 0));
     if (isSectionTitle(cells)) sectionTitle = joinCells(cells);
     const result = readRow(cells, sectionTitle, context);
     if ('reason' in result) {

@@ -56,9 +56,10 @@ export function ImportChoicesStep({
     }
   }
   const preview = useFormAction(form, async (choices) => {
-    // Fetched first, so that the spinner is drawn before a long file blocks the thread.
-    const currentPrices = await fetchTirePrices(shopId);
-    const result = readPriceList(file.sheets, choices);
+    const [currentPrices, result] = await Promise.all([
+      fetchTirePrices(shopId),
+      readPriceList(file.sheets, choices),
+    ]);
     if ('openChoices' in result) showOpenChoice(result.openChoices[0]?.kind);
     else onPlanned(choices, planImport(currentPrices, result));
   });
