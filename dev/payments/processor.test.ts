@@ -1,5 +1,5 @@
 import { createMemoryProcessor } from '@/test/support/memory-processor';
-import { describePaymentGatewayContract } from '@/test/support/payment-gateway-contract';
+import { describePaymentGatewayContract } from '@/test/contracts/payment-gateway';
 import { getTestCardToken } from './test-cards';
 
 describePaymentGatewayContract('stand-in processor', () => {

@@ -146,7 +146,7 @@ export const CONCEPT_WEIGHTS: Partial<Record<Concept, CategoryWeights>> = {
   under_hood: { engine: 1.2, cooling: 0.5 },
 };
 
-export interface WeightedCombination extends Combination {
+interface WeightedCombination extends Combination {
   weights: CategoryWeights;
 }
 

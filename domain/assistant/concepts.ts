@@ -2,7 +2,7 @@
 import { POSITION_IDS, SYMPTOM_IDS } from './summary';
 
 /** Function words that change how neighboring concepts are read. */
-export const GRAMMAR_CONCEPTS = [
+const GRAMMAR_CONCEPTS = [
   'filler', // May appear between the words of a phrase: "the", "really".
   'ignore', // Consumes a look-alike, so that "tired" is not read as "tire".
   'contrast', // Starts a new clause: "but".

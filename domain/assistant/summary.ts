@@ -102,12 +102,12 @@ export type AnswerId<Question extends QuestionId = QuestionId> =
   (typeof QUESTION_ANSWERS)[Question][number];
 
 export const QUESTION_IDS = Object.keys(QUESTION_ANSWERS) as QuestionId[];
-export const ANSWER_IDS: AnswerId[] = [...new Set(Object.values(QUESTION_ANSWERS).flat())];
+const ANSWER_IDS: AnswerId[] = [...new Set(Object.values(QUESTION_ANSWERS).flat())];
 
 export const MAX_FOLLOW_UPS = 3;
 export const MAX_FAULT_CODES = 10;
 
-export function isAnswerTo(questionId: QuestionId, answerId: AnswerId): boolean {
+function isAnswerTo(questionId: QuestionId, answerId: AnswerId): boolean {
   const answerIds: readonly AnswerId[] = QUESTION_ANSWERS[questionId];
   return answerIds.includes(answerId);
 }
@@ -125,7 +125,7 @@ export const assistantAnswersSchema = z
 export type AssistantAnswers = z.infer<typeof assistantAnswersSchema>;
 
 /** An OBD-II diagnostic trouble code, such as P0301. */
-export const faultCodeSchema = z.string().regex(/^[PBCU][0-3][0-9A-F]{3}$/);
+const faultCodeSchema = z.string().regex(/^[PBCU][0-3][0-9A-F]{3}$/);
 
 export const assistantSummarySchema = z.object({
   category: z.enum(REQUEST_CATEGORIES),

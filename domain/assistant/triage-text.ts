@@ -8,7 +8,7 @@ import { listSymptoms } from './symptoms';
 import { findTireQuantity } from './tire-quantity';
 import { isUrgent } from './urgency';
 
-export interface Triage extends CategoryRanking {
+interface Triage extends CategoryRanking {
   /** True when driving on sounds unsafe. False means "not flagged", never "safe". */
   urgent: boolean;
   symptoms: SymptomId[];

@@ -19,7 +19,7 @@ import zh from './vocabulary/zh.json';
  * for one word and a trailing `*` matches any ending: "wont/doesnt start*". The longest phrase
  * wins, and a phrase may be listed under several concepts.
  */
-export type Vocabulary = Record<Concept, string>;
+type Vocabulary = Record<Concept, string>;
 
 export const VOCABULARIES: Record<Language, Vocabulary> = {
   ar,

@@ -5,7 +5,7 @@ import { MAX_PRICE_CENTS } from './limits';
 import { normalizeDigits } from './normalize-digits';
 
 export type AmountProblem = 'invalid' | 'ambiguous';
-export type AmountResult = { cents: number } | { problem: AmountProblem };
+type AmountResult = { cents: number } | { problem: AmountProblem };
 export type DecimalResult = { value: Decimal } | { problem: AmountProblem };
 export type DecimalSeparator = '.' | ',';
 

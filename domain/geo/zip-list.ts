@@ -7,7 +7,7 @@ export interface RejectedZip {
   problem: ZipProblem | 'range';
 }
 
-export interface ZipList {
+interface ZipList {
   zips: string[];
   rejected: RejectedZip[];
 }

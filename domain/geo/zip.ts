@@ -4,7 +4,7 @@ import { normalizeDigits } from '@/domain/common/normalize-digits';
 
 /** `four-digits` is either a typo or a ZIP whose leading zero a spreadsheet dropped. */
 export type ZipProblem = 'invalid' | 'four-digits';
-export type ZipResult = { zip: string } | { problem: ZipProblem };
+type ZipResult = { zip: string } | { problem: ZipProblem };
 
 const ZIP_WITH_OPTIONAL_PLUS_FOUR = /^(\d{5})(?: ?[+-]? ?\d{4})?$/;
 

@@ -7,7 +7,7 @@ import { parseTireSize, splitTireSize } from './tire-size';
 /** Matches every size, including LT, ST, T and C sizes. */
 export const ANY_SIZE_PATTERN = '*';
 
-export type SizePatternResult = { pattern: string } | { problem: 'invalid' };
+type SizePatternResult = { pattern: string } | { problem: 'invalid' };
 
 const WILDCARD = '*';
 const PATTERN_WITH_WILDCARDS =

@@ -2,17 +2,17 @@ import { z } from 'zod';
 
 import { normalizeDigits } from '@/domain/common/normalize-digits';
 
-export const TIRE_WIDTH_RANGE = { min: 125, max: 355 } as const;
-export const TIRE_ASPECT_RANGE = { min: 25, max: 85 } as const;
-export const TIRE_RIM_RANGE = { min: 13, max: 24 } as const;
+const TIRE_WIDTH_RANGE = { min: 125, max: 355 } as const;
+const TIRE_ASPECT_RANGE = { min: 25, max: 85 } as const;
+const TIRE_RIM_RANGE = { min: 13, max: 24 } as const;
 
 /** Widths and aspect ratios are only made in multiples of 5. */
-export const TIRE_DIMENSION_STEP = 5;
+const TIRE_DIMENSION_STEP = 5;
 
-export type TireSizeProblem = 'invalid' | 'unsupported' | 'out-of-range';
-export type TireSizeResult = { size: string } | { problem: TireSizeProblem };
+type TireSizeProblem = 'invalid' | 'unsupported' | 'out-of-range';
+type TireSizeResult = { size: string } | { problem: TireSizeProblem };
 
-export interface TireSizeParts {
+interface TireSizeParts {
   /** Light truck, special trailer or temporary spare. Empty for a passenger tire. */
   prefix: '' | 'LT' | 'ST' | 'T';
   width: number;
@@ -23,7 +23,7 @@ export interface TireSizeParts {
 }
 
 /** A size found in a text, with the normalized text on either side of it. */
-export interface TireSizeMatch {
+interface TireSizeMatch {
   result: TireSizeResult;
   textBefore: string;
   textAfter: string;
@@ -132,7 +132,7 @@ function listSizeMatches(text: string): TireSizeMatch[] {
   return unsupported ? [toSizeMatch(unsupported, { problem: 'unsupported' })] : [];
 }
 
-export function formatTireSize({ prefix, width, aspect, rim, suffix }: TireSizeParts): string {
+function formatTireSize({ prefix, width, aspect, rim, suffix }: TireSizeParts): string {
   return `${prefix}${width}/${aspect}R${rim}${suffix}`;
 }
 

@@ -9,7 +9,7 @@ export interface GeoBounds {
   west: number;
 }
 
-export interface Town extends GeoPoint {
+interface Town extends GeoPoint {
   name: string;
   zipCount: number;
 }

@@ -22,7 +22,7 @@ type LeafKeys<T> = {
 }[keyof T & string];
 
 /** Returns plain text. Escape it before it goes into HTML. */
-export type Translate = (key: LeafKeys<typeof en>, params?: TOptions) => string;
+type Translate = (key: LeafKeys<typeof en>, params?: TOptions) => string;
 
 const STRINGS: Record<Language, object> = { en, es, zh, vi, ko, ru, ar, fr, pt, de, it, pl };
 

@@ -1,18 +1,16 @@
 import { redactText } from '@/domain/common/redact-text';
+import type { ErrorReporter } from './sentry';
 
-let sentry: Promise<typeof import('./sentry') | null> = Promise.resolve(null);
+let reporter: Promise<ErrorReporter | null> = Promise.resolve(null);
 
 /** Starts Sentry if `dsn` is set. A failure to load or send is silent. */
 export function startCrashReports(dsn: string | null): void {
   if (!dsn) return;
-  sentry = import('./sentry')
-    .then((client) => {
-      client.startSentry(dsn, redactText);
-      return client;
-    })
+  reporter = import('./sentry')
+    .then(({ startSentry }) => startSentry(dsn, redactText))
     .catch(() => null);
 }
 
 export function reportError(error: unknown): void {
-  void sentry.then((client) => client?.captureException(error));
+  void reporter.then((report) => report?.(error));
 }

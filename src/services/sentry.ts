@@ -1,8 +1,8 @@
-import { init, type ErrorEvent } from '@sentry/react-native';
+import { captureException, init, type ErrorEvent } from '@sentry/react-native';
 
-export { captureException } from '@sentry/react-native';
+export type ErrorReporter = (error: unknown) => unknown;
 
-export function startSentry(dsn: string, redactText: (text: string) => string): void {
+export function startSentry(dsn: string, redactText: (text: string) => string): ErrorReporter {
   function removeContactDetails(event: ErrorEvent): ErrorEvent {
     for (const exception of event.exception?.values ?? []) {
       exception.value &&= redactText(exception.value);
@@ -17,4 +17,5 @@ export function startSentry(dsn: string, redactText: (text: string) => string): 
   }
   // Breadcrumbs record tapped labels and URLs, which can hold names and addresses.
   init({ dsn, sendDefaultPii: false, maxBreadcrumbs: 0, beforeSend: removeContactDetails });
+  return captureException;
 }

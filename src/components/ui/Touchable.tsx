@@ -4,7 +4,7 @@ import { useReducedMotion } from '@/src/hooks/useReducedMotion';
 import { playTapFeedback } from '@/src/services/haptics';
 import { getKeyboardProps } from './control-props';
 
-export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
   onPress: () => unknown;
   style?: StyleProp<ViewStyle>;
 }
