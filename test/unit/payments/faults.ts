@@ -4,21 +4,6 @@ const MAX_DELAY_TICKS = 12;
 
 export class InjectedFault extends Error {}
 
-/** A linear congruential generator, so that one seed replays one history exactly. */
-export function createRandom(seed) {
-  let state = Math.imul(seed, 2_654_435_761);
-  const nextFraction = () => {
-    state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;
-    return state / 2 ** 32;
-  };
-  const nextInteger = (limit) => Math.floor(nextFraction() * limit);
-  return {
-    nextInteger,
-    nextBoolean: (probability) => nextFraction() < probability,
-    pickItem: (items) => items[nextInteger(items.length)],
-  };
-}
-
 /** Yields a random number of microtasks, which interleaves concurrent calls. */
 export async function waitRandomTicks(random) {
   for (let count = random.nextInteger(MAX_DELAY_TICKS); count > 0; count--) await null;

@@ -1,6 +1,7 @@
 import { DomainError } from '@/domain/common/domain-error';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
-import { createRandom, InjectedFault, injectFaults } from './faults';
+import { createRandom } from '../../support/random';
+import { InjectedFault, injectFaults } from './faults';
 import { createPaymentSystem } from './payment-system';
 import { createActions } from './simulated-actions';
 
