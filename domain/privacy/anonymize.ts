@@ -11,6 +11,7 @@ export const ANONYMOUS_LEAD_FIELDS: Partial<Lead> = {
   customerFirstName: '',
   summary: '',
   transcript: '',
+  typedAnswers: [],
   photoUrls: [],
 };
 
