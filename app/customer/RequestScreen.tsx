@@ -18,7 +18,7 @@ import { Pill } from '@/src/components/ui/Pill';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import { useSeenNotices } from '@/src/hooks/useNotices';
+import { useSeenRequest } from '@/src/hooks/useNotices';
 import { useNow } from '@/src/hooks/useNow';
 
 function RequestContent({ request }: { request: Request }): ReactNode {
@@ -74,7 +74,7 @@ function RequestContent({ request }: { request: Request }): ReactNode {
 export function RequestView({ requestId }: { requestId: string }): ReactNode {
   const { t } = useTranslation();
   const request = useLiveDocument(REQUESTS_PATH, requestId);
-  useSeenNotices(({ kind, targetId }) => kind !== 'message' && targetId === requestId);
+  useSeenRequest(requestId);
   return (
     <LoadedScreen source={request} title={t('requests.title')}>
       {(data) => <RequestContent request={data} />}

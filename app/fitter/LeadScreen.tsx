@@ -18,7 +18,7 @@ import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { showToast } from '@/src/components/ui/Toast';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import { useSeenNotices } from '@/src/hooks/useNotices';
+import { useSeenRequest } from '@/src/hooks/useNotices';
 import { useQuoteEditor } from '@/src/hooks/useQuoteEditor';
 
 function LeadContent({ lead }: { lead: Lead }): ReactNode {
@@ -82,7 +82,7 @@ function LeadContent({ lead }: { lead: Lead }): ReactNode {
 export function LeadView({ requestId }: { requestId: string }): ReactNode {
   const { t } = useTranslation();
   const lead = useLiveDocument(getLeadsPath(useShopId()), requestId);
-  useSeenNotices(({ kind, targetId }) => kind !== 'message' && targetId === requestId);
+  useSeenRequest(requestId);
   return (
     <LoadedScreen source={lead} title={t('leads.title')}>
       {(data) => <LeadContent lead={data} />}

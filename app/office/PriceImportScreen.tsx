@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportChoices } from '@/domain/price-list/import-choices';
@@ -18,7 +17,6 @@ import { pickFile } from '@/src/services/pick-file';
 /** Three steps: choose a file, check its columns, then preview and import. */
 export function PriceImportScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const goBack = useGoBack();
   const shopId = useShopId();
   const [file, setFile] = useState<PriceListFile | null>(null);
@@ -41,8 +39,7 @@ export function PriceImportScreen(): ReactNode {
         layoutKey={file.layoutKey}
         choices={choices}
         onBack={() => setPlan(null)}
-        // An import carries on if the admin leaves, and must not close the screen that they went to.
-        onImported={() => navigation.isFocused() && goBack()}
+        onImported={goBack}
       />
     );
   }

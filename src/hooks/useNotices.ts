@@ -53,6 +53,12 @@ export function useSeenTarget(target: NoticeTarget, targetId?: string): void {
   useSeenNotices((notice) => isFocused && isNoticeAbout(notice, target, targetId));
 }
 
+/** Like `useSeenTarget`, for a request or its lead. Messages stay unread until their chat opens. */
+export function useSeenRequest(requestId: string): void {
+  const isFocused = useIsFocused();
+  useSeenNotices(({ kind, targetId }) => isFocused && kind !== 'message' && targetId === requestId);
+}
+
 export function useDescribeNotice(): (notice: Notice) => Notification {
   const { t } = useTranslation();
   const language = useLanguage();

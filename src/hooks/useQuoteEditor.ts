@@ -10,6 +10,7 @@ import {
 } from '@/domain/requests/quote-form';
 import { callServer } from '../api/call-server';
 import { refreshCall } from '../api/query-client';
+import { useProfile } from '../auth/useSession';
 import type { Action } from './useAction';
 import { useFormAction, useZodForm } from './useZodForm';
 
@@ -26,7 +27,7 @@ export interface QuoteEditor {
 const unsentValuesByLead = new Map<string, QuoteFormValues>();
 
 export function useQuoteEditor(lead: Lead, onSent: () => void): QuoteEditor {
-  const leadKey = `${lead.shopId} ${lead.id}`;
+  const leadKey = `${useProfile().id} ${lead.shopId} ${lead.id}`;
   const [initialValues] = useState(
     () => unsentValuesByLead.get(leadKey) ?? getQuoteFormValues(lead.quote, Date.now()),
   );
