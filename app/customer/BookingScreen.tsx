@@ -21,11 +21,11 @@ import { useFormat } from '@/src/i18n/useFormat';
 
 function Booking({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
-  const { formatCode, formatInstant, formatWorkTitle } = useFormat();
+  const { formatReference, formatInstant, formatWorkTitle } = useFormat();
   const title = formatWorkTitle(job);
   return (
     <Screen
-      eyebrow={`${formatCode(`#${job.reference}`)} · ${t(`common.jobStatus.${job.status}`)}`}
+      eyebrow={`${formatReference(job.reference)} · ${t(`common.jobStatus.${job.status}`)}`}
       title={title}
       detail={`${formatInstant(job.slotStart, 'dayTime', job.timeZone)} · ${job.shopName}`}
       footer={<ChatButton threadId={job.threadId} label={t('booking.message')} />}

@@ -21,7 +21,7 @@ import { useFormat } from '@/src/i18n/useFormat';
 
 function RescheduleForm({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
-  const { formatCode, formatInstant } = useFormat();
+  const { formatReference, formatInstant } = useFormat();
   const { role, shopId } = useProfile();
   const goBack = useGoBack();
   const [slotStart, setSlotStart] = useState(job.slotStart);
@@ -57,7 +57,7 @@ function RescheduleForm({ job }: { job: Job }): ReactNode {
   );
   return (
     <Screen
-      eyebrow={formatCode(`#${job.reference}`)}
+      eyebrow={formatReference(job.reference)}
       title={t('booking.reschedule.label')}
       detail={t('booking.reschedule.detail', { time: formatSlot(job.slotStart) })}
       footer={!refusal && footer}

@@ -4,3 +4,11 @@ export interface Loadable<T> {
   error: unknown;
   retry: () => unknown;
 }
+
+/** The `error` and `retry` of a Loadable whose data is derived from all of `sources`. */
+export function combineLoadStatus(sources: Loadable<unknown>[]): Omit<Loadable<unknown>, 'data'> {
+  return {
+    error: sources.find(({ error }) => error)?.error,
+    retry: () => sources.forEach(({ retry }) => retry()),
+  };
+}

@@ -1,7 +1,7 @@
 import type { Block } from '@/domain/moderation/block';
 import { queryShopBlocks, queryUserBlocks } from '@/domain/moderation/queries';
 import { useProfile } from '../auth/useSession';
-import type { Loadable } from './loadable';
+import { combineLoadStatus, type Loadable } from './loadable';
 import { useLiveQuery } from './useLive';
 
 /** Listens to the blocks made by the user and by their shop. */
@@ -12,10 +12,6 @@ export function useBlocks(): Loadable<Block[]> {
   if (!shopId) return userBlocks;
   return {
     data: userBlocks.data && shopBlocks.data && [...userBlocks.data, ...shopBlocks.data],
-    error: userBlocks.error ?? shopBlocks.error,
-    retry: () => {
-      userBlocks.retry();
-      shopBlocks.retry();
-    },
+    ...combineLoadStatus([userBlocks, shopBlocks]),
   };
 }

@@ -2,7 +2,7 @@ import { queryTirePriceGroups } from '@/domain/price-list/queries';
 import { queryServicePages } from '@/domain/providers/queries';
 import { listChecklistSteps, type ChecklistStep } from '@/domain/shops/checklist';
 import { useShopId } from '../auth/useSession';
-import type { Loadable } from './loadable';
+import { combineLoadStatus, type Loadable } from './loadable';
 import { useCapabilities } from './useCapabilities';
 import { useLiveQuery } from './useLive';
 import { useShop } from './useShop';
@@ -15,13 +15,7 @@ export function useChecklist(): Loadable<{ isSuspended: boolean; steps: Checklis
   const priceGroups = useLiveQuery(queryTirePriceGroups(shopId, 1));
   const servicePages = useLiveQuery({ ...queryServicePages(shopId), limit: 1 });
 
-  const failedSources = [shop, capabilities, priceGroups, servicePages].filter(
-    ({ error }) => error,
-  );
-  const status = {
-    error: failedSources[0]?.error,
-    retry: () => failedSources.forEach(({ retry }) => retry()),
-  };
+  const status = combineLoadStatus([shop, capabilities, priceGroups, servicePages]);
   if (!shop.data || !capabilities.data || !priceGroups.data || !servicePages.data)
     return { ...status, data: undefined };
 

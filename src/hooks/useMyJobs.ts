@@ -11,6 +11,7 @@ import {
 } from '@/domain/bookings/queries';
 import { queryOpenRequests } from '@/domain/requests/queries';
 import { useProfile } from '../auth/useSession';
+import { combineLoadStatus } from './loadable';
 import { useLiveQuery, type LiveList } from './useLive';
 
 /** Listens to the user's upcoming bookings, then their open requests, then their history. */
@@ -22,8 +23,7 @@ export function useMyJobs(): LiveList<MyJobsEntry> {
   const pastRequests = useLiveQuery(queryUnbookedRequests(uid));
   const sources = [bookings, requests, pastBookings, pastRequests];
   const controls = {
-    error: sources.find(({ error }) => error)?.error,
-    retry: () => sources.forEach(({ retry }) => retry()),
+    ...combineLoadStatus(sources),
     loadMore: () => sources.forEach(({ loadMore }) => loadMore?.()),
   };
   if (!bookings.data || !requests.data || !pastBookings.data || !pastRequests.data) {

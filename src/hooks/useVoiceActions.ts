@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@/domain/jobs/job';
+import { STATUS_BY_ACTION } from '@/domain/jobs/job-actions';
 import type { JobChange } from '@/domain/jobs/job-edit';
 import { createStatusChanges } from '@/domain/jobs/transitions';
 import type { VoiceAction } from '@/domain/voice/voice-dialog';
@@ -8,8 +9,6 @@ import { useQueueJobChanges, useQueueMessage } from '../offline/useOutbox';
 import { useNetwork } from '../services/network';
 import { startPhoneCall } from '../services/phone-call';
 import { useNextJobSummary } from './useNextJobSummary';
-
-const STATUS_BY_ACTION = { start: 'in_progress', pause: 'paused', complete: 'completed' } as const;
 
 /**
  * Returns a function that performs an action on `job` and resolves to the sentence that reports it.

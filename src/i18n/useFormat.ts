@@ -15,6 +15,8 @@ interface AppFormatter extends Formatter {
   formatWorkTitle: (work: Pick<Job, 'title' | 'category'>) => string;
   /** Keeps a size, plate or phone number in its own order inside Arabic text. */
   formatCode: (text: string) => string;
+  /** "#1001" */
+  formatReference: (jobReference: string) => string;
 }
 
 export function useFormat(): AppFormatter {
@@ -43,5 +45,6 @@ export function useFormat(): AppFormatter {
       months > 0 ? t('common.guarantee', { count: months }) : t('common.noGuarantee'),
     formatWorkTitle: ({ title, category }) => title || t(`shared.category.${category}`),
     formatCode: (text) => isolateLeftToRight(text, language),
+    formatReference: (jobReference) => isolateLeftToRight(`#${jobReference}`, language),
   };
 }

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { DAY_MS } from '@/domain/common/time';
 import type { Job } from '@/domain/jobs/job';
 import { reportError } from '../services/crash-reports';
+import { readStoredJson, writeStoredJson } from '../services/json-storage';
 
 const STORAGE_KEY = 'offline.jobs';
 /** Covers today and tomorrow from any hour of the day. */
@@ -29,8 +29,7 @@ const INITIAL_STATE: SavedJobsState = { jobs: undefined, error: null, isStorageF
 export const useSavedJobs = create<SavedJobsState>(() => INITIAL_STATE);
 
 export async function readSavedJobs({ uid, shopId }: JobsOwner): Promise<Job[] | undefined> {
-  const json = await AsyncStorage.getItem(STORAGE_KEY);
-  const stored = json ? (JSON.parse(json) as StoredJobs) : null;
+  const stored = await readStoredJson<StoredJobs>(STORAGE_KEY);
   return stored?.uid === uid && stored.shopId === shopId ? stored.jobs : undefined;
 }
 
@@ -46,7 +45,7 @@ export async function saveJobs(
     ...owner,
     jobs: jobs.filter((job) => job.slotStart < savedUntil || waitingJobIds.includes(job.id)),
   };
-  const isStorageFull = await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(stored)).then(
+  const isStorageFull = await writeStoredJson(STORAGE_KEY, stored).then(
     () => false,
     () => true,
   );
@@ -56,5 +55,5 @@ export async function saveJobs(
 /** The jobs hold customers' contact details, so they must not outlive a membership or a sign-in. */
 export function clearSavedJobs(): void {
   useSavedJobs.setState(INITIAL_STATE);
-  AsyncStorage.removeItem(STORAGE_KEY).catch(reportError);
+  writeStoredJson(STORAGE_KEY, null).catch(reportError);
 }

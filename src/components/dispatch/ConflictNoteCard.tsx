@@ -21,13 +21,13 @@ export function ConflictNoteCard({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatCode, formatInstant } = useFormat();
+  const { formatReference, formatInstant } = useFormat();
   const { describeChange, describeConflict } = useJobLabels();
   return (
     <Card>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <AppText variant="detail" tone="accent" isBold>
-          {formatCode(`#${note.jobReference}`)}
+          {formatReference(note.jobReference)}
         </AppText>
         <AppText variant="detail" tone="muted" className="shrink">
           {`${note.authorName} · ${formatInstant(note.at, 'dayTime', timeZone)}`}

@@ -29,7 +29,7 @@ export function DispatchJobRow({
 }: DispatchJobRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatCode, formatWorkTitle } = useFormat();
+  const { formatReference, formatWorkTitle } = useFormat();
   const { describeTimeRange } = useDispatchLabels();
   return (
     <View className="flex-row overflow-hidden rounded-lg border border-border bg-surface">
@@ -50,7 +50,7 @@ export function DispatchJobRow({
         </View>
         <PillRow>
           <JobStatusPill status={job.status} />
-          <Pill label={formatCode(`#${job.reference}`)} />
+          <Pill label={formatReference(job.reference)} />
           {job.parentJobId !== null && <Pill icon="plus" label={t('dispatch.day.extraWork')} />}
           {hasOverlap && (
             <Pill icon="alert-triangle" tone="warning" label={t('dispatch.day.overlap')} />

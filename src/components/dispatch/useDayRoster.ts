@@ -5,7 +5,7 @@ import { queryShopJobsInRange } from '@/domain/jobs/queries';
 import type { Member } from '@/domain/members/member';
 import { queryMembers } from '@/domain/members/queries';
 import { useShopId } from '@/src/auth/useSession';
-import type { Loadable } from '@/src/hooks/loadable';
+import { combineLoadStatus, type Loadable } from '@/src/hooks/loadable';
 import { useLiveQuery } from '@/src/hooks/useLive';
 
 export interface DayRoster {
@@ -21,10 +21,6 @@ export function useDayRoster(date: LocalDate, timeZone: string): Loadable<DayRos
   const members = useLiveQuery(queryMembers(shopId));
   return {
     data: jobs.data && members.data && { jobs: jobs.data, members: members.data },
-    error: jobs.error ?? members.error,
-    retry: () => {
-      jobs.retry();
-      members.retry();
-    },
+    ...combineLoadStatus([jobs, members]),
   };
 }

@@ -6,7 +6,7 @@ import type { Job } from '@/domain/jobs/job';
 import { convertToPosition } from '@/domain/positions/position';
 import { queryShopPositions } from '@/domain/positions/queries';
 import type { Shop } from '@/domain/shops/shop';
-import type { Loadable } from '@/src/hooks/loadable';
+import { combineLoadStatus, type Loadable } from '@/src/hooks/loadable';
 import { useLiveQuery } from '@/src/hooks/useLive';
 import type { FitterStatus } from './FitterStatusRow';
 import { useDayRoster } from './useDayRoster';
@@ -22,7 +22,6 @@ export function useLiveMap(shop: Shop, date: LocalDate, now: Instant): Loadable<
   const roster = useDayRoster(date, timeZone);
   const underWay = useLiveQuery(queryJobsUnderWay(shop.id));
   const live = useLiveQuery(queryShopPositions(shop.id));
-  const sources = [roster, underWay, live];
 
   function combineData(): LiveMapData | undefined {
     const positions = live.data?.map(convertToPosition);
@@ -40,9 +39,5 @@ export function useLiveMap(shop: Shop, date: LocalDate, now: Instant): Loadable<
     };
   }
 
-  return {
-    data: combineData(),
-    error: sources.find((source) => source.error)?.error,
-    retry: () => sources.forEach((source) => source.retry()),
-  };
+  return { data: combineData(), ...combineLoadStatus([roster, underWay, live]) };
 }

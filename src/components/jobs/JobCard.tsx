@@ -27,12 +27,12 @@ export function JobCard({
   children,
 }: JobCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatCode, formatInstant, formatMoney, formatWorkTitle } = useFormat();
+  const { formatCode, formatReference, formatInstant, formatMoney, formatWorkTitle } = useFormat();
   return (
     <StatusCard tone={JOB_STATUS_TONES[job.status]} onPress={onPress} isSelected={isSelected}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <AppText variant="detail" tone="accent" isBold>
-          {formatCode(`#${job.reference}`)}
+          {formatReference(job.reference)}
         </AppText>
         <JobStatusPill status={job.status} />
       </View>

@@ -20,10 +20,10 @@ interface JobLabels {
 
 export function useJobLabels(): JobLabels {
   const { t } = useTranslation();
-  const { formatCode } = useFormat();
+  const { formatCode, formatReference } = useFormat();
 
   function getReferenceLabel({ reference }: Job): string {
-    return t('fitter.job.reference', { reference: formatCode(`#${reference}`) });
+    return t('fitter.job.reference', { reference: formatReference(reference) });
   }
 
   function getTaskLabel({ id, label }: Pick<JobTask, 'id' | 'label'>): string {

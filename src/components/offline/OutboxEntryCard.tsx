@@ -52,7 +52,7 @@ function RefusalDetail({ entry, refusal }: { entry: OutboxEntry; refusal: Refusa
 
 export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
   const { t } = useTranslation();
-  const { formatCode, formatInstant } = useFormat();
+  const { formatReference, formatInstant } = useFormat();
   const { describeChange } = useJobLabels();
 
   function describeEntry(): string {
@@ -69,7 +69,7 @@ export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
         ) : (
           <Pill icon="upload-cloud" tone="warning" label={t('fitter.sync.waiting')} />
         )}
-        {entry.kind !== 'message' && <Pill label={formatCode(`#${entry.jobReference}`)} />}
+        {entry.kind !== 'message' && <Pill label={formatReference(entry.jobReference)} />}
         <Pill icon="clock" label={formatInstant(entry.at, 'dayTime')} />
       </PillRow>
       <AppText isBold selectable>

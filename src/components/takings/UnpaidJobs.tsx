@@ -16,7 +16,7 @@ import { Section } from '../ui/Section';
 export function UnpaidJobs({ shopId }: { shopId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatCode, formatLocalDate, formatMoney } = useFormat();
+  const { formatCode, formatReference, formatLocalDate, formatMoney } = useFormat();
   const unpaidJobs = useLiveQuery(queryUnpaidJobs(shopId));
   const { data: lines = [], loadMore } = unpaidJobs;
   const total = `${formatMoney(sumCents(lines))}${loadMore ? '+' : ''}`;
@@ -37,7 +37,7 @@ export function UnpaidJobs({ shopId }: { shopId: string }): ReactNode {
           key={id}
           icon="alert-circle"
           iconTone="warning"
-          title={`${formatMoney(amountCents)} · ${formatCode(`#${reference}`)}`}
+          title={`${formatMoney(amountCents)} · ${formatReference(reference)}`}
           detail={[formatLocalDate(date, 'monthDay'), formatCode(vehicleTitle), fitterName]
             .filter(Boolean)
             .join(' · ')}
