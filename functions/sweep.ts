@@ -16,7 +16,7 @@ const sweepTasks = [
   sendQueuedDeliveries,
 ];
 
-/** Runs every periodic task at once, so that a slow or failing one holds up no other. */
+/** Runs every periodic task concurrently, so that a slow or failing one blocks no other. */
 export async function runSweep(context: ServerContext): Promise<void> {
   await Promise.all(
     sweepTasks.map((task) =>

@@ -10,13 +10,13 @@ import { runScript } from './run-command';
 const APP_HOST = 'app.example.com';
 
 runScript(async () => {
-  const scratchDirectory = mkdtempSync(path.join(tmpdir(), 'lugline-prebuild-'));
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'lugline-prebuild-'));
   try {
-    await prebuildProjects(scratchDirectory, APP_HOST);
-    checkIosProject(scratchDirectory, APP_HOST);
-    await checkAndroidProject(scratchDirectory, APP_HOST);
+    await prebuildProjects(temporaryDirectory, APP_HOST);
+    checkIosProject(temporaryDirectory, APP_HOST);
+    await checkAndroidProject(temporaryDirectory, APP_HOST);
   } finally {
-    rmSync(scratchDirectory, { recursive: true });
+    rmSync(temporaryDirectory, { recursive: true });
   }
   await exportProductionApp('ios');
   await exportProductionApp('android');

@@ -6,7 +6,7 @@ import {
 } from '@/domain/notices/notice';
 import type { TabName } from './TabBar';
 
-/** The tab whose list shows the news. A kind without one stays unread until it is opened. */
+/** The tab whose list shows the target. A kind without one stays unread until it is opened. */
 export const TAB_BY_NOTICE_KIND: Partial<Record<NoticeKind, TabName>> = {
   new_lead: 'Leads',
   job_assigned: 'Today',

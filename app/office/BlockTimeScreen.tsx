@@ -51,7 +51,7 @@ function BlockTimeForm({ shop, chosenDate }: { shop: Shop; chosenDate?: LocalDat
     note: '',
   });
   const { control } = form;
-  const blocksEverything = useWatch({ control, name: 'resource' }) === 'all';
+  const blocksAllResources = useWatch({ control, name: 'resource' }) === 'all';
   const save = useFormAction(form, async (terms) => {
     await callServer('blockTime', { blockId, ...terms });
     showToast(t('dispatch.block.done'));
@@ -79,7 +79,7 @@ function BlockTimeForm({ shop, chosenDate }: { shop: Shop; chosenDate?: LocalDat
         control={control}
         name="resource"
         label={t('dispatch.block.what')}
-        hint={blocksEverything ? t('dispatch.block.bookingsStand') : undefined}
+        hint={blocksAllResources ? t('dispatch.block.bookingsStand') : undefined}
         options={resources.map((value) => ({
           value,
           label: t(`dispatch.block.resource.${value}`),

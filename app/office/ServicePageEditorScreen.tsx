@@ -45,7 +45,7 @@ function ServicePageEditor({ servicePage }: { servicePage?: ServicePage }): Reac
     showToast(t('common.saved'));
     goBack();
   });
-  // Also reported beside the button, because the field at fault may be scrolled out of view.
+  // Also reported beside the button, because the invalid field may be scrolled out of view.
   const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
 
   return (

@@ -6,7 +6,7 @@ import type { LocalPhoto } from '@/domain/photos/photo';
 import type { Shop } from '@/domain/shops/shop';
 import type { Verification } from '@/domain/verification/verification';
 import { callServer } from '@/src/api/call-server';
-import { submitPapers } from '@/src/api/verification';
+import { submitVerificationPhotos } from '@/src/api/verification';
 import { useProfile } from '@/src/auth/useSession';
 import { PhotoGrid } from '@/src/components/photos/PhotoGrid';
 import { FormPhotoPicker } from '@/src/components/photos/FormPhotoPicker';
@@ -21,7 +21,7 @@ import { useShop } from '@/src/hooks/useShop';
 import { useVerification } from '@/src/hooks/useVerification';
 import { useFormat } from '@/src/i18n/useFormat';
 
-function PendingPapers({ verification }: { verification: Verification }): ReactNode {
+function PendingSubmission({ verification }: { verification: Verification }): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
   return (
@@ -58,7 +58,7 @@ function VerificationView({
 
   const submit = useAction(async () => {
     if (photos.length === 0) throw new DomainError('office.errors.papersMissing');
-    await submitPapers(shop.id, uid, photos);
+    await submitVerificationPhotos(shop.id, uid, photos);
     setPhotos([]);
   });
 
@@ -77,7 +77,7 @@ function VerificationView({
       {shop.verified && (
         <Alert tone="success" icon="shield" message={t('office.verification.approved')} />
       )}
-      {verification?.status === 'pending' && <PendingPapers verification={verification} />}
+      {verification?.status === 'pending' && <PendingSubmission verification={verification} />}
       {verification?.status === 'refused' && (
         <Alert
           tone="danger"

@@ -12,7 +12,7 @@ import { TEST_CARDS, type TestCardName } from './test-cards';
 const HOLD_DURATION_MS = 7 * DAY_MS;
 const RENEWED_HOLD_DURATION_MS = 5 * DAY_MS;
 
-/** One line of the stand-in processor's books. */
+/** One payment record of the stand-in processor. */
 export interface ProcessorPayment {
   id: string;
   jobId: string;

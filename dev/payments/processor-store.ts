@@ -11,7 +11,7 @@ import type { ProcessorPayment } from './processor-payment';
 
 const PAYMENTS_PATH: CollectionPath<ProcessorPayment> = 'devProcessorPayments';
 
-/** Keeps the stand-in's books in the emulator, where every function worker sees them. */
+/** Stores the stand-in's payments in the emulator, where every function worker sees them. */
 export function createProcessorStore(db: Firestore): ProcessorStore {
   return {
     insertPayment: async (payment) => {
@@ -33,8 +33,8 @@ export function createProcessorStore(db: Firestore): ProcessorStore {
   };
 }
 
-/** Returns every payment in the stand-in's books, for tests to compare with the ledgers. */
-export async function readProcessorBooks(db: Firestore): Promise<ProcessorPayment[]> {
+/** Returns every payment in the stand-in's store, for tests to compare with the ledgers. */
+export async function readProcessorPayments(db: Firestore): Promise<ProcessorPayment[]> {
   const { docs } = await db.collection(PAYMENTS_PATH).get();
   return docs.map((document) => document.data() as ProcessorPayment);
 }

@@ -150,7 +150,7 @@ interface WeightedCombination extends Combination {
   weights: CategoryWeights;
 }
 
-function combine(
+function createCombination(
   range: Combination['range'],
   first: readonly Concept[],
   second: readonly Concept[],
@@ -161,68 +161,92 @@ function combine(
 
 export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   // Tires and wheels
-  combine('near', [...TIRES, 'wheel'], ['worn', 'bulge'], { tire_replacement: 4 }),
-  combine('near', TIRES, ['cracked'], { tire_replacement: 3.5 }),
-  combine('sentence', TIRES, ['cord'], { tire_replacement: 2.5, electrical: -2 }),
-  combine('sentence', ['wheel'], ['fastener'], { wheel_service: 4 }),
+  createCombination('near', [...TIRES, 'wheel'], ['worn', 'bulge'], { tire_replacement: 4 }),
+  createCombination('near', TIRES, ['cracked'], { tire_replacement: 3.5 }),
+  createCombination('sentence', TIRES, ['cord'], { tire_replacement: 2.5, electrical: -2 }),
+  createCombination('sentence', ['wheel'], ['fastener'], { wheel_service: 4 }),
   // The key to a locking lug nut is no job for a locksmith.
-  combine('near', ['lug'], ['other_work'], { wheel_service: 3, other: -3 }),
-  combine('near', ['tire'], ['warning_light'], { flat_repair: 3, wheel_service: 2.5 }),
-  combine('near', ['tire'], ['two', 'four'], { tire_replacement: 0.8 }),
-  combine('sentence', ['sidewall'], ['puncture', 'cracked', 'bulge'], { tire_replacement: 5 }),
-  combine('text', [...TIRES, 'wheel'], ['puncture'], { flat_repair: 4 }),
-  combine('near', ['tire', 'tire_pressure'], ['leak', 'low', 'soft'], { flat_repair: 3.5 }),
-  combine('sentence', [...TIRES, 'worn'], ['uneven'], {
+  createCombination('near', ['lug'], ['other_work'], { wheel_service: 3, other: -3 }),
+  createCombination('near', ['tire'], ['warning_light'], { flat_repair: 3, wheel_service: 2.5 }),
+  createCombination('near', ['tire'], ['two', 'four'], { tire_replacement: 0.8 }),
+  createCombination('sentence', ['sidewall'], ['puncture', 'cracked', 'bulge'], {
+    tire_replacement: 5,
+  }),
+  createCombination('text', [...TIRES, 'wheel'], ['puncture'], { flat_repair: 4 }),
+  createCombination('near', ['tire', 'tire_pressure'], ['leak', 'low', 'soft'], {
+    flat_repair: 3.5,
+  }),
+  createCombination('sentence', [...TIRES, 'worn'], ['uneven'], {
     wheel_service: 7,
     steering_suspension: 1.5,
   }),
-  combine('near', ['rim', 'wheel'], ['bent', 'dent', 'cracked'], {
+  createCombination('near', ['rim', 'wheel'], ['bent', 'dent', 'cracked'], {
     wheel_service: 4,
     glass_body: -2,
   }),
-  combine('text', ['vibration'], ['highway'], { wheel_service: 4, steering_suspension: 1 }),
-  combine('sentence', ['vibration'], ['steering_wheel', 'steering', 'wheel', 'tire'], {
+  createCombination('text', ['vibration'], ['highway'], {
+    wheel_service: 4,
+    steering_suspension: 1,
+  }),
+  createCombination('sentence', ['vibration'], ['steering_wheel', 'steering', 'wheel', 'tire'], {
     wheel_service: 2,
   }),
-  combine('near', ['steering_wheel'], ['bent'], { wheel_service: 4 }),
+  createCombination('near', ['steering_wheel'], ['bent'], { wheel_service: 4 }),
 
   // Brakes
-  combine('text', NOISES, ['braking'], { brakes: 4 }),
-  combine('sentence', ['vibration', 'pulling'], ['brake'], { brakes: 4 }),
-  combine('text', ['vibration', 'pulling'], ['braking'], {
+  createCombination('text', NOISES, ['braking'], { brakes: 4 }),
+  createCombination('sentence', ['vibration', 'pulling'], ['brake'], { brakes: 4 }),
+  createCombination('text', ['vibration', 'pulling'], ['braking'], {
     brakes: 6.5,
     wheel_service: -3,
   }),
-  combine('near', [...BRAKES, 'pedal'], ['soft', 'stiff', 'vibration'], { brakes: 3 }),
-  combine('near', BRAKES, [...NOISES, 'warning_light', 'stuck', 'leak', 'worn'], { brakes: 2.5 }),
-  combine('sentence', ['wheel', 'rim'], ['burning_smell', 'smoke', 'scorching'], { brakes: 5.5 }),
-  combine('near', ['wheel', 'rim', ...BRAKES], ['overheating'], { brakes: 5, cooling: -6 }),
-  combine('near', ['wheel', 'rim'], ['hot_or_cold'], { brakes: 3 }),
+  createCombination('near', [...BRAKES, 'pedal'], ['soft', 'stiff', 'vibration'], { brakes: 3 }),
+  createCombination('near', BRAKES, [...NOISES, 'warning_light', 'stuck', 'leak', 'worn'], {
+    brakes: 2.5,
+  }),
+  createCombination('sentence', ['wheel', 'rim'], ['burning_smell', 'smoke', 'scorching'], {
+    brakes: 5.5,
+  }),
+  createCombination('near', ['wheel', 'rim', ...BRAKES], ['overheating'], {
+    brakes: 5,
+    cooling: -6,
+  }),
+  createCombination('near', ['wheel', 'rim'], ['hot_or_cold'], { brakes: 3 }),
 
   // Steering and suspension
-  combine('text', NOISES, ['bumps', 'pothole'], { steering_suspension: 3.5 }),
-  combine('text', NOISES, ['turning', 'steering_wheel'], { steering_suspension: 3.5 }),
-  combine('near', ['steering', 'steering_wheel', 'turning'], ['stiff', 'loose', 'stuck'], {
-    steering_suspension: 4.5,
-  }),
-  combine('sentence', ['hum'], ['highway', 'wheel'], {
+  createCombination('text', NOISES, ['bumps', 'pothole'], { steering_suspension: 3.5 }),
+  createCombination('text', NOISES, ['turning', 'steering_wheel'], { steering_suspension: 3.5 }),
+  createCombination(
+    'near',
+    ['steering', 'steering_wheel', 'turning'],
+    ['stiff', 'loose', 'stuck'],
+    {
+      steering_suspension: 4.5,
+    },
+  ),
+  createCombination('sentence', ['hum'], ['highway', 'wheel'], {
     steering_suspension: 2.5,
     wheel_service: 1.5,
   }),
 
   // Starting and charging
-  combine('near', ['starting'], ['grinding', 'key'], { battery_starting: 2 }),
-  combine('text', ['no_start'], ['fuel', 'accelerating', 'throttle', 'rough_running'], {
+  createCombination('near', ['starting'], ['grinding', 'key'], { battery_starting: 2 }),
+  createCombination('text', ['no_start'], ['fuel', 'accelerating', 'throttle', 'rough_running'], {
     engine: 2.5,
   }),
-  combine('text', ['no_start', 'starting'], ['clicking'], { battery_starting: 2.5 }),
-  combine('text', ['no_start'], ['cranks'], { engine: 4, battery_starting: -1.5 }),
-  combine('text', ['no_start', 'drained'], ['parked'], { battery_starting: 2 }),
-  combine('near', ['battery'], ['drained', 'low', 'warning_light', 'not_working', 'rust'], {
-    battery_starting: 3,
-  }),
+  createCombination('text', ['no_start', 'starting'], ['clicking'], { battery_starting: 2.5 }),
+  createCombination('text', ['no_start'], ['cranks'], { engine: 4, battery_starting: -1.5 }),
+  createCombination('text', ['no_start', 'drained'], ['parked'], { battery_starting: 2 }),
+  createCombination(
+    'near',
+    ['battery'],
+    ['drained', 'low', 'warning_light', 'not_working', 'rust'],
+    {
+      battery_starting: 3,
+    },
+  ),
   // Lights and radio are how drivers describe the state of the battery.
-  combine(
+  createCombination(
     'text',
     ['no_start', 'slow_crank', 'dead_battery'],
     ['accessory', 'safety_lamp', 'warning_light'],
@@ -231,29 +255,42 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
 
   // Engine, fluids and exhaust
   // A stalled engine takes the power steering with it.
-  combine('text', ['stalling'], ['steering_loss', 'highway', 'driving'], { engine: 2.5 }),
+  createCombination('text', ['stalling'], ['steering_loss', 'highway', 'driving'], { engine: 2.5 }),
   // Air conditioning loads the engine, so it is often the trigger and not the fault.
-  combine('text', ['climate'], ['overheating', 'stalling', 'rough_running'], { climate: -2.5 }),
-  combine('sentence', [...NOISES, 'vibration'], ['engine', 'under_hood', 'idle'], { engine: 2.6 }),
-  combine('sentence', ['squeal', 'rattle', 'clunk'], ['starting', 'accelerating'], { engine: 1.8 }),
-  combine('near', ['oil'], ['leak', 'fluid_loss', 'burning_smell', 'smoke'], { engine: 4 }),
-  combine('near', ['oil'], ['need'], { oil_maintenance: 2 }),
-  combine('near', ['fuel'], ['leak', 'smell'], { engine: 3.5, other: 1 }),
-  combine('near', ['throttle'], ['stuck'], { engine: 4 }),
-  combine('near', ['leak'], ['dark'], { engine: 3, oil_maintenance: 1.5 }),
-  combine('near', ['leak'], ['red'], { transmission: 4.5, steering_suspension: 1.5 }),
-  combine('near', ['leak'], ['coolant_color', 'coolant', 'cooling_part'], { cooling: 4.5 }),
-  combine('near', ['coolant'], ['low'], { cooling: 2.5 }),
-  combine('near', ['leak'], ['water'], { climate: 1.6, cooling: 1.2, glass_body: 1.2 }),
-  combine('sentence', ['smell', 'leak', 'smoke'], ['sweet'], { cooling: 4 }),
-  combine('near', ['temperature'], ['high', 'red', 'warning_light'], { cooling: 4.5 }),
-  combine('near', ['smoke'], ['blue', 'dark'], { engine: 3.5 }),
-  combine('near', ['smoke'], ['white'], { engine: 2.5, cooling: 2 }),
+  createCombination('text', ['climate'], ['overheating', 'stalling', 'rough_running'], {
+    climate: -2.5,
+  }),
+  createCombination('sentence', [...NOISES, 'vibration'], ['engine', 'under_hood', 'idle'], {
+    engine: 2.6,
+  }),
+  createCombination('sentence', ['squeal', 'rattle', 'clunk'], ['starting', 'accelerating'], {
+    engine: 1.8,
+  }),
+  createCombination('near', ['oil'], ['leak', 'fluid_loss', 'burning_smell', 'smoke'], {
+    engine: 4,
+  }),
+  createCombination('near', ['oil'], ['need'], { oil_maintenance: 2 }),
+  createCombination('near', ['fuel'], ['leak', 'smell'], { engine: 3.5, other: 1 }),
+  createCombination('near', ['throttle'], ['stuck'], { engine: 4 }),
+  createCombination('near', ['leak'], ['dark'], { engine: 3, oil_maintenance: 1.5 }),
+  createCombination('near', ['leak'], ['red'], { transmission: 4.5, steering_suspension: 1.5 }),
+  createCombination('near', ['leak'], ['coolant_color', 'coolant', 'cooling_part'], {
+    cooling: 4.5,
+  }),
+  createCombination('near', ['coolant'], ['low'], { cooling: 2.5 }),
+  createCombination('near', ['leak'], ['water'], { climate: 1.6, cooling: 1.2, glass_body: 1.2 }),
+  createCombination('sentence', ['smell', 'leak', 'smoke'], ['sweet'], { cooling: 4 }),
+  createCombination('near', ['temperature'], ['high', 'red', 'warning_light'], { cooling: 4.5 }),
+  createCombination('near', ['smoke'], ['blue', 'dark'], { engine: 3.5 }),
+  createCombination('near', ['smoke'], ['white'], { engine: 2.5, cooling: 2 }),
   // Smoke leaves through the exhaust, but its cause is in the engine.
-  combine('sentence', ['smoke'], ['tailpipe'], { engine: 1, exhaust: -1.5 }),
-  combine('sentence', ['rattle', 'loud', 'loose'], ['underneath'], { exhaust: 4.5, engine: -1 }),
-  combine('sentence', ['loud'], ['accelerating', 'throttle'], { exhaust: 1.5 }),
-  combine(
+  createCombination('sentence', ['smoke'], ['tailpipe'], { engine: 1, exhaust: -1.5 }),
+  createCombination('sentence', ['rattle', 'loud', 'loose'], ['underneath'], {
+    exhaust: 4.5,
+    engine: -1,
+  }),
+  createCombination('sentence', ['loud'], ['accelerating', 'throttle'], { exhaust: 1.5 }),
+  createCombination(
     'near',
     ['tailpipe', 'exhaust'],
     [...NOISES, 'leak', 'rust', 'loose', 'cracked', 'smell', 'puncture'],
@@ -261,41 +298,46 @@ export const COMBINATION_WEIGHTS: readonly WeightedCombination[] = [
   ),
 
   // Transmission
-  combine('text', ['transmission'], ['vibration', 'hum', 'jerking'], { transmission: 2 }),
-  combine(
+  createCombination('text', ['transmission'], ['vibration', 'hum', 'jerking'], { transmission: 2 }),
+  createCombination(
     'sentence',
     ['gear'],
     ['jerking', 'grinding', 'clunk', 'stuck', 'stiff', 'hum', 'not_working', 'power_loss'],
     { transmission: 3.2 },
   ),
-  combine('near', ['transmission'], ['leak', 'soft', 'jerking', 'overheating', 'oil', ...NOISES], {
-    transmission: 3,
-  }),
+  createCombination(
+    'near',
+    ['transmission'],
+    ['leak', 'soft', 'jerking', 'overheating', 'oil', ...NOISES],
+    {
+      transmission: 3,
+    },
+  ),
 
   // Cabin, electrical and body
-  combine('sentence', ['temperature'], ['cabin', 'vent'], { climate: 2.5 }),
-  combine('near', ['clicking'], ['cabin'], { climate: 2, electrical: 1.5 }),
-  combine('sentence', ['vent', 'climate'], ['hot_or_cold', 'smell', 'not_working'], {
+  createCombination('sentence', ['temperature'], ['cabin', 'vent'], { climate: 2.5 }),
+  createCombination('near', ['clicking'], ['cabin'], { climate: 2, electrical: 1.5 }),
+  createCombination('sentence', ['vent', 'climate'], ['hot_or_cold', 'smell', 'not_working'], {
     climate: 2.5,
   }),
-  combine(
+  createCombination(
     'near',
     ['window', 'accessory', 'safety_lamp'],
     ['not_working', 'stuck', 'flashing', 'drained'],
     { electrical: 3 },
   ),
   // Wipers are said to die in the same words as an engine.
-  combine('near', ['wiper'], ['stalling'], { electrical: 3, engine: -3 }),
-  combine('sentence', ['smoke', 'burning_smell'], ['cabin', 'electrical', 'accessory'], {
+  createCombination('near', ['wiper'], ['stalling'], { electrical: 3, engine: -3 }),
+  createCombination('sentence', ['smoke', 'burning_smell'], ['cabin', 'electrical', 'accessory'], {
     electrical: 3.5,
   }),
-  combine(
+  createCombination(
     'near',
     ['window', 'glass', 'panel'],
     ['cracked', 'chip', 'dent', 'rust', 'leak', 'water', 'bent'],
     { glass_body: 3.5 },
   ),
-  combine('near', ['glass'], ['loose', 'missing'], { glass_body: 3 }),
-  combine('near', ['safety_lamp'], ['cracked', 'collision'], { glass_body: 3 }),
-  combine('near', ['inspection', 'official_inspection'], ['need'], { inspection: 1 }),
+  createCombination('near', ['glass'], ['loose', 'missing'], { glass_body: 3 }),
+  createCombination('near', ['safety_lamp'], ['cracked', 'collision'], { glass_body: 3 }),
+  createCombination('near', ['inspection', 'official_inspection'], ['need'], { inspection: 1 }),
 ];

@@ -26,7 +26,7 @@ interface Candidate {
   lastToken: Token;
   nextIndex: number;
   keyCount: number;
-  /** Total key length, so that a whole word or longer stem beats a shorter stem. */
+  /** Total key length, so that a whole word or longer stem outranks a shorter stem. */
   specificity: number;
 }
 

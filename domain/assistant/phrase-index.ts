@@ -95,8 +95,8 @@ function isAmbiguousWithoutAccents(keys: string[], concept: Concept): boolean {
 function addEnglishLoanwords(index: PhraseIndex): void {
   for (const concept of CONCEPTS.filter((id) => isComponent(id) || isFault(id))) {
     for (const keys of parsePhrases(VOCABULARIES.en[concept], 'en')) {
-      const isFalseFriendRisk = isFault(concept) && keys.join(' ').length < MIN_LOAN_FAULT_LENGTH;
-      if (isFalseFriendRisk || keys.every((key) => index.fillers.has(key))) continue;
+      const isAmbiguousLoanword = isFault(concept) && keys.join(' ').length < MIN_LOAN_FAULT_LENGTH;
+      if (isAmbiguousLoanword || keys.every((key) => index.fillers.has(key))) continue;
       addPhrase(index, keys, concept, 'en');
     }
   }

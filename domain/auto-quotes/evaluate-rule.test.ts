@@ -55,10 +55,10 @@ describe('evaluateRule', () => {
     const distanceKm = fc.double({ min: 0, max: RULE.maxKm, noNaN: true });
     fc.assert(
       fc.property(distanceKm, distanceKm, (first, second) => {
-        const near = evaluateRule(RULE, { ...SUBJECT, distanceKm: Math.min(first, second) });
-        const far = evaluateRule(RULE, { ...SUBJECT, distanceKm: Math.max(first, second) });
-        expect(Number.isInteger(far.priceCents)).toBe(true);
-        expect(far.priceCents).toBeGreaterThanOrEqual(near.priceCents);
+        const nearOutcome = evaluateRule(RULE, { ...SUBJECT, distanceKm: Math.min(first, second) });
+        const farOutcome = evaluateRule(RULE, { ...SUBJECT, distanceKm: Math.max(first, second) });
+        expect(Number.isInteger(farOutcome.priceCents)).toBe(true);
+        expect(farOutcome.priceCents).toBeGreaterThanOrEqual(nearOutcome.priceCents);
       }),
     );
   });

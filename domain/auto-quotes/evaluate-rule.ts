@@ -6,7 +6,7 @@ import { ANY_SIZE_PATTERN, matchesSizePattern } from '../tires/size-pattern';
 import { parseTireSize } from '../tires/tire-size';
 import type { RuleTerms } from './rule';
 
-/** What a rule needs to know of a request. */
+/** The request fields that a rule is evaluated on. */
 export interface RuleSubject extends Pick<
   RequestWork,
   'category' | 'tires' | 'zip' | 'installPlace'

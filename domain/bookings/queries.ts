@@ -33,7 +33,7 @@ export function queryPastBookings(customerId: string): QuerySpec<Job> {
   };
 }
 
-/** Newest first. An accepted request is left out, as its booking stands for it. */
+/** Newest first. An accepted request is excluded, as its booking represents it. */
 export function queryUnbookedRequests(customerId: string): QuerySpec<Request> {
   return {
     path: REQUESTS_PATH,

@@ -2,7 +2,7 @@ import type { Instant } from '../common/time';
 import type { Job } from '../jobs/job';
 import { isJobActive, type JobStatus } from '../jobs/job-work';
 
-const USUAL_STATUSES: JobStatus[] = ['booked', 'en_route', 'in_progress', 'completed'];
+const DEFAULT_STATUS_SEQUENCE: JobStatus[] = ['booked', 'en_route', 'in_progress', 'completed'];
 
 interface TimelineEntry {
   status: JobStatus;
@@ -10,12 +10,14 @@ interface TimelineEntry {
   at: Instant | null;
 }
 
-/** Lists what has happened to `job`, then what is still to come. Nobody drives to work at the shop. */
+/** Lists the past statuses of `job`, then the remaining ones. Work at the shop omits `en_route`. */
 export function listTimelineEntries(
   job: Pick<Job, 'status' | 'statusHistory' | 'installPlace'>,
 ): TimelineEntry[] {
-  const currentIndex = USUAL_STATUSES.indexOf(job.status === 'paused' ? 'in_progress' : job.status);
-  const upcomingStatuses = isJobActive(job) ? USUAL_STATUSES.slice(currentIndex + 1) : [];
+  const currentIndex = DEFAULT_STATUS_SEQUENCE.indexOf(
+    job.status === 'paused' ? 'in_progress' : job.status,
+  );
+  const upcomingStatuses = isJobActive(job) ? DEFAULT_STATUS_SEQUENCE.slice(currentIndex + 1) : [];
   return [...job.statusHistory, ...upcomingStatuses.map((status) => ({ status, at: null }))].filter(
     ({ status }) => status !== 'en_route' || job.installPlace !== 'shop',
   );

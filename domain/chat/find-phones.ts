@@ -25,7 +25,7 @@ const MAX_DIGIT_COUNT = 17;
 const MIN_DICTATED_GROUP_COUNT = 3;
 const CONTEXT_LENGTH = 40;
 
-/** Numbers that are never part of a phone number, whatever stands beside them. */
+/** Numbers that are never part of a phone number, regardless of adjacent text. */
 const LOOK_ALIKE = new RegExp(
   [
     /\b(?=\d*[a-z])[a-hj-npr-z\d]{17}\b/, // VIN
@@ -53,7 +53,7 @@ const PHONE_WORDS = [
   String.raw`\b(?:mi|mon|meu|mio) n[uú]m[eé]ro|ligue|chiama\S*|handy\S*|meine nummer|zadzwo\S+|m[oó]j numer`,
   'điện thoại|sđt|gọi|тел|телефон|звоните|мой номер|电话|手机|微信|전화|휴대폰|연락처|رقمي|هاتفي?|جوالي?|اتصل',
 ].join('|');
-/** Words that stand between a phone word and its number: "call me at", "teléfono es". */
+/** Words allowed between a phone word and its number: "call me at", "teléfono es". */
 const LINKING_WORDS =
   "me|us|at|on|is|'s|number|no|al|es|au|est|le|ist|è|é|o|to|na|pod|là|số|мне|по|号码|号|是|번호|는|هو|على|بي";
 const PHONE_LABEL = new RegExp(
@@ -77,10 +77,12 @@ function resolveNumberList(match: string, textBefore: string): string {
   const isRound = ROUND_AMOUNTS.test(match);
   // Commas suggest a list and spaces a phone number, so spaces need both signs of a list.
   const isList = /,|then/.test(match) ? isInvalid || isRound : isInvalid && isRound;
-  return isList && !PHONE_LABEL.test(textBefore) ? blankText(match) : match.replace(/,/g, ' ');
+  return isList && !PHONE_LABEL.test(textBefore)
+    ? replaceWithPlaceholders(match)
+    : match.replace(/,/g, ' ');
 }
 
-function blankText(text: string): string {
+function replaceWithPlaceholders(text: string): string {
   return '?'.repeat(text.length);
 }
 
@@ -168,7 +170,7 @@ function toPhoneSpan({ start, end, text, textBefore }: Candidate): TextSpan {
  */
 export function findPhones(text: string): TextSpan[] {
   const searchText = text
-    .replace(LOOK_ALIKE, blankText)
+    .replace(LOOK_ALIKE, replaceWithPlaceholders)
     .replace(NUMBER_LIST, (match, offset: number) =>
       resolveNumberList(match, getTextBefore(text, offset)),
     );

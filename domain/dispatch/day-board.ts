@@ -78,8 +78,9 @@ export function listMappedJobs(jobs: Job[]): Job[] {
   const jobsByVisit = new Map<string, Job>();
   for (const job of jobs.filter(({ status }) => status !== 'cancelled')) {
     const shownJob = jobsByVisit.get(getVisitId(job));
-    const isBetter = isJobActive(job) && (!job.parentJobId || shownJob?.status === 'completed');
-    if (!shownJob || isBetter) jobsByVisit.set(getVisitId(job), job);
+    const shouldReplace =
+      isJobActive(job) && (!job.parentJobId || shownJob?.status === 'completed');
+    if (!shownJob || shouldReplace) jobsByVisit.set(getVisitId(job), job);
   }
   return [...jobsByVisit.values()];
 }

@@ -32,13 +32,13 @@ const UNITED_STATES: MapCamera = { center: { lat: 39, lon: -97 }, zoom: 3 };
 const SCALE_STEPS_MILES = [2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2];
 const MIN_SCALE_MILES = 0.1;
 
-function clamp(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
 export function projectPoint({ lat, lon }: GeoPoint, zoom: number): Pixel {
   const worldPx = WORLD_PX * 2 ** zoom;
-  const latitude = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
+  const latitude = clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return {
     x: (lon / 360 + 0.5) * worldPx,
     y: (0.5 - Math.asinh(Math.tan(latitude)) / (2 * Math.PI)) * worldPx,
@@ -49,8 +49,8 @@ export function unprojectPixel({ x, y }: Pixel, zoom: number): GeoPoint {
   const worldPx = WORLD_PX * 2 ** zoom;
   const lat = Math.atan(Math.sinh((0.5 - y / worldPx) * 2 * Math.PI)) / RADIANS_PER_DEGREE;
   return {
-    lat: clamp(lat, -MAX_LATITUDE, MAX_LATITUDE),
-    lon: clamp((x / worldPx - 0.5) * 360, -180, 180),
+    lat: clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE),
+    lon: clampValue((x / worldPx - 0.5) * 360, -180, 180),
   };
 }
 
@@ -75,7 +75,8 @@ export function fitCamera(points: GeoPoint[], size: Size): MapCamera {
   );
   return {
     center: unprojectPixel({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 }, 0),
-    zoom: scale === Infinity ? SINGLE_POINT_ZOOM : clamp(Math.log2(scale), MIN_ZOOM, MAX_FIT_ZOOM),
+    zoom:
+      scale === Infinity ? SINGLE_POINT_ZOOM : clampValue(Math.log2(scale), MIN_ZOOM, MAX_FIT_ZOOM),
   };
 }
 
@@ -86,7 +87,7 @@ export function panCamera({ center, zoom }: MapCamera, drag: Pixel): MapCamera {
 }
 
 export function zoomCamera({ center, zoom }: MapCamera, steps: number): MapCamera {
-  return { center, zoom: clamp(zoom + steps, MIN_ZOOM, MAX_ZOOM) };
+  return { center, zoom: clampValue(zoom + steps, MIN_ZOOM, MAX_ZOOM) };
 }
 
 /** Returns the longest round distance that fits in `maxWidthPx`. */

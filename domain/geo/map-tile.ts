@@ -72,7 +72,7 @@ function containsTileCenter(outer: TileKey, inner: TileKey): boolean {
   return gridDistance * TILE_PITCH_PX < TILE_RADIUS_PX;
 }
 
-/** Picks the tile that best stands in for `key`: one that covers its centre, nearest in level. */
+/** Picks the best fallback tile for `key`: one that covers its centre, nearest in level. */
 export function findClosestTile(tiles: MapTile[], key: TileKey): MapTile | null {
   const getLevelGap = (tile: MapTile): number => Math.abs(tile.key.level - key.level);
   const coveringTiles = tiles

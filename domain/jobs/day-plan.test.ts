@@ -18,7 +18,7 @@ test('jobs are grouped by the calendar at the place of work', () => {
   expect(planDay([overdueJob, morningJob, tomorrowJob], NOW)).toEqual({
     unfinished: [overdueJob],
     today: [morningJob],
-    comingDays: [{ date: '2027-02-02', jobs: [tomorrowJob] }],
+    upcomingDays: [{ date: '2027-02-02', jobs: [tomorrowJob] }],
   });
 });
 
@@ -28,7 +28,7 @@ test('a closed job belongs to the day on which it was closed', () => {
   expect(planDay([closedYesterday, closedToday], NOW)).toEqual({
     unfinished: [],
     today: [closedToday],
-    comingDays: [],
+    upcomingDays: [],
   });
 });
 

@@ -10,7 +10,7 @@ export interface DayPlan {
   unfinished: Job[];
   /** Jobs that are due today or were closed today. */
   today: Job[];
-  comingDays: { date: LocalDate; jobs: Job[] }[];
+  upcomingDays: { date: LocalDate; jobs: Job[] }[];
 }
 
 export interface DaySummary {
@@ -33,7 +33,7 @@ export function compareJobs(first: Job, second: Job): number {
 
 /** Groups `jobs`, which are in slot order, by the calendar at each place of work. */
 export function planDay(jobs: Job[], now: Instant): DayPlan {
-  const plan: DayPlan = { unfinished: [], today: [], comingDays: [] };
+  const plan: DayPlan = { unfinished: [], today: [], upcomingDays: [] };
   for (const job of jobs) {
     const today = getLocalDate(now, job.timeZone);
     const closedAt = isJobActive(job) ? undefined : job.statusHistory.at(-1)?.at;
@@ -42,9 +42,9 @@ export function planDay(jobs: Job[], now: Instant): DayPlan {
     else if (!isJobActive(job)) continue;
     else if (date < today) plan.unfinished.push(job);
     else {
-      const day = plan.comingDays.find((comingDay) => comingDay.date === date);
+      const day = plan.upcomingDays.find((upcomingDay) => upcomingDay.date === date);
       if (day) day.jobs.push(job);
-      else plan.comingDays.push({ date, jobs: [job] });
+      else plan.upcomingDays.push({ date, jobs: [job] });
     }
   }
   return plan;

@@ -18,9 +18,9 @@ export interface PadPoint {
 }
 
 function formatPoint({ x, y }: PadPoint): string {
-  const scale = (fraction: number, size: number): number =>
+  const scaleFraction = (fraction: number, size: number): number =>
     Math.round(Math.min(1, Math.max(0, fraction)) * size);
-  return `${scale(x, SIGNATURE_WIDTH)} ${scale(y, SIGNATURE_HEIGHT)}`;
+  return `${scaleFraction(x, SIGNATURE_WIDTH)} ${scaleFraction(y, SIGNATURE_HEIGHT)}`;
 }
 
 function appendSegment(signature: string, segment: string): string {

@@ -19,7 +19,7 @@ export function claimBookingHold(ledger: Ledger, paymentId: string): Ledger {
   return isHeld ? { ...ledger, bookingCallCount: ledger.bookingCallCount + 1 } : ledger;
 }
 
-/** Gives up one failed call's claim. The hold stays while a concurrent call may still use it. */
+/** Releases one failed call's claim. The hold stays while a concurrent call may still use it. */
 export function abandonBookingHold(ledger: Ledger): Ledger {
   const bookingCallCount = Math.max(0, ledger.bookingCallCount - 1);
   const bookingDeadline = bookingCallCount === 0 ? 0 : ledger.bookingDeadline;

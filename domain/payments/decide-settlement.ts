@@ -42,7 +42,7 @@ function releaseExpiredAttempts(ledger: Ledger, now: Instant): Ledger {
   return hasLapsed ? { ...released, problem: getLapseProblem(ledger) } : released;
 }
 
-/** Picks at most one hold to charge: a card in the app on completion, any other at once. */
+/** Picks at most one hold to charge: a card in the app on completion, any other immediately. */
 function chooseCapture(ledger: Ledger): Ledger {
   if (isCapturing(ledger)) return ledger;
   const hold = listHolds(ledger).find(

@@ -16,7 +16,7 @@ export function getRemainingCents(ledger: Ledger, paymentId: string): number {
   );
 }
 
-/** Enters a refund whose money has gone back. */
+/** Records a completed refund. */
 export function enterRefund(ledger: Ledger, refund: Refund, now: Instant): Ledger {
   const payment = ledger.entries.find((entry) => entry.id === refund.paymentId);
   if (!payment) throw new Error(`Ledger ${ledger.id} has no payment ${refund.paymentId}.`);

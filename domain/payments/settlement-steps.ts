@@ -47,8 +47,8 @@ export function listSettlementSteps(ledger: Ledger, now: Instant): SettlementSte
 
 /** Returns when the sweep must next look at `ledger`, or null if it never needs to. */
 export function getReconcileTime(ledger: Ledger, now: Instant): Instant | null {
-  const isInDoubt = ledger.attempts.some(({ state }) => state === 'open');
-  if (isInDoubt || listSettlementSteps(ledger, now).length > 0) return now + RETRY_DELAY_MS;
+  const hasOpenAttempt = ledger.attempts.some(({ state }) => state === 'open');
+  if (hasOpenAttempt || listSettlementSteps(ledger, now).length > 0) return now + RETRY_DELAY_MS;
 
   const [hold] = listHolds(ledger);
   if (!hold) return null;

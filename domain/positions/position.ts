@@ -19,7 +19,7 @@ export interface PositionDocument extends Omit<FitterPosition, 'at'> {
 
 export const MIN_PUBLISH_INTERVAL_MS = 15 * SECOND_MS;
 const MIN_PUBLISH_DISTANCE_KM = 0.1;
-/** A parked van still reports, so that the office can tell it from a dead phone. */
+/** A parked van still reports, so that the office can distinguish it from an offline phone. */
 const HEARTBEAT_INTERVAL_MS = 3 * MINUTE_MS;
 const STALE_AFTER_MIN = 7;
 

@@ -9,7 +9,7 @@ export interface Shift {
   enRouteJobIds: string[];
 }
 
-/** A forgotten switch must not track a fitter through the night. */
+/** A shift that was never ended must not track a fitter through the night. */
 export const MAX_SHIFT_MS = 14 * HOUR_MS;
 
 export function hasShiftExpired(shift: Shift, now: Instant): boolean {

@@ -10,7 +10,7 @@ export function findChosenSheet(sheets: Sheet[], sheetIndex: number | null): She
 }
 
 /**
- * Reads the rows of the sheets from `readSheets`, or returns the questions that stand in the way.
+ * Reads the rows of the sheets from `readSheets`, or returns the choices that are still open.
  * Call it again with the answers added to `choices`; an answer can raise a further question.
  */
 export async function readPriceList(

@@ -171,8 +171,8 @@ describe('readSheets with a workbook', () => {
   });
 
   it('rejects a stray value that makes the grid huge', async () => {
-    const strayRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
-    expect(await readSheets(buildWorkbook({ Prices: rowsXml + strayRow }))).toEqual({
+    const outOfRangeRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
+    expect(await readSheets(buildWorkbook({ Prices: rowsXml + outOfRangeRow }))).toEqual({
       problem: 'workbook-too-large',
     });
   });

@@ -86,7 +86,7 @@ function listTireChoices(
       isMapped('brand') ||
       choices.columns?.brand === null ||
       Boolean(choices.defaultBrand) ||
-      // Section titles, which may name the brand, often stand in the size column.
+      // Section titles, which may name the brand, often appear in the size column.
       [...names, ...getSample('size')].some(createBrandFinder(choices.extraBrands)),
   };
   return (['size', 'brand'] as const)

@@ -5,7 +5,7 @@ import { isJobActive } from '../jobs/job-work';
 import type { Member } from '../members/member';
 import { getCentsToCollect } from '../payments/amount-to-collect';
 
-/** Limited, or a shop that never records a cash payment could keep an account open for good. */
+/** Limited, or a shop that never records a cash payment could keep an account open indefinitely. */
 export const UNPAID_BLOCK_DAYS = 30;
 
 export interface AccountSnapshot {

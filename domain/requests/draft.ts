@@ -7,7 +7,7 @@ import type { ConversationEntry } from './conversation';
 import type { RequestFormValues } from './request-form';
 import { DEFAULT_TIRE_QUANTITY, tireQuantitySchema } from './requested-tires';
 
-/** What the screen that opened the assistant already knows. A web address can hold anything. */
+/** Route parameters from the screen that opened the assistant. A URL can supply invalid values. */
 export type DraftParams = Partial<
   Record<
     | 'targetShopId'

@@ -57,7 +57,7 @@ export function queryCheapestQuotes(requestId: string): QuerySpec<Quote> {
   return querySentQuotes(requestId, 'priceCents');
 }
 
-export function querySoonestQuotes(requestId: string): QuerySpec<Quote> {
+export function queryEarliestQuotes(requestId: string): QuerySpec<Quote> {
   return querySentQuotes(requestId, 'slotStart');
 }
 

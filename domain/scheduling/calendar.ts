@@ -17,7 +17,7 @@ export interface Reservation extends TimeRange {
   resource: Resource | 'all';
   /** Which bay or van, from 0. Null takes every one. */
   unitIndex: number | null;
-  /** Where a van stands. Null where no drive is needed. */
+  /** The van's location. Null where no drive is needed. */
   point: GeoPoint | null;
 }
 

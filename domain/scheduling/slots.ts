@@ -157,6 +157,6 @@ export function scanForEarliestSlot(
 }
 
 /** Notice protects a shop from customers' choices, so a time that the shop chose needs none. */
-export function waiveNotice<Settings extends SlotSettings>(settings: Settings): Settings {
+export function removeNoticePeriod<Settings extends SlotSettings>(settings: Settings): Settings {
   return { ...settings, noticeMin: 0 };
 }

@@ -23,7 +23,7 @@ export interface TakingsDay {
   byFitter: Record<string, FitterTakings>;
 }
 
-/** What the office's books say of a job. They hold nothing that identifies the customer. */
+/** A job's record in the shop's takings. It holds nothing that identifies the customer. */
 export interface TakingsLine {
   id: string;
   reference: string;

@@ -12,7 +12,7 @@ const TIRES_PER_AXLE = '2';
 
 const fieldsSchema = z.object({
   method: z.enum(SEARCH_METHODS),
-  /** Null stands for the default car. */
+  /** Null selects the default car. */
   vehicleId: z.string().nullable(),
   plate: z.string(),
   plateRegion: z.string(),

@@ -60,14 +60,14 @@ describe('listTireSets', () => {
 describe('sortOffers', () => {
   const cheapest = buildOffer({ unitPrice: 100 }, { earliestSlot: null });
   const middle = buildOffer({ unitPrice: 200 }, { earliestSlot: 2 });
-  const soonest = buildOffer({ unitPrice: 300 }, { earliestSlot: 1 });
+  const earliest = buildOffer({ unitPrice: 300 }, { earliestSlot: 1 });
 
   test('by price puts the lowest total first', () => {
-    expect(sortOffers([middle, soonest, cheapest], 'price')).toEqual([cheapest, middle, soonest]);
+    expect(sortOffers([middle, earliest, cheapest], 'price')).toEqual([cheapest, middle, earliest]);
   });
 
   test('by slot puts an offer with no slot last', () => {
-    expect(sortOffers([cheapest, middle, soonest], 'slot')).toEqual([soonest, middle, cheapest]);
+    expect(sortOffers([cheapest, middle, earliest], 'slot')).toEqual([earliest, middle, cheapest]);
   });
 });
 

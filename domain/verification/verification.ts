@@ -1,10 +1,10 @@
 import type { CollectionPath } from '../common/collections';
 import type { Instant } from '../common/time';
 
-/** A shop's latest submission of its papers. A shop that has none is not verified. */
+/** A shop's latest submission of business documents. A shop that has none is not verified. */
 export interface Verification {
   shopId: string;
-  /** A decision names it, so that it never applies to papers that the operator has not seen. */
+  /** A decision names it, so that it never applies to photos that the operator has not seen. */
   submissionId: string;
   status: 'pending' | 'approved' | 'refused';
   /** The operator's words; empty unless refused. */
@@ -19,7 +19,7 @@ export function getVerificationPath(shopId: string): CollectionPath<Verification
   return `shops/${shopId}/office`;
 }
 
-/** The parent of the papers' photos. */
+/** The parent of the submitted photos. */
 export function getVerificationDocumentPath(shopId: string): string {
   return `${getVerificationPath(shopId)}/${VERIFICATION_DOCUMENT_ID}`;
 }

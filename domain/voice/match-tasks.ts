@@ -64,13 +64,16 @@ function isSufficient({ spokenWords, coverage }: TaskMatch, clause: Utterance): 
   );
 }
 
-/** True when `rival` explains the same words at least as well, so `match` is wrong or ambiguous. */
-function isOutmatched(match: TaskMatch, rival: TaskMatch): boolean {
-  if (rival === match || !match.spokenWords.every((word) => rival.spokenWords.includes(word)))
+/** True when `otherMatch` explains the same words at least as well, so `match` is wrong or ambiguous. */
+function isDominated(match: TaskMatch, otherMatch: TaskMatch): boolean {
+  if (
+    otherMatch === match ||
+    !match.spokenWords.every((word) => otherMatch.spokenWords.includes(word))
+  )
     return false;
   return (
     match.coverage < 1 ||
-    (rival.coverage === 1 && rival.spokenWords.length > match.spokenWords.length)
+    (otherMatch.coverage === 1 && otherMatch.spokenWords.length > match.spokenWords.length)
   );
 }
 
@@ -100,7 +103,8 @@ export function findNamedTasks(
       const matches = labels.map((labelWords, index) => matchTask(clause, labelWords, index));
       return matches.filter(
         (match) =>
-          isSufficient(match, clause) && !matches.some((rival) => isOutmatched(match, rival)),
+          isSufficient(match, clause) &&
+          !matches.some((otherMatch) => isDominated(match, otherMatch)),
       );
     })
     .map((match) => match.taskIndex);

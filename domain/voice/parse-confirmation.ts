@@ -5,12 +5,12 @@ import type { PhraseGroup } from './voice-vocabulary';
 /**
  * Reads a yes or a no. Returns null if `text` says anything more, so that "no lug nuts were
  * missing" is not a refusal. A mix, such as "don't send it", is a no. The answer may repeat the
- * `askedAction`, as in "yes, complete it".
+ * `pendingAction`, as in "yes, complete it".
  */
 export function parseConfirmation(
   text: string,
   language: Language,
-  askedAction?: PhraseGroup,
+  pendingAction?: PhraseGroup,
 ): boolean | null {
   const utterance = createUtterance(text, language);
   const answers: boolean[] = [];
@@ -19,7 +19,7 @@ export function parseConfirmation(
     const affirmationEnd = skipPhrase(utterance, index, 'affirmation');
     const negationEnd = skipPhrase(utterance, index, 'negation');
     const phraseEnd = Math.max(affirmationEnd, negationEnd);
-    const actionEnd = askedAction ? skipPhrase(utterance, index, askedAction) : index;
+    const actionEnd = pendingAction ? skipPhrase(utterance, index, pendingAction) : index;
     if (phraseEnd > index) answers.push(affirmationEnd > negationEnd);
     else if (actionEnd === index && !utterance.words[index]?.isFiller) return null;
     index = Math.max(phraseEnd, actionEnd, index + 1);

@@ -96,8 +96,8 @@ function readCommand(
 
 export function planVoiceStep(text: string, context: DialogContext): VoiceStep {
   const { job, language, question } = context;
-  const askedAction = question?.type === 'confirm' ? question.action.kind : undefined;
-  const answer = question && parseConfirmation(text, language, askedAction);
+  const pendingAction = question?.type === 'confirm' ? question.action.kind : undefined;
+  const answer = question && parseConfirmation(text, language, pendingAction);
   if (answer === false) return CANCELLED_STEP;
   const command = readCommand(text, context);
   if (question?.type === 'confirm') {

@@ -30,18 +30,18 @@ async function loadTireWork(
   transaction?: Transaction,
 ): Promise<LoadedWork> {
   const prices = await findTirePrices(context, shop.id, tires, transaction);
-  const picks = tires.map(({ quantity }, index) => {
+  const selections = tires.map(({ quantity }, index) => {
     const price = prices[index];
     if (!price || getAvailableStock(price) < quantity) {
       throw new DomainError('booking.errors.soldOut');
     }
     return { price, quantity };
   });
-  const offeredTires = picks.map(({ price, quantity }) => createOfferedTire(price, quantity));
+  const offeredTires = selections.map(({ price, quantity }) => createOfferedTire(price, quantity));
   const work = createTireWork(shop, offeredTires);
   if (!transaction) return { shop, work };
   const commit = (): void => {
-    for (const { price, quantity } of picks) {
+    for (const { price, quantity } of selections) {
       adjustStock(context, transaction, price, { reservedDelta: quantity });
     }
   };

@@ -3,7 +3,7 @@ import { findMoveRefusal, getReminderTime } from '@/domain/bookings/booking-chan
 import { DomainError } from '@/domain/common/domain-error';
 import { JOBS_PATH, type Job } from '@/domain/jobs/job';
 import { getSlotRange } from '@/domain/scheduling/calendar';
-import { waiveNotice } from '@/domain/scheduling/slots';
+import { removeNoticePeriod } from '@/domain/scheduling/slots';
 import { SHOPS_PATH } from '@/domain/shops/shop';
 import type { ServerContext } from '../core/context';
 import { getReference, requireDocument } from '../core/database';
@@ -27,7 +27,7 @@ async function moveVisit(
   if (refusal) throw new DomainError(refusal);
 
   const shop = await requireDocument(getReference(context.db, SHOPS_PATH, job.shopId), transaction);
-  const settings = actor.party === 'shop' ? waiveNotice(shop) : shop;
+  const settings = actor.party === 'shop' ? removeNoticePeriod(shop) : shop;
   const choice = { ...job, slotStart, movedJobId: jobId };
   const unit = await findFreeUnit(context, settings, choice, transaction);
   if (!unit) throw new DomainError('booking.errors.slotTaken');

@@ -9,7 +9,7 @@ import { createJobWork } from '@/domain/jobs/job-work';
 import { createJobTasks } from '@/domain/jobs/tasks';
 import { queryMembers } from '@/domain/members/queries';
 import { createJobPayment } from '@/domain/payments/job-payment';
-import { waiveNotice } from '@/domain/scheduling/slots';
+import { removeNoticePeriod } from '@/domain/scheduling/slots';
 import { openJobThread } from '../chat/job-thread';
 import type { UserContext } from '../core/context';
 import { getReference, runQuery } from '../core/database';
@@ -52,7 +52,7 @@ export async function prepareBooking(
   }
   // The count needs no lock of its own: the transaction already holds the customer's cars.
   if (paymentMode === 'on_day') await checkPayOnDayLimit(context);
-  const settings = slotStart === work.quotedSlot ? waiveNotice(shop) : shop;
+  const settings = slotStart === work.quotedSlot ? removeNoticePeriod(shop) : shop;
   const slot = { installPlace, zip: place.zip, durationMin, slotStart };
   const unit = await findFreeUnit(context, settings, slot, transaction);
   if (!unit) throw new DomainError('booking.errors.slotTaken');

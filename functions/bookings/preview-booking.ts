@@ -1,6 +1,6 @@
 import { listPaymentModes, type BookableWork } from '@/domain/bookings/bookable-work';
 import type { Instant } from '@/domain/common/time';
-import { waiveNotice } from '@/domain/scheduling/slots';
+import { removeNoticePeriod } from '@/domain/scheduling/slots';
 import { getShopSummary, type Shop } from '@/domain/shops/shop';
 import type { UserContext } from '../core/context';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
@@ -15,7 +15,7 @@ async function findFreeQuotedSlot(
 ): Promise<Instant | null> {
   if (quotedSlot === null || !installPlace || !zip) return null;
   const choice = { installPlace, zip, durationMin: terms.durationMin, slotStart: quotedSlot };
-  return (await findFreeUnit(context, waiveNotice(shop), choice)) && quotedSlot;
+  return (await findFreeUnit(context, removeNoticePeriod(shop), choice)) && quotedSlot;
 }
 
 export async function previewBooking(

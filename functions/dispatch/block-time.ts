@@ -24,7 +24,7 @@ function getReservationId(blockId: string): string {
   return `block:${blockId}`;
 }
 
-function endByClosing(shop: Shop, { start, end }: TimeRange): TimeRange {
+function clampToClosingTime(shop: Shop, { start, end }: TimeRange): TimeRange {
   const { timeZone } = shop.location;
   const opening = getOpeningRange(shop, getLocalDate(start, timeZone), timeZone);
   return { start, end: opening && opening.end > start ? Math.min(end, opening.end) : end };
@@ -56,7 +56,7 @@ export async function blockTime(
 ): Promise<HandlerOutput<'blockTime'>> {
   const { db, shopId } = context;
   const shop = await requireDocument(getReference(db, SHOPS_PATH, shopId));
-  const range = endByClosing(shop, getSlotRange(slot));
+  const range = clampToClosingTime(shop, getSlotRange(slot));
   const reference = getReference(db, getBlockedTimesPath(shopId), id);
   await db.runTransaction(async (transaction) => {
     if (await findDocument(reference, transaction)) return;

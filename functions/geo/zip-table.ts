@@ -58,7 +58,7 @@ export function listZipAreasInBounds(bounds: GeoBounds): ZipArea[] {
   return [...getAreasByZip().values()].filter((area) => isWithinBounds(area, bounds));
 }
 
-/** Lists towns for map labels. The number of ZIPs within `bounds` stands in for population. */
+/** Lists towns for map labels. The number of ZIPs within `bounds` approximates population. */
 export function listTowns(bounds: GeoBounds, maxCount: number): Town[] {
   const coordinateSums = new Map<string, Town>();
   for (const area of listZipAreasInBounds(bounds)) {

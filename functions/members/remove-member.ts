@@ -23,7 +23,7 @@ const MAX_UNASSIGNED_JOBS = 2000;
 interface MemberRemoval {
   shopId: string;
   uid: string;
-  /** Lets a shop's only member leave, which unlists the shop for good. */
+  /** Lets a shop's only member leave, which unlists the shop permanently. */
   canCloseShop?: boolean;
 }
 

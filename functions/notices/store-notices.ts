@@ -61,7 +61,7 @@ async function writeNotice(
   }
 }
 
-async function addressDraft(
+async function createRecipientNotices(
   context: NoticeContext,
   draft: NoticeDraft,
 ): Promise<(Recipient & { notice: Notice })[]> {
@@ -85,7 +85,9 @@ export async function storeNotices(
   context: NoticeContext,
   drafts: NoticeDraft[],
 ): Promise<Delivery[]> {
-  const copies = (await Promise.all(drafts.map((draft) => addressDraft(context, draft)))).flat();
+  const copies = (
+    await Promise.all(drafts.map((draft) => createRecipientNotices(context, draft)))
+  ).flat();
   const writer = context.db.bulkWriter({ throttling: false });
   const writes = copies.map(({ uid, notice }) => writeNotice(context, writer, uid, notice));
   const [isNewByIndex] = await Promise.all([Promise.all(writes), writer.close()]);

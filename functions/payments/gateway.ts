@@ -56,7 +56,7 @@ export interface PaymentGateway {
     paymentId: string,
     refund: { idempotencyKey: string; amountCents: number },
   ) => Promise<GatewayPayment>;
-  /** Resolves also when the card is already gone. */
+  /** Resolves also when the card is already deleted. */
   forgetCard: (keptCardId: string) => Promise<void>;
   /** Resolves to null unless the signature is valid. */
   verifyEvent: (event: SignedEvent) => Promise<GatewayPayment | null>;

@@ -29,7 +29,7 @@ async function readAccountSnapshot(
   return { uid, bookings, members, dependentJob };
 }
 
-/** The only member takes the shop off the marketplace, and its papers and street go too. */
+/** Deleting the only member unlists the shop and deletes its verification and street. */
 async function leaveShop(
   context: UserContext,
   shopId: string,

@@ -73,7 +73,7 @@ export async function issueReceipt(context: ServerContext, { id, entries }: Ledg
     return current;
   });
   if (!receipt) return;
-  // A refused address would fail forever, and the receipt is in the app all the same.
+  // A refused address would fail forever, and the receipt is still available in the app.
   await mailReceipt(context, { receipt, job, entries }).catch((error: unknown) =>
     logFailure('Receipt mail', error),
   );

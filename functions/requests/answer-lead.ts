@@ -4,7 +4,7 @@ import { canQuoteLead, type Lead } from '@/domain/requests/lead';
 import { closeQuote, createQuote } from '@/domain/requests/quote';
 import type { Request } from '@/domain/requests/request';
 import { getAnswerState, isRequestLive } from '@/domain/requests/request-state';
-import { waiveNotice } from '@/domain/scheduling/slots';
+import { removeNoticePeriod } from '@/domain/scheduling/slots';
 import { isShopListed, SHOPS_PATH } from '@/domain/shops/shop';
 import type { MemberContext } from '../core/context';
 import { getReference, requireDocument } from '../core/database';
@@ -59,7 +59,7 @@ export async function sendQuote(
   if (!isShopListed(shop, context.gateway !== null)) throw new DomainError('leads.errors.unlisted');
   const [freeUnit] = await Promise.all([
     // The notice period binds customers, not the shop that offers the time.
-    findFreeUnit(context, waiveNotice(shop), {
+    findFreeUnit(context, removeNoticePeriod(shop), {
       ...terms,
       installPlace: request.installPlace,
       zip: request.zip,

@@ -40,7 +40,7 @@ export async function requireAcceptableQuote(
   return { request, quote };
 }
 
-/** Only reads. It locks the request, so that two acceptances at once have one winner. */
+/** Only reads. It locks the request, so that only one of two concurrent acceptances commits. */
 export async function prepareQuoteAcceptance(
   context: ServerContext,
   transaction: Transaction,

@@ -11,7 +11,7 @@ import { getLeadReference, getRequestReference, requireOwnRequest } from './refe
 
 /**
  * Reopens an expired request, or sends a live one to the recipients that it has not reached.
- * The ID stays the same, so its photos and chats carry on.
+ * The ID stays the same, so its photos and chats are retained.
  */
 export async function resendRequest(
   context: UserContext,

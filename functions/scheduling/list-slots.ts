@@ -7,7 +7,7 @@ import {
   addDriveMargin,
   BOOKING_HORIZON_DAYS,
   listFreeDays,
-  waiveNotice,
+  removeNoticePeriod,
 } from '@/domain/scheduling/slots';
 import { SHOPS_PATH, type Shop } from '@/domain/shops/shop';
 import type { UserContext } from '../core/context';
@@ -26,7 +26,7 @@ async function getMoveSettings({ db, uid }: UserContext, shop: Shop, jobId: stri
   if (job.shopId !== shop.id || (!isAdmin && job.customerId !== uid)) {
     throw new DomainError('common.errors.notFound');
   }
-  return isAdmin ? waiveNotice(shop) : shop;
+  return isAdmin ? removeNoticePeriod(shop) : shop;
 }
 
 export async function listSlots(

@@ -3,7 +3,7 @@ import { SHOPS_PATH } from '@/domain/shops/shop';
 import type { MemberContext } from '../core/context';
 import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
-import { deleteVerification } from '../verification/papers';
+import { deleteVerification } from '../verification/verification-store';
 import { locateShop } from './shop-location';
 
 export async function updateShopDetails(

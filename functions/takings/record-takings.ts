@@ -63,7 +63,7 @@ function addToDay(
   );
 }
 
-/** Keeps the shop's takings in step with a ledger, in the transaction that writes it. */
+/** Keeps the shop's takings in sync with a ledger, in the transaction that writes it. */
 export async function recordTakings(
   db: Firestore,
   transaction: Transaction,

@@ -2,7 +2,7 @@ import { SHOPS_PATH } from '@/domain/shops/shop';
 import type { ServerContext } from '../core/context';
 import { findDocument, getReference } from '../core/database';
 import { queueNotice } from '../notices/send-notice';
-import { getVerificationReference } from './papers';
+import { getVerificationReference } from './verification-store';
 
 interface Decision {
   shopId: string;

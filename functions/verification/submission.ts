@@ -3,7 +3,11 @@ import { DomainError } from '@/domain/common/domain-error';
 import type { MemberContext } from '../core/context';
 import { findDocument } from '../core/database';
 import type { HandlerOutput } from '../core/handlers';
-import { deleteVerification, getVerificationReference, listPaperPaths } from './papers';
+import {
+  deleteVerification,
+  getVerificationReference,
+  listVerificationPhotoPaths,
+} from './verification-store';
 
 export async function submitVerification({
   db,
@@ -13,7 +17,7 @@ export async function submitVerification({
   const reference = getVerificationReference(db, shopId);
   await db.runTransaction(async (transaction) => {
     if (await findDocument(reference, transaction)) return;
-    const photoUrls = await listPaperPaths(db, transaction, shopId);
+    const photoUrls = await listVerificationPhotoPaths(db, transaction, shopId);
     if (photoUrls.length === 0) throw new DomainError('office.errors.papersMissing');
     transaction.set(reference, {
       shopId,

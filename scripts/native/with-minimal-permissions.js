@@ -14,7 +14,7 @@ function withLegacyStorageLimit(config) {
 }
 
 /** expo-task-manager always adds the `fetch` background mode, and only `location` is used. */
-function withoutBackgroundFetch(config) {
+function removeBackgroundFetch(config) {
   return withInfoPlist(config, (mod) => {
     const modes = mod.modResults.UIBackgroundModes ?? [];
     mod.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
@@ -23,4 +23,4 @@ function withoutBackgroundFetch(config) {
 }
 
 /** A config plugin for the restrictions that the app config has no field for. */
-module.exports = (config) => withLegacyStorageLimit(withoutBackgroundFetch(config));
+module.exports = (config) => withLegacyStorageLimit(removeBackgroundFetch(config));

@@ -14,7 +14,7 @@ import {
   requireDocument,
   runQuery,
 } from '@/functions/core/database';
-import { getVerificationReference } from '@/functions/verification/papers';
+import { getVerificationReference } from '@/functions/verification/verification-store';
 
 const MAX_LISTED_SHOPS = 200;
 

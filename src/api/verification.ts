@@ -5,7 +5,7 @@ import { callServer } from './call-server';
 import { uploadPhoto } from './photos';
 
 /** Submits exactly `photos`: a refused submission or an interrupted upload is cleared first. */
-export async function submitPapers(
+export async function submitVerificationPhotos(
   shopId: string,
   uid: string,
   photos: LocalPhoto[],

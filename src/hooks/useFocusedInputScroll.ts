@@ -18,7 +18,7 @@ interface FocusedInputScroll {
 
 /**
  * Keeps the focused field visible when the keyboard shrinks its scroll view. Android and browsers
- * do this themselves. iOS knows nothing of the footer that is pinned above the keyboard.
+ * do this themselves. iOS does not account for the footer that is pinned above the keyboard.
  */
 export function useFocusedInputScroll(
   scrollRef: RefObject<Pick<ScrollView, 'scrollTo'> | null>,

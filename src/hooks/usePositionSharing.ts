@@ -5,7 +5,7 @@ import { useProfile } from '../auth/useSession';
 import { resumeShift, setEnRouteJobIds, useShift } from '../services/location/shift';
 import { useLiveQuery } from './useLive';
 
-/** Keeps position sharing in step with the account, its shop and its jobs, on every screen. */
+/** Keeps position sharing in sync with the account, its shop and its jobs, on every screen. */
 export function usePositionSharing(): void {
   const { id: uid, shopId } = useProfile();
   const isOnShift = useShift(({ shift }) => shift?.fitterId === uid);

@@ -6,7 +6,7 @@ import { getAdapters } from '../services/adapters';
 import { reportError } from '../services/crash-reports';
 import type { SpeechProblem, SpeechResult } from '../services/speech/speech-recognizer';
 
-/** Closes a microphone that was switched on with a tap and forgotten. */
+/** The timeout for a recording that a tap started and nothing stopped. */
 const MAX_RECORDING_MS = 2 * MINUTE_MS;
 
 export interface Speech {

@@ -41,7 +41,7 @@ async function sendOrHandIn<T>(
   }
 }
 
-function explainClosedHandIn(error: unknown): never {
+function convertHandInError(error: unknown): never {
   const isClosed = hasErrorCode(error, 'common.errors.notFound');
   throw isClosed ? new DomainError('fitter.errors.handInClosed') : error;
 }
@@ -54,7 +54,7 @@ export function createTransport(uid: string): OutboxTransport {
         () => writeEditBatch(uid, jobId, edits),
         () =>
           callServer('handInJobEdits', { jobId, edits, sentAt: Date.now() }).catch(
-            explainClosedHandIn,
+            convertHandInError,
           ),
       ),
     uploadPhoto: (entry) =>
@@ -65,7 +65,7 @@ export function createTransport(uid: string): OutboxTransport {
             uid,
             maxCount: MAX_JOB_PHOTOS,
           }),
-        () => handInPhoto(entry).catch(explainClosedHandIn),
+        () => handInPhoto(entry).catch(convertHandInError),
       ),
     sendMessage: async ({ id, threadId, body, at }) => {
       await requireSignedInUser(uid);

@@ -101,8 +101,8 @@ test('two browser tabs on one storage both get their edits folded', async () => 
 
 test('a double tap queues one status', async () => {
   const { outbox, readEntries } = createOutbox();
-  const tap = () => outbox.queueChanges(job, [buildStatusChange('en_route')], author);
-  await Promise.all([tap(), tap()]);
+  const queueStatusChange = () => outbox.queueChanges(job, [buildStatusChange('en_route')], author);
+  await Promise.all([queueStatusChange(), queueStatusChange()]);
   expect(await readEntries()).toHaveLength(1);
 });
 

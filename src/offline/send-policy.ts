@@ -33,7 +33,7 @@ export function takeBatch(edits: EditEntry[]): EditEntry[] {
 /**
  * Returns the refusal that a failed send amounts to, or null if it should be retried. An edit is
  * retried after any other failure, since its author cannot resend it in order. A photo or a
- * message is set aside instead, so that it does not block its queue.
+ * message is marked as refused instead, so that it does not block its queue.
  */
 export function findSendRefusal(entry: OutboxEntry, error: unknown): Refusal | null {
   const failure =

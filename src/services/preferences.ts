@@ -19,7 +19,7 @@ export async function restorePreferences(): Promise<void> {
   if (preferences) usePreferences.setState(preferences);
 }
 
-/** Applies `changes` at once. If the device cannot store them, they last until the app closes. */
+/** Applies `changes` immediately. If storing them fails, they last until the app closes. */
 export function savePreferences(changes: Partial<Preferences>): Promise<void> {
   usePreferences.setState(changes);
   return writeStoredJson(STORAGE_KEY, usePreferences.getState()).catch(reportError);

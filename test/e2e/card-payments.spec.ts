@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { getChargedCents } from '@/dev/payments/processor-payment';
-import { readProcessorBooks } from '@/dev/payments/processor-store';
+import { readProcessorPayments } from '@/dev/payments/processor-store';
 import { buildTestCard, TEST_CARDS } from '@/dev/payments/test-cards';
 import { insertJob } from '@/dev/sample-data/insert-records';
 import { DAY_MS } from '@/domain/common/time';
@@ -106,7 +106,7 @@ test('cancelling a booking releases its hold', async ({ openApp, server }) => {
   await pressButton(page.getByRole('dialog'), 'Cancel booking');
   await expect(findText(page, 'Nothing was charged.')).toBeVisible();
   await expect
-    .poll(() => readProcessorBooks(server.context.db))
+    .poll(() => readProcessorPayments(server.context.db))
     .toMatchObject([{ state: 'released', isCardKept: false }]);
 });
 
@@ -126,7 +126,7 @@ test("an admin's refund reaches the card, the takings and their export", async (
   await fillField(page, 'Reason', '=Arrived late');
   await pressButton(page, 'Confirm refund');
   await expect(findText(page, 'Paid $215.00, with $15.00 refunded.')).toBeVisible();
-  expect((await readProcessorBooks(server.context.db)).map(getChargedCents)).toEqual([20_000]);
+  expect((await readProcessorPayments(server.context.db)).map(getChargedCents)).toEqual([20_000]);
 
   await page.goto('/shop/takings');
   await expect(findText(page, '1 payment · $15.00 refunded')).toBeVisible();

@@ -10,7 +10,7 @@ import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 const TABLET_VIEWPORT = { width: 1024, height: 768 };
 
-async function typeAndSend(page, text) {
+async function sendTypedMessage(page, text) {
   await fillField(page, 'Message', text);
   await pressButton(page, 'Send');
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeEmpty();
@@ -28,18 +28,18 @@ test('a driver and a shop chat live, masked until the quote is accepted', async 
   const shopPage = await openApp(chat.admin, { viewport: TABLET_VIEWPORT });
   const driverPage = await openApp(chat.customer, { path: `/chat/${chat.threadId}` });
 
-  await typeAndSend(driverPage, 'Call me on 512-555-0199');
+  await sendTypedMessage(driverPage, 'Call me on 512-555-0199');
   await openTab(shopPage, 'Messages, new: 1');
   await expectNoAxeViolations(shopPage);
   await pressButton(shopPage, /^Dana .*Call me on •••/);
   await expect(findMessage(driverPage, 'Read')).toBeVisible();
-  await typeAndSend(shopPage, 'Is it 225/45R17?');
+  await sendTypedMessage(shopPage, 'Is it 225/45R17?');
   await expect(findMessage(driverPage, 'Is it 225/45R17?')).toBeVisible();
   await expectNoAxeViolations(driverPage);
 
   await bookRequest(server, chat);
   await expect(findText(driverPage, /stay hidden/)).toBeHidden();
-  await typeAndSend(driverPage, 'Now call 512-555-0199');
+  await sendTypedMessage(driverPage, 'Now call 512-555-0199');
   await expect(findMessage(shopPage, 'Now call 512-555-0199')).toBeVisible();
   await expect(findMessage(driverPage, 'Read')).toBeVisible();
   await expect(shopPage.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
@@ -56,8 +56,8 @@ test('messages written offline wait, then arrive once each and in order', async 
   await expect(findText(shopPage, 'No messages yet')).toBeVisible();
 
   await shopPage.context().setOffline(true);
-  await typeAndSend(shopPage, 'Update 1');
-  await typeAndSend(shopPage, 'Update 2');
+  await sendTypedMessage(shopPage, 'Update 1');
+  await sendTypedMessage(shopPage, 'Update 2');
   await expect(findMessage(shopPage, 'Waiting to send')).toHaveCount(2);
 
   await shopPage.context().setOffline(false);
@@ -81,7 +81,7 @@ test('a long chat opens at its end and pages back without mounting every message
   }).toPass({ intervals: [100] });
   expect(await findMessage(page, /^Message/).count()).toBeLessThan(50);
 
-  await typeAndSend(page, 'Back at the end');
+  await sendTypedMessage(page, 'Back at the end');
   await expect(findMessage(page, 'Back at the end')).toBeInViewport();
 });
 
@@ -136,7 +136,7 @@ test('a driver reports and blocks a shop, whose message waits until the unblock'
   await pressButton(driverPage, /^Block This stops/);
   await pressButton(driverPage, 'Block');
   await expect(findText(driverPage, /^You blocked Barton Tread Works/)).toBeVisible();
-  await typeAndSend(shopPage, 'Sorry');
+  await sendTypedMessage(shopPage, 'Sorry');
   await expect(findText(shopPage, /one of you blocked the other/)).toBeVisible();
 
   await driverPage.goto('/account/blocked');

@@ -4,12 +4,12 @@ import { APP_LOCALES_DIRECTORY, readLocale } from '../support/locale-files';
 import { findText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-function translate(language, key) {
+function getTranslation(language, key) {
   return readLocale(APP_LOCALES_DIRECTORY, language)[key];
 }
 
 async function chooseLanguage(page, currentLanguage, language) {
-  const [pickerName] = translate(currentLanguage, 'account.currentLanguage').split(/\s*[:：]/);
+  const [pickerName] = getTranslation(currentLanguage, 'account.currentLanguage').split(/\s*[:：]/);
   await pressButton(page, new RegExp(`^${pickerName}`));
   await page.getByRole('radio').nth(LANGUAGES.indexOf(language)).click();
 }
@@ -21,8 +21,10 @@ test('acceptance 12: switching language changes the text, in all 12 languages', 
   let currentLanguage = 'en';
   for (const language of [...LANGUAGES].reverse()) {
     await chooseLanguage(page, currentLanguage, language);
-    await expect(findText(page, translate(language, 'account.welcome.title'))).toBeVisible();
-    await expect(findText(page, translate(currentLanguage, 'account.welcome.title'))).toBeHidden();
+    await expect(findText(page, getTranslation(language, 'account.welcome.title'))).toBeVisible();
+    await expect(
+      findText(page, getTranslation(currentLanguage, 'account.welcome.title')),
+    ).toBeHidden();
     await expect(page.locator('html')).toHaveAttribute('dir', language === 'ar' ? 'rtl' : 'ltr');
     currentLanguage = language;
   }
@@ -35,7 +37,7 @@ test("a fresh install uses the device's language, also for the code's message", 
   const page = await openApp(null, { locale: 'es-MX' });
   await pressButton(page, /^Cliente/);
   await page.getByRole('textbox').fill('pat@example.com');
-  await pressButton(page, translate('es', 'account.code.send'));
+  await pressButton(page, getTranslation('es', 'account.code.send'));
   await expect
     .poll(async () => (await server.readInbox('pat@example.com'))[0]?.text)
     .toContain('código');
@@ -52,5 +54,5 @@ test('a language chosen on Account is stored in the profile and survives a resta
     .poll(async () => (await server.readDocument(`profiles/${user.id}`)).locale)
     .toBe('de');
   await page.reload();
-  await expect(findText(page, translate('de', 'account.details'))).toBeVisible();
+  await expect(findText(page, getTranslation('de', 'account.details'))).toBeVisible();
 });

@@ -1,25 +1,12 @@
-import {
-  insertCustomer,
-  insertFitter,
-  insertJob,
-  insertShop,
-} from '@/dev/sample-data/insert-records';
 import { MINUTE_MS } from '@/domain/common/time';
 import { getShopPositionsPath } from '@/domain/positions/position';
 import { findText, pressButton } from './support/actions';
+import { insertFitterDay } from './support/fitter';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 const DOWNTOWN = { latitude: 30.2963, longitude: -97.7956 };
 const NEAR_THE_JOB = { latitude: 30.2153, longitude: -97.7956 };
 const WITH_LOCATION = { permissions: ['geolocation'], geolocation: DOWNTOWN };
-
-async function insertCrew({ context }, jobOverrides = {}) {
-  const { shop, admin } = await insertShop(context);
-  const fitter = await insertFitter(context, shop.id);
-  const { customer } = await insertCustomer(context);
-  const job = await insertJob(context, { shop, customer, fitter }, jobOverrides);
-  return { shop, admin, fitter, customer, job };
-}
 
 function findShiftSwitch(page) {
   return page.getByRole('switch', { name: /^On shift/ });
@@ -52,7 +39,7 @@ test('the driver sees the fitter approach only while en route, and the office on
   server,
   openApp,
 }) => {
-  const { admin, fitter, customer, job } = await insertCrew(server);
+  const { admin, fitter, customer, job } = await insertFitterDay(server);
   const setStatus = (status) => server.context.db.doc(`jobs/${job.id}`).update({ status });
   const van = await openApp(fitter, WITH_LOCATION);
   const office = await openApp(admin, { path: '/dispatch/map' });
@@ -82,7 +69,7 @@ test('the driver sees the fitter approach only while en route, and the office on
 });
 
 test('signing out stops tracking and withdraws the position', async ({ server, openApp }) => {
-  const { shop, fitter } = await insertCrew(server);
+  const { shop, fitter } = await insertFitterDay(server);
   const readPositions = () => server.readCollection(getShopPositionsPath(shop.id));
   const page = await openApp(fitter, WITH_LOCATION);
   await startShift(page);
@@ -97,7 +84,7 @@ test('signing out stops tracking and withdraws the position', async ({ server, o
 });
 
 test('removal from the shop stops tracking', async ({ server, openApp }) => {
-  const { admin, fitter } = await insertCrew(server);
+  const { admin, fitter } = await insertFitterDay(server);
   const page = await openApp(fitter, WITH_LOCATION);
   await startShift(page);
 
@@ -111,7 +98,7 @@ test("with location denied and no network, a job's map still names its town", as
   server,
   openApp,
 }) => {
-  const { fitter, job } = await insertCrew(server);
+  const { fitter, job } = await insertFitterDay(server);
   const page = await openApp(fitter, { permissions: [] });
   await findShiftSwitch(page).click();
   await expect(findText(page, /^Location isn't allowed/)).toBeVisible();

@@ -1,5 +1,3 @@
-import jsQR from 'jsqr';
-import { PNG } from 'pngjs';
 import {
   getFunctionUrl,
   getLocalPorts,
@@ -9,9 +7,10 @@ import {
 import { insertFitter, insertShop, insertUser } from '@/dev/sample-data/insert-records';
 import { fillField, findText, pressButton, signUp } from './support/actions';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
+import { decodeQrCode } from './support/qr-code';
 import { createUserTokens } from './support/session-state';
 
-/** For a member it gets past authorization and fails only on the unknown lead. */
+/** For a member it passes authorization and fails only on the unknown lead. */
 const MEMBER_CALL = { name: 'passLead', input: { requestId: 'unknown' } };
 
 /** Makes a member's read, write and call with `idToken`, and returns how each was answered. */
@@ -36,8 +35,7 @@ test("a new fitter follows an invite's QR code, signs up and joins", async ({
   const { admin } = await insertShop(server.context);
   const office = await openApp(admin, { path: '/shop/team' });
   await pressButton(office, 'Invite a fitter');
-  const image = PNG.sync.read(await office.getByRole('img', { name: /QR code/ }).screenshot());
-  const link = jsQR(new Uint8ClampedArray(image.data), image.width, image.height).data;
+  const link = await decodeQrCode(office);
   await expectNoAxeViolations(office);
   await pressButton(office, 'Close');
   await expect(findText(office, 'Open invites')).toBeVisible();

@@ -1,6 +1,6 @@
 import { buildProfile } from '@/dev/sample-data/build-records';
 import { insertJob, insertShop } from '@/dev/sample-data/insert-records';
-import { findText, pressButton } from './support/actions';
+import { chooseFiles, findText, pressButton } from './support/actions';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 const EXIF_SEGMENT = Buffer.from(
@@ -43,9 +43,7 @@ test('a camera photo is stored small, upright and without its location, and load
     { name: 'tire.jpg', mimeType: 'image/jpeg', buffer: await createCameraJpeg(page) },
   ];
 
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose photos');
-  await (await chooser).setFiles(files);
+  await chooseFiles(page, 'Choose photos', files);
   await expect(findText(page, /^We couldn't read that as a photo/)).toBeVisible();
   await expect
     .poll(async () => (await server.readDocument(`jobs/${job.id}`)).photoUrls)

@@ -6,7 +6,7 @@ import {
 } from '@/dev/sample-data/insert-records';
 import { DAY_MS } from '@/domain/common/time';
 import { sendQuote, sendRequest } from '../support/requests';
-import { fillField, findText, openTab, pressButton } from './support/actions';
+import { chooseFiles, fillField, findText, openTab, pressButton } from './support/actions';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 import { readAllowedDocuments } from './support/readable-documents';
 import { scriptSpeech, speakText } from './support/speech';
@@ -23,14 +23,12 @@ async function typeMessage(page, text) {
 async function addPhotos(page, count) {
   const buffer = await page.screenshot();
   await pressButton(page, 'Add photos');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose photos');
   const files = Array.from({ length: count }, (_, index) => ({
     name: `${index}.png`,
     mimeType: 'image/png',
     buffer,
   }));
-  await (await fileChooser).setFiles(files);
+  await chooseFiles(page, 'Choose photos', files);
   await expect(page.getByRole('button', { name: `Remove photo ${count}` })).toBeVisible();
   await pressButton(page, 'Done');
 }
@@ -120,39 +118,41 @@ test('acceptance 6: accepting one of two quotes declines the other and books its
   server,
 }) => {
   const { customer } = await insertCustomer(server.context);
-  const winner = await insertShop(server.context, { name: 'Lamar Brake' });
-  const rival = await insertShop(server.context, { name: 'Oltorf Auto' });
-  const fitter = await insertFitter(server.context, winner.shop.id);
+  const acceptedShop = await insertShop(server.context, { name: 'Lamar Brake' });
+  const otherShop = await insertShop(server.context, { name: 'Oltorf Auto' });
+  const fitter = await insertFitter(server.context, acceptedShop.shop.id);
   const requestId = await sendRequest(server, customer);
-  const [page, winnerPage, rivalPage] = await Promise.all([
+  const [page, acceptedShopPage, otherShopPage] = await Promise.all([
     openApp(customer, { path: `/requests/${requestId}` }),
     openApp(fitter, { path: `/leads/${requestId}` }),
-    openApp(rival.admin, { path: `/leads/${requestId}` }),
+    openApp(otherShop.admin, { path: `/leads/${requestId}` }),
   ]);
 
-  await sendQuote(server, rival.admin, requestId);
-  await fillField(winnerPage, 'Total price ($)', '260');
-  await chooseRadio(winnerPage, /\d:\d\d\s[AP]M/);
-  await expectNoAxeViolations(winnerPage);
-  await pressButton(winnerPage, 'Send quote');
-  await pressButton(winnerPage, 'Revise quote');
-  await fillField(winnerPage, 'Total price ($)', '219.57');
-  await pressButton(winnerPage, 'Send quote');
+  await sendQuote(server, otherShop.admin, requestId);
+  await fillField(acceptedShopPage, 'Total price ($)', '260');
+  await chooseRadio(acceptedShopPage, /\d:\d\d\s[AP]M/);
+  await expectNoAxeViolations(acceptedShopPage);
+  await pressButton(acceptedShopPage, 'Send quote');
+  await pressButton(acceptedShopPage, 'Revise quote');
+  await fillField(acceptedShopPage, 'Total price ($)', '219.57');
+  await pressButton(acceptedShopPage, 'Send quote');
   await expect(findText(page, '$219.57')).toBeVisible();
   await expectNoAxeViolations(page);
   await acceptQuote(page, 'Accept $219.57 from Lamar Brake');
 
-  await expect(findText(rivalPage, 'The customer booked another shop.')).toBeVisible();
-  expect(await server.readDocument(`requests/${requestId}/quotes/${rival.shop.id}`)).toMatchObject({
+  await expect(findText(otherShopPage, 'The customer booked another shop.')).toBeVisible();
+  expect(
+    await server.readDocument(`requests/${requestId}/quotes/${otherShop.shop.id}`),
+  ).toMatchObject({
     status: 'declined',
   });
   expect(await server.readCollection('jobs')).toMatchObject([
-    { shopId: winner.shop.id, agreedPriceCents: 21_957 },
+    { shopId: acceptedShop.shop.id, agreedPriceCents: 21_957 },
   ]);
   await page.goto(`/requests/${requestId}`);
   await expect(findText(page, '$240.00 · Declined')).toBeVisible();
-  const rivalDocuments = await readAllowedDocuments(server, rival.admin);
-  expect(JSON.stringify(rivalDocuments)).not.toMatch(/:21957|"threads\//);
+  const otherShopDocuments = await readAllowedDocuments(server, otherShop.admin);
+  expect(JSON.stringify(otherShopDocuments)).not.toMatch(/:21957|"threads\//);
 });
 
 test('acceptance 9: a rule is enabled only after a test, and then quotes a matching request', async ({

@@ -7,7 +7,7 @@ import {
   insertUser,
 } from '@/dev/sample-data/insert-records';
 import { runOperatorCommand } from '@/scripts/operator/commands';
-import { fillField, findText, openTab, pressButton } from './support/actions';
+import { chooseFiles, fillField, findText, openTab, pressButton } from './support/actions';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 const SUPPLIER_LIST = [
@@ -19,17 +19,9 @@ const SUPPLIER_LIST = [
   '215/60R16 Nexen Aria;Call;4',
 ].join('\r\n');
 
-async function chooseFile(page, buttonName, file) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, buttonName),
-  ]);
-  await chooser.setFiles(file);
-}
-
 async function openPriceFile(page, text) {
   await pressButton(page, 'Import a list');
-  await chooseFile(page, 'Choose a file', {
+  await chooseFiles(page, 'Choose a file', {
     name: 'prices.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(text),
@@ -209,7 +201,7 @@ test("uploaded papers are pending until the operator's refusal shows its reason"
 }) => {
   const { shop, admin } = await insertShop(server.context);
   const page = await openApp(admin, { path: '/shop/verification' });
-  await chooseFile(page, /^Choose/, 'assets/icon.png');
+  await chooseFiles(page, /^Choose/, 'assets/icon.png');
   await expect(page.getByRole('button', { name: /^Remove photo/ })).toBeVisible();
   await pressButton(page, 'Send for review');
   await expect(findText(page, /in review since/)).toBeVisible();

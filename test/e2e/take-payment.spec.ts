@@ -1,15 +1,8 @@
-import jsQR from 'jsqr';
-import { PNG } from 'pngjs';
 import { TEST_CARDS } from '@/dev/payments/test-cards';
 import { fillField, findText, pressButton } from './support/actions';
 import { insertFitterDay } from './support/fitter';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
-
-async function decodeQrCode(page) {
-  await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
-  const { data, width, height } = PNG.sync.read(await page.screenshot());
-  return jsQR(new Uint8ClampedArray(data), width, height).data;
-}
+import { decodeQrCode } from './support/qr-code';
 
 async function payOnProcessorPage(page, card) {
   await pressButton(page, 'Pay by card');

@@ -88,11 +88,11 @@ test('quoted tires of an unsearchable size are booked without saving a car', asy
 });
 
 test('two quotes accepted at once give one booking', async () => {
-  const rival = await insertShop(server.context);
+  const otherShop = await insertShop(server.context);
   await createQuotedRequest();
-  await sendQuote(rival.admin);
+  await sendQuote(otherShop.admin);
   const inputs = await Promise.all(
-    [market.shop, rival.shop].map((shop) =>
+    [market.shop, otherShop.shop].map((shop) =>
       buildBookingInput(server, { ...market, shop }, { item }),
     ),
   );

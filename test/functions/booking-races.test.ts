@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { readProcessorBooks } from '@/dev/payments/processor-store';
+import { readProcessorPayments } from '@/dev/payments/processor-store';
 import { buildTestCard } from '@/dev/payments/test-cards';
 import { insertUser } from '@/dev/sample-data/insert-records';
 import { DAY_MS } from '@/domain/common/time';
@@ -9,8 +9,8 @@ import { createTestServer } from '../support/server';
 
 const DRIVER_COUNT = 20;
 
-/** Sends one booking for each of 20 drivers at once, and returns the error codes of the refusals. */
-async function raceDrivers(server, market, slotIntervalMs) {
+/** Sends one booking for each of 20 drivers in parallel, and returns the error codes of the refusals. */
+async function bookConcurrently(server, market, slotIntervalMs) {
   const input = await buildBookingInput(server, market, { vehicleId: null });
   const drivers = await Promise.all(
     Array.from({ length: DRIVER_COUNT }, () => insertUser(server.context)),
@@ -27,7 +27,7 @@ async function raceDrivers(server, market, slotIntervalMs) {
 test('20 drivers racing for one slot give one booking', async () => {
   const server = createTestServer();
   const market = await insertMarket(server, { price: { stock: 100 } });
-  expect(await raceDrivers(server, market, 0)).toEqual(
+  expect(await bookConcurrently(server, market, 0)).toEqual(
     Array(DRIVER_COUNT - 1).fill('booking.errors.slotTaken'),
   );
   expect(await server.readCollection('jobs')).toHaveLength(1);
@@ -36,7 +36,7 @@ test('20 drivers racing for one slot give one booking', async () => {
 test('20 drivers racing for the last four tires give one booking', async () => {
   const server = createTestServer();
   const market = await insertMarket(server, { price: { stock: 4 } });
-  expect(await raceDrivers(server, market, DAY_MS)).toEqual(
+  expect(await bookConcurrently(server, market, DAY_MS)).toEqual(
     Array(DRIVER_COUNT - 1).fill('booking.errors.soldOut'),
   );
   expect(await server.readCollection('jobs')).toHaveLength(1);
@@ -53,7 +53,7 @@ test('the same booking sent twice at once, and again later, gives one job and on
   const jobs = await server.readCollection('jobs');
   expect(jobs).toHaveLength(1);
   expect(results).toEqual(Array(3).fill({ jobId: jobs[0].id }));
-  const payments = await readProcessorBooks(server.context.db);
+  const payments = await readProcessorPayments(server.context.db);
   expect(payments.filter(({ cardName }) => cardName)).toMatchObject([
     { state: 'held', amountCents: 73_500 },
   ]);

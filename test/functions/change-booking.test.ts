@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { readProcessorBooks } from '@/dev/payments/processor-store';
+import { readProcessorPayments } from '@/dev/payments/processor-store';
 import { buildTestCard } from '@/dev/payments/test-cards';
 import { insertShop } from '@/dev/sample-data/insert-records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/common/time';
@@ -105,7 +105,7 @@ describe('cancelling', () => {
     await cancelBooking(cardJob.id);
     expect(await listFreeStarts()).toContain(LATER_SLOT);
     expect(await readStock(server, market.price)).toEqual({ stock: 12, reserved: 4 });
-    expect(await readProcessorBooks(server.context.db)).toMatchObject([{ state: 'released' }]);
+    expect(await readProcessorPayments(server.context.db)).toMatchObject([{ state: 'released' }]);
   });
 
   test('cancels the extra work too, which frees the car', async () => {
@@ -129,7 +129,7 @@ describe('cancelling', () => {
 });
 
 test('another customer or shop can neither change nor read a booking', async () => {
-  const { admin: outsider } = await insertShop(server.context);
+  const { admin: unauthorizedUser } = await insertShop(server.context);
   const job = await readJob();
   const input = {
     ...job,
@@ -147,7 +147,7 @@ test('another customer or shop can neither change nor read a booking', async () 
     'getCalendarFile',
     'listSlots',
   ]) {
-    await expect(server.call(outsider, name, input), name).rejects.toThrow(
+    await expect(server.call(unauthorizedUser, name, input), name).rejects.toThrow(
       'common.errors.notFound',
     );
   }

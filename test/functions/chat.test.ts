@@ -50,12 +50,12 @@ describe('masking', () => {
   });
 
   test('a shop that lost the job still gets masked text', async () => {
-    const rival = await insertShop(server.context);
+    const otherShop = await insertShop(server.context);
     const chat = await insertRequestChat(server);
     await bookRequest(server, chat);
-    const rivalThreadId = getRequestThreadId(chat.requestId, rival.shop.id);
-    await sendMessage(server, chat.customer, rivalThreadId, CONTACT_TEXT);
-    expect(await readBodies(rivalThreadId)).toEqual([MASKED_TEXT]);
+    const otherShopThreadId = getRequestThreadId(chat.requestId, otherShop.shop.id);
+    await sendMessage(server, chat.customer, otherShopThreadId, CONTACT_TEXT);
+    expect(await readBodies(otherShopThreadId)).toEqual([MASKED_TEXT]);
   });
 
   test("a direct booking's thread is unmasked from the start", async () => {
@@ -67,12 +67,16 @@ describe('masking', () => {
 
 describe('access', () => {
   test('a rival shop and another customer cannot use a thread', async () => {
-    const rival = await insertShop(server.context);
+    const otherShop = await insertShop(server.context);
     const { threadId } = await insertRequestChat(server);
-    for (const outsider of [rival.admin, await insertUser(server.context)]) {
-      await expect(sendMessage(server, outsider, threadId, 'Hi')).rejects.toMatchObject(NOT_FOUND);
+    for (const unauthorizedUser of [otherShop.admin, await insertUser(server.context)]) {
+      await expect(sendMessage(server, unauthorizedUser, threadId, 'Hi')).rejects.toMatchObject(
+        NOT_FOUND,
+      );
       for (const name of ['openThread', 'markThreadRead']) {
-        await expect(server.call(outsider, name, { threadId })).rejects.toMatchObject(NOT_FOUND);
+        await expect(server.call(unauthorizedUser, name, { threadId })).rejects.toMatchObject(
+          NOT_FOUND,
+        );
       }
     }
     expect(await server.readCollection('threads')).toEqual([]);

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { readProcessorBooks } from '@/dev/payments/processor-store';
+import { readProcessorPayments } from '@/dev/payments/processor-store';
 import { buildTestCard } from '@/dev/payments/test-cards';
 import {
   insertFitter,
@@ -124,7 +124,7 @@ describe('a refusal books nothing and holds no card', () => {
     await changeTerms();
     await expect(sendBooking(input)).rejects.toThrow(`booking.errors.${errorName}`);
     expect(await server.readCollection('jobs')).toEqual([]);
-    expect(await readProcessorBooks(server.context.db)).toEqual([]);
+    expect(await readProcessorPayments(server.context.db)).toEqual([]);
   });
 });
 
@@ -151,11 +151,11 @@ describe('a card', () => {
       holdCard: (...args) => bookJob(server, market).then(() => gateway.holdCard(...args)),
     };
     await expect(sendBooking(input)).rejects.toThrow('booking.errors.slotTaken');
-    expect(await readProcessorBooks(server.context.db)).toMatchObject([{ state: 'released' }]);
+    expect(await readProcessorPayments(server.context.db)).toMatchObject([{ state: 'released' }]);
 
     server.context.gateway = gateway;
     await sendBooking({ ...input, slotStart: TEST_START_TIME + 5 * HOUR_MS });
-    const payments = await readProcessorBooks(server.context.db);
+    const payments = await readProcessorPayments(server.context.db);
     expect(payments.map(({ state }) => state).sort()).toEqual(['held', 'released']);
   });
 });

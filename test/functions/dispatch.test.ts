@@ -22,8 +22,9 @@ async function insertOffice(jobOverrides = {}) {
   const fitter = await insertFitter(context, shop.id);
   const addJob = (overrides) => insertJob(context, { shop, customer: buildProfile() }, overrides);
   const job = await addJob(jobOverrides);
-  const assign = (fitterId, jobId = job.id) => server.call(admin, 'assignJob', { jobId, fitterId });
-  return { shop, admin, fitter, job, addJob, assign };
+  const assignFitter = (fitterId, jobId = job.id) =>
+    server.call(admin, 'assignJob', { jobId, fitterId });
+  return { shop, admin, fitter, job, addJob, assignFitter };
 }
 
 function readJob({ id }) {
@@ -37,57 +38,59 @@ async function isBookable(shop, installPlace, slotStart = NOON) {
 
 describe('assignJob', () => {
   test('gives the job to the fitter', async () => {
-    const { fitter, job, assign } = await insertOffice();
-    await assign(fitter.id);
+    const { fitter, job, assignFitter } = await insertOffice();
+    await assignFitter(fitter.id);
     expect(await readJob(job)).toMatchObject({ fitterId: fitter.id, fitterName: 'Sam Tran' });
   });
 
   test('notifies the fitter once when the call is repeated', async () => {
-    const { fitter, assign } = await insertOffice();
-    await assign(fitter.id);
+    const { fitter, assignFitter } = await insertOffice();
+    await assignFitter(fitter.id);
     server.clock.now += 1;
-    await assign(fitter.id);
+    await assignFitter(fitter.id);
     expect(await server.readCollection(`profiles/${fitter.id}/notices`)).toMatchObject([
       { kind: 'job_assigned' },
     ]);
   });
 
   test('moves open extra work with its booking, and leaves completed work as it was', async () => {
-    const { fitter, job, addJob, assign } = await insertOffice();
+    const { fitter, job, addJob, assignFitter } = await insertOffice();
     const openWork = await addJob({ parentJobId: job.id });
     const doneWork = await addJob({ parentJobId: job.id, status: 'completed', fitterId: 'first' });
-    await assign(fitter.id);
+    await assignFitter(fitter.id);
     expect((await readJob(openWork)).fitterId).toBe(fitter.id);
     expect((await readJob(doneWork)).fitterId).toBe('first');
   });
 
   test('moves a booking with its extra work', async () => {
-    const { fitter, job, addJob, assign } = await insertOffice();
-    await assign(fitter.id, (await addJob({ parentJobId: job.id })).id);
+    const { fitter, job, addJob, assignFitter } = await insertOffice();
+    await assignFitter(fitter.id, (await addJob({ parentJobId: job.id })).id);
     expect((await readJob(job)).fitterId).toBe(fitter.id);
   });
 
   test("unassigning removes the previous fitter's position from the job", async () => {
-    const { job, assign } = await insertOffice({ fitterId: 'first', status: 'en_route' });
+    const { job, assignFitter } = await insertOffice({ fitterId: 'first', status: 'en_route' });
     await context.db.doc(`jobs/${job.id}/positions/first`).set({ at: server.clock.now });
-    await assign(null);
+    await assignFitter(null);
     expect(await readJob(job)).toMatchObject({ fitterId: null, fitterName: '' });
     expect(await server.readCollection(`jobs/${job.id}/positions`)).toEqual([]);
   });
 
   test('refuses a closed job', async () => {
-    const { fitter, assign } = await insertOffice({ status: 'cancelled' });
-    await expect(assign(fitter.id)).rejects.toThrow('dispatch.errors.jobClosed');
+    const { fitter, assignFitter } = await insertOffice({ status: 'cancelled' });
+    await expect(assignFitter(fitter.id)).rejects.toThrow('dispatch.errors.jobClosed');
   });
 
   test("refuses another shop's fitter", async () => {
     const [office, otherOffice] = await Promise.all([insertOffice(), insertOffice()]);
-    await expect(office.assign(otherOffice.fitter.id)).rejects.toThrow('dispatch.errors.notMember');
+    await expect(office.assignFitter(otherOffice.fitter.id)).rejects.toThrow(
+      'dispatch.errors.notMember',
+    );
   });
 
   test("refuses another shop's job", async () => {
     const [office, otherOffice] = await Promise.all([insertOffice(), insertOffice()]);
-    await expect(office.assign(office.fitter.id, otherOffice.job.id)).rejects.toThrow(
+    await expect(office.assignFitter(office.fitter.id, otherOffice.job.id)).rejects.toThrow(
       'common.errors.notFound',
     );
   });

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { readProcessorBooks } from '@/dev/payments/processor-store';
+import { readProcessorPayments } from '@/dev/payments/processor-store';
 import { buildTestCard } from '@/dev/payments/test-cards';
 import { insertJob } from '@/dev/sample-data/insert-records';
 import {
@@ -54,7 +54,7 @@ test('accepting twice books and holds once', async () => {
   await acceptQuote();
   await acceptQuote();
   expect(await listLinkedJobs()).toHaveLength(1);
-  expect(await readProcessorBooks(server.context.db)).toMatchObject([
+  expect(await readProcessorPayments(server.context.db)).toMatchObject([
     { state: 'held', amountCents: 4500 },
   ]);
 });
@@ -107,7 +107,7 @@ test("cancelling the visit releases the extra work's hold", async () => {
     jobId: job.id,
     reason: 'Van broke down',
   });
-  expect(await readProcessorBooks(server.context.db)).toMatchObject([{ state: 'released' }]);
+  expect(await readProcessorPayments(server.context.db)).toMatchObject([{ state: 'released' }]);
 });
 
 describe('when the main job could not be completed', () => {
@@ -120,28 +120,28 @@ describe('when the main job could not be completed', () => {
     ]);
   });
 
-  async function sweepAfter(delayMs) {
+  async function runSweepAfter(delayMs) {
     server.clock.now += delayMs;
     await cancelAbandonedExtraWork(server.context);
   }
 
   test('unstarted extra work is cancelled after the grace period, and its hold released', async () => {
-    await sweepAfter(EXTRA_WORK_GRACE_PERIOD_MS);
+    await runSweepAfter(EXTRA_WORK_GRACE_PERIOD_MS);
     expect(await listLinkedJobs()).toMatchObject([
       { status: 'cancelled', cancellation: { reason: 'No key' } },
     ]);
-    expect(await readProcessorBooks(server.context.db)).toMatchObject([{ state: 'released' }]);
+    expect(await readProcessorPayments(server.context.db)).toMatchObject([{ state: 'released' }]);
   });
 
   test('extra work whose start arrives within the grace period goes on', async () => {
-    await sweepAfter(EXTRA_WORK_GRACE_PERIOD_MS - 1);
+    await runSweepAfter(EXTRA_WORK_GRACE_PERIOD_MS - 1);
     await foldChanges(
       server,
       parties.fitter,
       linkedJob.id,
       ['en_route', 'in_progress'].map(buildStatusChange),
     );
-    await sweepAfter(1);
+    await runSweepAfter(1);
     expect(await listLinkedJobs()).toMatchObject([{ status: 'in_progress', cancelAt: null }]);
   });
 });

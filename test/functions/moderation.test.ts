@@ -76,8 +76,10 @@ describe('reports', () => {
   });
 
   test('only a participant can report a chat', async () => {
-    const outsider = await insertUser(server.context);
-    await expect(reportContent(outsider, { type: 'thread', threadId })).rejects.toMatchObject({
+    const unauthorizedUser = await insertUser(server.context);
+    await expect(
+      reportContent(unauthorizedUser, { type: 'thread', threadId }),
+    ).rejects.toMatchObject({
       code: 'common.errors.notFound',
     });
   });

@@ -10,7 +10,7 @@ import { createTestServer } from '../support/server';
 vi.mock('@/functions/core/log');
 
 const FAILING_MAIL = { sendMail: () => Promise.reject(new Error('Connection refused')) };
-const HANGING_MAIL = { sendMail: () => new Promise(() => {}) };
+const UNRESPONSIVE_MAIL_SENDER = { sendMail: () => new Promise(() => {}) };
 
 let server;
 beforeEach(() => {
@@ -103,7 +103,7 @@ describe('channels', () => {
 describe('sender faults', () => {
   test.each([
     ['rejects', FAILING_MAIL],
-    ['never answers', HANGING_MAIL],
+    ['never answers', UNRESPONSIVE_MAIL_SENDER],
   ])('a booking succeeds when the mail sender %s', async (_fault, mail) => {
     server = createTestServer({ mail });
     const market = await insertMarket(server);

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createDevProcessor } from '@/dev/payments/dev-processor';
 import { getChargedCents } from '@/dev/payments/processor-payment';
-import { readProcessorBooks } from '@/dev/payments/processor-store';
+import { readProcessorPayments } from '@/dev/payments/processor-store';
 import { buildTestCard } from '@/dev/payments/test-cards';
 import { insertJob } from '@/dev/sample-data/insert-records';
 import { DAY_MS, HOUR_MS } from '@/domain/common/time';
@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 const readJob = ({ id }) => server.readDocument(`jobs/${id}`);
-const readBooks = () => readProcessorBooks(server.context.db);
+const readPayments = () => readProcessorPayments(server.context.db);
 const insertUnpaidJob = () => insertJob(server.context, parties);
 const insertPaidJob = async () => settleCompletedJob(server, await insertHeldJob(server, parties));
 const buildCashReport = (member) => ({ cashReport: { fitterId: member.id, at: server.clock.now } });
@@ -39,14 +39,14 @@ describe('a held card', () => {
       .update({ status: 'completed', needsSettlement: true });
     await sweepPayments(server.context);
     expect(await readJob(job)).toMatchObject({ paymentStatus: 'paid', needsSettlement: false });
-    expect((await readBooks()).map(getChargedCents)).toEqual([21_500]);
+    expect((await readPayments()).map(getChargedCents)).toEqual([21_500]);
   });
 
   test('is renewed by the sweep before it lapses', async () => {
     await insertHeldJob(server, parties);
     server.clock.now += 6.5 * DAY_MS;
     await sweepPayments(server.context);
-    expect((await readBooks()).map(({ state }) => state).sort()).toEqual(['held', 'released']);
+    expect((await readPayments()).map(({ state }) => state).sort()).toEqual(['held', 'released']);
   });
 
   test('that is refused at capture leaves the job unpaid and tells both sides', async () => {
@@ -133,7 +133,7 @@ describe('a pay link', () => {
   test('starts no payment when it is only viewed', async () => {
     const page = await openLink(await createLink(await insertUnpaidJob()), 'view');
     expect(page.state).toBe('payable');
-    expect(await readBooks()).toEqual([]);
+    expect(await readPayments()).toEqual([]);
   });
 
   test('expires after a day', async () => {
@@ -148,7 +148,7 @@ describe('a pay link', () => {
     await openLink(link, 'pay');
     await settleJob(server, job, buildCashReport(parties.fitter));
     expect((await openLink(link, 'pay')).state).toBe('alreadyPaid');
-    expect(await readBooks()).toMatchObject([{ state: 'released' }]);
+    expect(await readPayments()).toMatchObject([{ state: 'released' }]);
   });
 });
 
@@ -158,7 +158,7 @@ describe('a refund', () => {
     await refundJob(job, 1500);
     await refundJob(job, 1500);
     expect(await readJob(job)).toMatchObject({ paymentStatus: 'paid', refundedCents: 1500 });
-    expect((await readBooks()).map(getChargedCents)).toEqual([20_000]);
+    expect((await readPayments()).map(getChargedCents)).toEqual([20_000]);
   });
 
   test('cannot exceed what is left', async () => {

@@ -44,7 +44,7 @@ async function expectDeletionRefused(user, error) {
   expect(await server.readDocument(`profiles/${user.id}`)).toEqual(user);
 }
 
-async function expectAccountGone(user) {
+async function expectAccountDeleted(user) {
   expect(await server.readDocument(`profiles/${user.id}`)).toBeUndefined();
   expect(await server.context.db.doc(`profiles/${user.id}`).listCollections()).toEqual([]);
   expect(await server.readCollection('contacts')).not.toContainEqual({ uid: user.id });
@@ -99,7 +99,7 @@ describe("a customer's deletion", () => {
     expect(await findMatchingPaths(pattern)).not.toEqual([]);
     await server.call(customer, 'deleteAccount');
     expect(await findMatchingPaths(pattern)).toEqual([]);
-    await expectAccountGone(customer);
+    await expectAccountDeleted(customer);
   });
 
   test("leaves no contact or signature in a fitter's forms, edits or conflict notes", async () => {
@@ -168,7 +168,7 @@ describe("a customer's deletion", () => {
     await server.call(customer, 'deleteAccount');
     await server.call(customer, 'deleteAccount');
     expect(await server.readCollection(`threads/${threadId}/messages`)).toEqual([]);
-    await expectAccountGone(customer);
+    await expectAccountDeleted(customer);
   });
 
   test('is refused by an active booking, which it names', async () => {
@@ -184,7 +184,7 @@ describe("a customer's deletion", () => {
     await expectDeletionRefused(customer, { code: 'privacy.errors.unpaidBooking' });
     server.clock.now += UNPAID_BLOCK_DAYS * DAY_MS;
     await server.call(customer, 'deleteAccount');
-    await expectAccountGone(customer);
+    await expectAccountDeleted(customer);
   });
 });
 
@@ -209,16 +209,16 @@ describe("a member's deletion", () => {
 
   test("takes a sole owner's shop off the marketplace, with its papers and street", async () => {
     const { shop, admin } = await insertShop(server.context);
-    const papersPath = `shops/${shop.id}/office/verification/photos`;
-    await server.context.db.doc(`${papersPath}/0`).set({ id: '0' });
+    const verificationPhotosPath = `shops/${shop.id}/office/verification/photos`;
+    await server.context.db.doc(`${verificationPhotosPath}/0`).set({ id: '0' });
     await server.call(admin, 'deleteAccount');
     expect(await server.readDocument(`shops/${shop.id}`)).toMatchObject({
       suspended: true,
       coverageZips: [],
     });
-    expect(await server.readCollection(papersPath)).toEqual([]);
+    expect(await server.readCollection(verificationPhotosPath)).toEqual([]);
     expect(await findMatchingPaths(new RegExp(shop.location.street))).toEqual([]);
-    await expectAccountGone(admin);
+    await expectAccountDeleted(admin);
   });
 
   test('hands the shop to another admin', async () => {

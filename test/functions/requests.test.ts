@@ -151,15 +151,15 @@ describe('createRequest', () => {
 
   test('another customer can neither reuse nor change a request', async () => {
     const { server, customer } = await createMarket();
-    const { customer: stranger } = await insertCustomer(server.context);
+    const { customer: unauthorizedUser } = await insertCustomer(server.context);
     const requestId = await sendRequest(server, customer);
-    await expect(sendRequest(server, stranger, { requestId })).rejects.toThrow(
+    await expect(sendRequest(server, unauthorizedUser, { requestId })).rejects.toThrow(
       'common.errors.forbidden',
     );
     for (const name of ['cancelRequest', 'resendRequest', 'attachRequestPhotos']) {
-      await expect(server.call(stranger, name, { requestId, isForAllShops: true })).rejects.toThrow(
-        'common.errors.notFound',
-      );
+      await expect(
+        server.call(unauthorizedUser, name, { requestId, isForAllShops: true }),
+      ).rejects.toThrow('common.errors.notFound');
     }
   });
 });

@@ -98,9 +98,9 @@ test("a shop's reply can be edited and notifies the author once", async () => {
 
 test("a shop cannot reply to a rival's review", async () => {
   await submitReview(customer, job.id);
-  const rival = await insertShop(server.context);
+  const otherShop = await insertShop(server.context);
   await expect(
-    server.call(rival.admin, 'replyToReview', { jobId: job.id, text: 'Come to us' }),
+    server.call(otherShop.admin, 'replyToReview', { jobId: job.id, text: 'Come to us' }),
   ).rejects.toMatchObject({ code: 'common.errors.notFound' });
 });
 

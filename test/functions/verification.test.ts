@@ -9,7 +9,7 @@ const server = createTestServer();
 const { context } = server;
 const runOperator = (...values) => runOperatorCommand(() => context, values);
 
-async function submitPapers({ shop, admin }) {
+async function submitVerificationPhotos({ shop, admin }) {
   const verificationPath = `shops/${shop.id}/office/verification`;
   const photo = { id: '0', uploaderId: admin.id, uploadId: 'upload', base64: btoa('license') };
   for (const name of ['photos', 'thumbnails'])
@@ -36,7 +36,7 @@ test('a submission needs a photo', async () => {
 });
 
 test('a shop is listed for the operator until it is decided', async () => {
-  const { shop, submissionId } = await submitPapers(await insertShop(context));
+  const { shop, submissionId } = await submitVerificationPhotos(await insertShop(context));
   const entry = expect.objectContaining({ shopId: shop.id, name: shop.name });
   expect(await runOperator('list')).toContainEqual(entry);
   await runOperator('approve', shop.id, submissionId);
@@ -44,14 +44,14 @@ test('a shop is listed for the operator until it is decided', async () => {
 });
 
 test('show saves the papers as files', async () => {
-  const { shop } = await submitPapers(await insertShop(context));
+  const { shop } = await submitVerificationPhotos(await insertShop(context));
   const [filePath] = (await runOperator('show', shop.id)).verification.paperFiles;
   onTestFinished(() => rm(path.dirname(filePath), { recursive: true }));
   expect(await readFile(filePath, 'utf8')).toBe('license');
 });
 
 test('a refusal reaches the admin with its reason', async () => {
-  const { shop, admin, submissionId, verificationPath } = await submitPapers(
+  const { shop, admin, submissionId, verificationPath } = await submitVerificationPhotos(
     await insertShop(context),
   );
   await runOperator('refuse', shop.id, submissionId, 'The license has expired.');
@@ -67,23 +67,23 @@ test.each([
   [{ businessId: '99-9999999' }, false],
   [{ street: '9 New St' }, true],
 ])('after the change %j, verified is %s', async (changes, expected) => {
-  const submission = await submitPapers(await insertShop(context));
+  const submission = await submitVerificationPhotos(await insertShop(context));
   await runOperator('approve', submission.shop.id, submission.submissionId);
   await updateDetails(submission, changes);
   expect((await server.readDocument(`shops/${submission.shop.id}`)).verified).toBe(expected);
 });
 
 test('an approval does not apply to a name that the operator has not seen', async () => {
-  const submission = await submitPapers(await insertShop(context));
+  const submission = await submitVerificationPhotos(await insertShop(context));
   await updateDetails(submission, { name: 'Other Name' });
-  await submitPapers(submission);
+  await submitVerificationPhotos(submission);
   await expect(runOperator('approve', submission.shop.id, submission.submissionId)).rejects.toThrow(
     'not the current submission',
   );
 });
 
 test('a withdrawal deletes the papers', async () => {
-  const { admin, verificationPath } = await submitPapers(await insertShop(context));
+  const { admin, verificationPath } = await submitVerificationPhotos(await insertShop(context));
   await server.call(admin, 'withdrawVerification');
   expect(await server.readCollection(`${verificationPath}/photos`)).toEqual([]);
 });

@@ -11,7 +11,7 @@ import {
   uploadPhoto,
 } from './support/operations';
 
-const NOBODY = [];
+const NO_USERS = [];
 const CUSTOMER = ['customer'];
 const FITTER = ['fitter'];
 const ADMIN = ['admin'];
@@ -54,7 +54,7 @@ const LARGEST_COVERAGE = Array.from({ length: 2000 }, (_, index) => String(10_00
 /** Each operation, and exactly the identities that may perform it. */
 export const ACCESS_CASES = [
   [getDocument('profiles/customer'), CUSTOMER],
-  [listDocuments('profiles'), NOBODY],
+  [listDocuments('profiles'), NO_USERS],
   [
     updateDocument('profiles/customer', {
       name: 'Pat',
@@ -64,8 +64,8 @@ export const ACCESS_CASES = [
     }),
     CUSTOMER,
   ],
-  [setDocument('profiles/otherCustomer', buildProfile({ id: 'otherCustomer' })), NOBODY],
-  [deleteDocument('profiles/customer'), NOBODY],
+  [setDocument('profiles/otherCustomer', buildProfile({ id: 'otherCustomer' })), NO_USERS],
+  [deleteDocument('profiles/customer'), NO_USERS],
 
   [listDocuments('profiles/customer/vehicles'), CUSTOMER],
   [setDocument('profiles/customer/vehicles/new', buildVehicle({ id: 'new' })), CUSTOMER],
@@ -77,7 +77,7 @@ export const ACCESS_CASES = [
     CUSTOMER,
   ],
   [deleteDocument('profiles/customer/vehicles/car'), CUSTOMER],
-  [deleteDocument('profiles/customer/vehicles/bookedCar'), NOBODY],
+  [deleteDocument('profiles/customer/vehicles/bookedCar'), NO_USERS],
 
   [listDocuments('profiles/customer/shortlist'), CUSTOMER],
   [
@@ -91,7 +91,7 @@ export const ACCESS_CASES = [
   [listDocuments('profiles/customer/blocks'), CUSTOMER],
   [listDocuments('profiles/customer/notices'), CUSTOMER],
   [updateDocument('profiles/customer/notices/notice', { isRead: true }), CUSTOMER],
-  [setDocument('profiles/customer/notices/new', { isRead: true }), NOBODY],
+  [setDocument('profiles/customer/notices/new', { isRead: true }), NO_USERS],
 
   [listDocuments('shops'), SIGNED_IN],
   [
@@ -103,8 +103,8 @@ export const ACCESS_CASES = [
     ADMIN,
   ],
   [updateDocument('shops/shop', { bayCount: 0, 'location.street': '' }), ADMIN],
-  [setDocument('shops/otherShop', buildShop({ id: 'otherShop' })), NOBODY],
-  [deleteDocument('shops/shop'), NOBODY],
+  [setDocument('shops/otherShop', buildShop({ id: 'otherShop' })), NO_USERS],
+  [deleteDocument('shops/shop'), NO_USERS],
   [listDocuments('shops/shop/servicePages'), SIGNED_IN],
   [setDocument('shops/shop/servicePages/new', { ...SERVICE_PAGE, id: 'new' }), ADMIN],
   [deleteDocument('shops/shop/servicePages/page'), ADMIN],
@@ -124,73 +124,73 @@ export const ACCESS_CASES = [
   [listDocuments('shops/shop/office/conflicts/notes'), ADMIN],
   [getDocument('shops/shop/office/verification/photos/0'), ADMIN],
   [uploadPhoto('shops/shop/office/verification/photos/5'), ADMIN],
-  [uploadPhoto('shops/shop/office/verification/photos/0'), NOBODY],
+  [uploadPhoto('shops/shop/office/verification/photos/0'), NO_USERS],
   [listDocuments('shops/shop/positions'), ADMIN],
   [setDocument('shops/shop/positions/fitter', POSITION), FITTER],
   [
     setDocument('shops/shop/positions/removedMember', { ...POSITION, fitterId: 'removedMember' }),
-    NOBODY,
+    NO_USERS,
   ],
   [deleteDocument('shops/shop/positions/fitter'), FITTER],
 
   [getDocument('requests/request'), CUSTOMER],
   [listDocuments('requests', { customerId: 'customer' }), CUSTOMER],
-  [listDocuments('requests'), NOBODY],
+  [listDocuments('requests'), NO_USERS],
   [listDocuments('requests/request/quotes'), CUSTOMER],
   [getDocument('requests/request/quotes/shop'), CUSTOMER_AND_MEMBERS],
   [getDocument('requests/request/photos/0'), CUSTOMER_AND_MEMBERS],
   [listDocuments('requests/request/thumbnails'), CUSTOMER_AND_MEMBERS],
   [getDocument('requests/closedRequest/photos/0'), CUSTOMER],
   [uploadPhoto('requests/request/photos/5'), CUSTOMER],
-  [uploadPhoto('requests/request/photos/0'), NOBODY],
+  [uploadPhoto('requests/request/photos/0'), NO_USERS],
 
   [getDocument('threads/thread'), CUSTOMER_AND_MEMBERS],
   [getDocument('threads/missing'), SIGNED_IN],
   [listDocuments('threads', { customerId: 'customer' }), CUSTOMER],
   [listDocuments('threads', { shopId: 'shop' }), MEMBERS],
-  [listDocuments('threads'), NOBODY],
+  [listDocuments('threads'), NO_USERS],
   [listDocuments('threads/thread/messages'), CUSTOMER_AND_MEMBERS],
 
   [getDocument('jobs/job'), CUSTOMER_AND_MEMBERS],
   [listDocuments('jobs', { customerId: 'customer' }), CUSTOMER],
   [listDocuments('jobs', { shopId: 'shop' }), MEMBERS],
-  [listDocuments('jobs'), NOBODY],
-  [setDocument('jobs/new', buildJob({ id: 'new' })), NOBODY],
+  [listDocuments('jobs'), NO_USERS],
+  [setDocument('jobs/new', buildJob({ id: 'new' })), NO_USERS],
   [sendEditBatch('new'), MEMBERS],
-  [sendEditBatch('batch'), NOBODY],
+  [sendEditBatch('batch'), NO_USERS],
   [getDocument('jobs/job/edits/batch'), FITTER],
-  [deleteDocument('jobs/job/edits/batch'), NOBODY],
+  [deleteDocument('jobs/job/edits/batch'), NO_USERS],
   [listDocuments('jobs/job/extraQuotes'), CUSTOMER_AND_MEMBERS],
   [getDocument('jobs/job/positions/fitter'), CUSTOMER],
-  [getDocument('jobs/startedJob/positions/fitter'), NOBODY],
+  [getDocument('jobs/startedJob/positions/fitter'), NO_USERS],
   [setDocument('jobs/job/positions/fitter', POSITION), FITTER],
-  [setDocument('jobs/startedJob/positions/fitter', POSITION), NOBODY],
-  [setDocument('jobs/job/positions/admin', { ...POSITION, fitterId: 'admin' }), NOBODY],
+  [setDocument('jobs/startedJob/positions/fitter', POSITION), NO_USERS],
+  [setDocument('jobs/job/positions/admin', { ...POSITION, fitterId: 'admin' }), NO_USERS],
   [listDocuments('jobs/job/thumbnails'), CUSTOMER_AND_MEMBERS],
   [uploadPhoto('jobs/job/photos/39'), MEMBERS],
-  [uploadPhoto('jobs/job/photos/0'), NOBODY],
-  [deleteDocument('jobs/job/photos/0'), NOBODY],
+  [uploadPhoto('jobs/job/photos/0'), NO_USERS],
+  [deleteDocument('jobs/job/photos/0'), NO_USERS],
 
-  [updateDocument('profiles/customer', { role: 'admin' }), NOBODY],
-  [updateDocument('profiles/customer', { shopId: 'shop' }), NOBODY],
-  [updateDocument('shops/shop/members/fitter', { role: 'admin' }), NOBODY],
-  [updateDocument('shops/shop', { verified: true }), NOBODY],
-  [updateDocument('shops/shop', { rating: 5 }), NOBODY],
-  [updateDocument('jobs/job', { agreedPriceCents: 1 }), NOBODY],
-  [updateDocument('jobs/job', { paymentStatus: 'paid' }), NOBODY],
-  [updateDocument('jobs/job', { status: 'completed' }), NOBODY],
+  [updateDocument('profiles/customer', { role: 'admin' }), NO_USERS],
+  [updateDocument('profiles/customer', { shopId: 'shop' }), NO_USERS],
+  [updateDocument('shops/shop/members/fitter', { role: 'admin' }), NO_USERS],
+  [updateDocument('shops/shop', { verified: true }), NO_USERS],
+  [updateDocument('shops/shop', { rating: 5 }), NO_USERS],
+  [updateDocument('jobs/job', { agreedPriceCents: 1 }), NO_USERS],
+  [updateDocument('jobs/job', { paymentStatus: 'paid' }), NO_USERS],
+  [updateDocument('jobs/job', { status: 'completed' }), NO_USERS],
 
   ...SERVER_WRITTEN_DOCUMENTS.flatMap((path) => [
-    [setDocument(`${path}-new`, { customerId: 'customer', shopId: 'shop' }), NOBODY],
-    [updateDocument(path, { status: 'accepted' }), NOBODY],
-    [deleteDocument(path), NOBODY],
+    [setDocument(`${path}-new`, { customerId: 'customer', shopId: 'shop' }), NO_USERS],
+    [updateDocument(path, { status: 'accepted' }), NO_USERS],
+    [deleteDocument(path), NO_USERS],
   ]),
   ...SERVER_ONLY_COLLECTIONS.flatMap((path) => [
-    [getDocument(`${path}/job`), NOBODY],
-    [setDocument(`${path}/job`, { customerId: 'customer', shopId: 'shop' }), NOBODY],
+    [getDocument(`${path}/job`), NO_USERS],
+    [setDocument(`${path}/job`, { customerId: 'customer', shopId: 'shop' }), NO_USERS],
   ]),
   ...['vehicles', 'leads', 'quotes', 'messages', 'photos', 'positions'].map((collectionId) => [
     listCollectionGroup(collectionId),
-    NOBODY,
+    NO_USERS,
   ]),
 ];

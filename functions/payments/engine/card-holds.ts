@@ -29,7 +29,7 @@ export async function placeBookingHold(
   assertCovered(ledger, payment);
 }
 
-/** Covers an existing job with `card`: a hold, captured at once if the job is completed. */
+/** Covers an existing job with `card`: a hold, captured immediately if the job is completed. */
 export async function coverJobWithCard(
   services: PaymentServices,
   terms: LedgerTerms,

@@ -99,7 +99,8 @@ export async function receiveEvent(
   if (!payment) return false;
   const ledger = await services.findLedger(payment.jobId);
   // Most events repeat a reply that is already applied, and need no transaction.
-  const isNews = ledger && applyGatewayPayment(ledger, payment, services.getNow()) !== ledger;
-  if (isNews) await reconcileLedger(services, payment.jobId, mergePayments(payment));
+  const hasLedgerChanged =
+    ledger && applyGatewayPayment(ledger, payment, services.getNow()) !== ledger;
+  if (hasLedgerChanged) await reconcileLedger(services, payment.jobId, mergePayments(payment));
   return true;
 }

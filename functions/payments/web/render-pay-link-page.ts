@@ -6,7 +6,7 @@ import type { DeclineReason } from '@/domain/payments/gateway-payment';
 import { getTranslate } from '../../i18n/translate';
 import { renderHtmlDocument, renderText } from './html-document';
 
-/** All that the holder of a link learns. It has no name, address, plate or contact details. */
+/** The only data exposed to the holder of a link. It has no name, address, plate or contact details. */
 export type Bill = Pick<Job, 'shopName' | 'reference' | 'agreedPriceCents'>;
 
 export type PayLinkPage = { language: Language } & (

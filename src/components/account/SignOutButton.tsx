@@ -11,7 +11,7 @@ export function SignOutButton(): ReactNode {
   const goBack = useGoBack();
   const { waitingCount } = useSyncStatus();
 
-  function leaveAndSignOut(): Promise<void> {
+  function closeScreenAndSignOut(): Promise<void> {
     // In a browser this screen's address would otherwise open it for the next account.
     goBack();
     return signOut();
@@ -30,7 +30,7 @@ export function SignOutButton(): ReactNode {
             ? t('fitter.sync.signOutWarning', { count: waitingCount })
             : t('account.signOut.message')
         }
-        onConfirm={leaveAndSignOut}
+        onConfirm={closeScreenAndSignOut}
       />
     </>
   );

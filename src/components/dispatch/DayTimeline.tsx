@@ -15,7 +15,7 @@ interface DayTimelineProps {
   timeZone: string;
 }
 
-/** A fitter's busy and free time at a glance. The rows below say the same to screen readers. */
+/** A chart of a fitter's booked time. Screen readers get the same data from the rows below. */
 export function DayTimeline({ jobs, range, timeZone }: DayTimelineProps): ReactNode {
   const { formatInstant } = useFormat();
   const now = useNow(MINUTE_MS);

@@ -22,7 +22,7 @@ interface MapToolbarProps {
   isFitted: boolean;
 }
 
-/** The scale and zoom controls. They sit below the map, where they can cover no marker. */
+/** The scale and zoom controls. They render below the map, where they can cover no marker. */
 export function MapToolbar({ camera, onChange, isFitted }: MapToolbarProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();

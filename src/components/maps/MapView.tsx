@@ -21,7 +21,7 @@ function MapCanvas(props: MapCanvasProps): ReactNode {
   useEffect(() => watchReconnects(() => setHasMapboxFailed(false)), []);
 
   const token = getAppEntry().config.mapboxToken;
-  // Only the outline map knows the areas of ZIPs.
+  // Only the outline map can draw ZIP areas.
   if (!token || !isOnline || hasMapboxFailed || props.highlightedAreas)
     return <OutlineMap {...props} />;
   return <MapboxMap {...props} token={token} onFailure={() => setHasMapboxFailed(true)} />;

@@ -15,7 +15,7 @@ const CAPTION_OVERHANG_PX = 14;
 const MAX_CAPTION_WIDTH_PX = 128;
 const TARGET_CLASSES = 'h-[44px] w-[44px] items-center justify-center';
 
-/** Returns the room that a marker takes. Its caption adds `overhangPx` below the tap target. */
+/** Returns a marker's layout size. Its caption adds `overhangPx` below the tap target. */
 export function measureMarker({ caption }: MapMarker): Size & { overhangPx: number } {
   const captionWidth = estimateTextWidth(caption ?? '', CAPTION_FONT_SIZE) + CAPTION_PADDING_PX;
   const overhangPx = caption ? CAPTION_OVERHANG_PX : 0;

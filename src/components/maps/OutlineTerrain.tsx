@@ -16,7 +16,7 @@ const TILE_SQUARE = {
   width: 2 * RADIUS_UNITS,
   height: 2 * RADIUS_UNITS,
 };
-/** Each denser band is this much lighter, so that cities stand out as they do from the air at night. */
+/** The opacity added for each denser band, which highlights cities. */
 const BAND_OPACITY_STEP = 0.034;
 
 /** Water, land, ZIP areas and borders. */

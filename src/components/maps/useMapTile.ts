@@ -4,7 +4,7 @@ import { getTileKey, type MapTile } from '@/domain/geo/map-tile';
 import { loadMapTile } from '@/src/api/map-tiles';
 import { findSavedTile } from '@/src/services/saved-map-tiles';
 
-/** Loads the background for `camera`. Until it arrives, or if it cannot, a saved tile stands in. */
+/** Loads the background for `camera`. Until it arrives, or if it fails, a saved tile is the fallback. */
 export function useMapTile(
   camera: MapCamera,
   highlightedZips: string[],

@@ -30,7 +30,7 @@ export function PaymentProblemAlert({ job }: { job: Job }): ReactNode {
   return <Alert tone="danger" message={t(`payments.errors.${job.paymentProblem}`)} />;
 }
 
-/** Says in one sentence where a job's money stands. */
+/** Describes a job's payment state in one sentence. */
 export function PaymentStateAlert({ job, audience }: PaymentStateAlertProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();

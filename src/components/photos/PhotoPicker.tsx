@@ -50,7 +50,7 @@ export function PhotoPicker({
   const add = useAction(async (source: ImageSource) => {
     setActiveSource(source);
     const uris = await pickImages(source, freeCount);
-    // One unreadable file must not cost the user the others that they chose.
+    // One unreadable file must not abort the import of the other files.
     const errors: unknown[] = [];
     for (const uri of uris.slice(0, freeCount)) {
       await importPhoto(uri, uid, writePhoto).then(onAdd, (error: unknown) => errors.push(error));

@@ -4,7 +4,7 @@ import type { Instant } from '@/domain/common/time';
 import {
   queryCheapestQuotes,
   queryNearestQuotes,
-  querySoonestQuotes,
+  queryEarliestQuotes,
 } from '@/domain/requests/queries';
 import { isQuoteLive, type Quote } from '@/domain/requests/quote';
 import type { Request } from '@/domain/requests/request';
@@ -20,7 +20,7 @@ import { QuoteCard } from './QuoteCard';
 const SORT_ORDERS = ['price', 'slot', 'distance'] as const;
 const QUERY_BY_SORT_ORDER = {
   price: queryCheapestQuotes,
-  slot: querySoonestQuotes,
+  slot: queryEarliestQuotes,
   distance: queryNearestQuotes,
 };
 
@@ -29,20 +29,20 @@ export function QuoteList({ request, now }: { request: Request; now: Instant }):
   const { t } = useTranslation();
   const [sortOrder, setSortOrder] = useState<(typeof SORT_ORDERS)[number]>('price');
   const source = useLiveQuery(QUERY_BY_SORT_ORDER[sortOrder](request.id));
-  const rivals = listLiveQuotes(request, now);
+  const liveQuotes = listLiveQuotes(request, now);
   if (request.firstQuotedAt === null) return null;
 
-  /** True where no live quote beats `quote` on `field` and at least one is worse. */
+  /** True where `quote` has the lowest `field` of the live quotes and at least one is higher. */
   function isBest(quote: Quote, field: 'priceCents' | 'slotStart'): boolean {
     return (
-      rivals.every((rival) => rival[field] >= quote[field]) &&
-      rivals.some((rival) => rival[field] > quote[field])
+      liveQuotes.every((otherQuote) => otherQuote[field] >= quote[field]) &&
+      liveQuotes.some((otherQuote) => otherQuote[field] > quote[field])
     );
   }
 
   return (
     <Section title={t('requests.quotes.title')}>
-      {rivals.length > 1 && (
+      {liveQuotes.length > 1 && (
         <RadioChips
           label={t('requests.quotes.sortBy')}
           isLabelHidden

@@ -37,15 +37,15 @@ export function SlotChoices({
 }: SlotChoiceProps & CallOutput<'listSlots'>): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
-  const [browsedDate, setBrowsedDate] = useState<LocalDate | null>(null);
-  const shownDate = value === null ? browsedDate : getLocalDate(value, timeZone);
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const shownDate = value === null ? selectedDate : getLocalDate(value, timeZone);
   const day = days.find(({ date }) => date === shownDate) ?? days[0];
   if (!day) return <Alert tone="warning" message={t('booking.slots.none')} />;
 
   // A chosen time follows the day, so that the day on screen is always the one that gets booked.
   function changeDate(date: LocalDate): void {
     const firstStart = days.find((other) => other.date === date)?.slotStarts[0];
-    setBrowsedDate(date);
+    setSelectedDate(date);
     if (value !== null && date !== shownDate && firstStart) onChange(firstStart);
   }
 

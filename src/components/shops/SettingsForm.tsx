@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Job } from '@/domain/jobs/job';
 import { queryShopActiveJobs } from '@/domain/jobs/queries';
 import type { Shop, ShopSettings } from '@/domain/shops/shop';
-import { listStrandedJobs } from '@/domain/shops/stranded-jobs';
+import { listConflictingJobs } from '@/domain/shops/conflicting-jobs';
 import { fetchQuery } from '@/src/api/documents';
 import { updateShopSettings } from '@/src/api/shops';
 import { useFinishEditing } from '@/src/hooks/useFinishEditing';
@@ -25,7 +25,7 @@ interface SettingsFormProps<Input extends FieldValues, Output> extends PropsWith
   getChanges: (values: Output) => Partial<ShopSettings> | Promise<Partial<ShopSettings>>;
 }
 
-/** A screen that saves shop settings, and asks first if the change strands a booked job. */
+/** A screen that saves shop settings, and asks first if the change conflicts with a booked job. */
 export function SettingsForm<Input extends FieldValues, Output>({
   shop,
   title,
@@ -37,21 +37,21 @@ export function SettingsForm<Input extends FieldValues, Output>({
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
   const finishEditing = useFinishEditing();
-  const [strandedJobs, setStrandedJobs] = useState<Job[]>([]);
-  const isWarningShown = strandedJobs.length > 0;
+  const [conflictingJobs, setConflictingJobs] = useState<Job[]>([]);
+  const isWarningShown = conflictingJobs.length > 0;
 
   const save = useFormAction(form, async (values) => {
     const changes = await getChanges(values);
     if (!isWarningShown) {
-      const jobs = listStrandedJobs(
+      const jobs = listConflictingJobs(
         shop,
         { ...shop, ...changes },
         await fetchQuery(queryShopActiveJobs(shop.id)),
       );
-      if (jobs.length > 0) return setStrandedJobs(jobs);
+      if (jobs.length > 0) return setConflictingJobs(jobs);
     }
     await updateShopSettings(shop, changes);
-    setStrandedJobs([]);
+    setConflictingJobs([]);
     form.reset(form.getValues());
     finishEditing();
   });
@@ -69,13 +69,13 @@ export function SettingsForm<Input extends FieldValues, Output>({
     >
       <FormProvider {...form}>{children}</FormProvider>
       {isWarningShown && (
-        <Sheet title={t('office.stranded.title')} onClose={() => setStrandedJobs([])}>
+        <Sheet title={t('office.stranded.title')} onClose={() => setConflictingJobs([])}>
           <Alert
             tone="warning"
-            message={t('office.stranded.message', { count: strandedJobs.length })}
+            message={t('office.stranded.message', { count: conflictingJobs.length })}
           />
           <DetailList
-            rows={strandedJobs.map((job) => ({
+            rows={conflictingJobs.map((job) => ({
               label: job.customer.name,
               value: formatInstant(job.slotStart, 'dayTime', job.timeZone),
             }))}
@@ -84,7 +84,7 @@ export function SettingsForm<Input extends FieldValues, Output>({
           <Button
             label={t('common.goBack')}
             variant="secondary"
-            onPress={() => setStrandedJobs([])}
+            onPress={() => setConflictingJobs([])}
           />
         </Sheet>
       )}

@@ -5,7 +5,7 @@ import type { OfferParams } from '@/domain/tires/search-params';
 import { refreshCall } from '@/src/api/query-client';
 import { Button } from '../ui/Button';
 
-/** Leaves an offer that has gone for fresh results of the search that found it. */
+/** Navigates from an unavailable offer to refetched results of the same search. */
 export function OtherOffersButton({ offer }: { offer: Partial<OfferParams> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -18,14 +18,14 @@ function listJobRows(jobs: Job[], hasDrives: boolean): DayRow[] {
 }
 
 /** Flattens `plan` into the rows of one recycled list. */
-export function listDayRows({ unfinished, today, comingDays }: DayPlan): DayRow[] {
+export function listDayRows({ unfinished, today, upcomingDays }: DayPlan): DayRow[] {
   const rows: DayRow[] = [];
   if (unfinished.length > 0) {
     rows.push({ key: 'unfinished', type: 'unfinishedHeading' }, ...listJobRows(unfinished, false));
   }
   rows.push({ key: 'today', type: 'todayHeading' }, ...listJobRows(today, true));
   if (today.length === 0) rows.push({ key: 'empty', type: 'empty' });
-  for (const { date, jobs } of comingDays) {
+  for (const { date, jobs } of upcomingDays) {
     rows.push({ key: date, type: 'dateHeading', date }, ...listJobRows(jobs, true));
   }
   return rows;

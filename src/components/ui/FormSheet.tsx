@@ -10,15 +10,15 @@ export function FormSheet({
   children,
   ...props
 }: SheetProps & { isDirty: boolean }): ReactNode {
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Sheet
       hasUnsavedChanges={isDirty}
-      onClose={isDirty ? () => setIsAsking(true) : onClose}
+      onClose={isDirty ? () => setIsConfirming(true) : onClose}
       {...props}
     >
       {children}
-      {isAsking && <DiscardSheet onDiscard={onClose} onClose={() => setIsAsking(false)} />}
+      {isConfirming && <DiscardSheet onDiscard={onClose} onClose={() => setIsConfirming(false)} />}
     </Sheet>
   );
 }

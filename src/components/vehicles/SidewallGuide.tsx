@@ -10,7 +10,7 @@ const CENTER = { cx: 160, cy: 214 };
 const LETTER_RADIUS = 158;
 const DEGREES_PER_LETTER = 6.4;
 
-/** A picture of where the size stands on a tire's sidewall. */
+/** A picture of where the size is printed on a tire's sidewall. */
 export function SidewallGuide(): ReactNode {
   const { t } = useTranslation();
   return (

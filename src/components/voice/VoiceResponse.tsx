@@ -17,7 +17,7 @@ const TONE_BY_STEP_TYPE: Record<VoiceStep['type'], Tone> = {
 export function VoiceResponse({ dialog }: { dialog: VoiceDialog }): ReactNode {
   const { t } = useTranslation();
   const { lastTurn, question, error } = dialog;
-  // An earlier success must not stand beside a failure, but an open question can be answered again.
+  // An earlier success must not show beside a failure, but an open question can be answered again.
   if (error && !question) return <ErrorAlert error={error} />;
   if (!lastTurn) return <AppText tone="muted">{t('voice.prompt')}</AppText>;
   return (

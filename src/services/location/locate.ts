@@ -24,7 +24,7 @@ export async function locateAddress(address: string): Promise<GeoPoint | null> {
   return match ? { lat: match.latitude, lon: match.longitude } : null;
 }
 
-/** Asks for permission if need be, so call it only from a tap. */
+/** May prompt for permission, so call it only from a tap. */
 export async function getCurrentPosition(): Promise<GeoPoint> {
   const { granted } = await requestForegroundPermissionsAsync();
   if (!granted) throw new DomainError('maps.errors.locationDenied');

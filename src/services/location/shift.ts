@@ -40,7 +40,7 @@ async function readShift(): Promise<Shift | null> {
 
 function saveShift(shift: Shift | null): Promise<void> {
   useShift.setState({ shift });
-  // Whoever is newly entitled to the position gets the next fix, whatever the throttle says.
+  // Resets the throttle, so that a newly authorized reader gets the next fix.
   publishedFix = null;
   return writeStoredJson(STORAGE_KEY, shift).catch(reportError);
 }
@@ -80,7 +80,7 @@ export async function endShift(): Promise<void> {
   if (shift) await resolveWithin(startWithdrawal(shift), WITHDRAWAL_TIMEOUT_MS);
 }
 
-/** Carries on with the saved shift if it is this member's and still current; otherwise ends it. */
+/** Resumes the saved shift if it is this member's and still current; otherwise ends it. */
 export async function resumeShift(uid: string, shopId: string | null): Promise<void> {
   const shift = await readShift();
   const isCurrent =

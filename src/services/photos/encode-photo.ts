@@ -18,7 +18,7 @@ async function encodeJpeg(original: ImageRef, settings: JpegSettings): Promise<s
   }
 }
 
-/** Encodes the pixels of the image at `uri` afresh, which leaves its location data behind. */
+/** Re-encodes the pixels of the image at `uri`, which strips its EXIF location data. */
 export async function encodePhoto(uri: string): Promise<PhotoImages> {
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();

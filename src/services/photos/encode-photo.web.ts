@@ -17,7 +17,7 @@ async function encodeJpeg(original: HTMLImageElement, settings: JpegSettings): P
   return dataUrl.slice(dataUrl.indexOf(',') + 1);
 }
 
-/** Encodes the pixels of the image at `uri` afresh, which leaves its location data behind. */
+/** Re-encodes the pixels of the image at `uri`, which strips its EXIF location data. */
 export async function encodePhoto(uri: string): Promise<PhotoImages> {
   const original = Object.assign(new Image(), { src: uri });
   await original.decode();

@@ -9,6 +9,15 @@ export async function fillField(page, label, text) {
   await page.getByRole('textbox', { name: label, exact: true }).last().fill(text);
 }
 
+/** Answers the file chooser that the button named `buttonName`, inside `scope`, opens. */
+export async function chooseFiles(page, buttonName, files, scope = page) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(scope, buttonName),
+  ]);
+  await fileChooser.setFiles(files);
+}
+
 export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
 }

@@ -5,7 +5,7 @@ import {
   insertJob,
   insertShop,
 } from '@/dev/sample-data/insert-records';
-import { fillField, findText, pressButton } from './actions';
+import { chooseFiles, fillField, findText, pressButton } from './actions';
 
 /** Inserts a shop with an admin and a fitter, and one job of that fitter's that starts now. */
 export async function insertFitterDay({ context }, jobFields = {}) {
@@ -29,10 +29,8 @@ export async function addJobNote(page, text) {
 }
 
 export async function addJobPhoto(page, groupName, file = 'assets/icon.png') {
-  const fileChooser = page.waitForEvent('filechooser');
   const group = page.getByRole('group', { name: groupName });
-  await group.getByRole('button', { name: 'Choose photos' }).click();
-  await (await fileChooser).setFiles(file);
+  await chooseFiles(page, 'Choose photos', file, group);
   await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
 }
 

@@ -19,7 +19,7 @@ async function getOutcome(server, user, name, input) {
   }
 }
 
-/** The documents include the dev inbox and the processor's books. */
+/** The documents include the dev inbox and the processor's payments. */
 async function readState(server) {
   const [documents, { users }] = await Promise.all([
     listAllDocuments(server),

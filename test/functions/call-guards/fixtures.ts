@@ -34,8 +34,21 @@ export async function insertScenario() {
     })
     .commit();
 
-  const outsiders = { otherShopAdmin: otherShop.admin, otherCustomer, demotedAdmin, removedMember };
-  return { server, ...market, fitter, ...outsiders, signedOut: null, shopId, jobId: job.id };
+  const unauthorizedUsers = {
+    otherShopAdmin: otherShop.admin,
+    otherCustomer,
+    demotedAdmin,
+    removedMember,
+  };
+  return {
+    server,
+    ...market,
+    fitter,
+    ...unauthorizedUsers,
+    signedOut: null,
+    shopId,
+    jobId: job.id,
+  };
 }
 
 export async function offerExtraWork({ server, fitter, jobId }) {

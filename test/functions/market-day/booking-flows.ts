@@ -97,9 +97,9 @@ export async function bookQuote(visit) {
 
   const quotes = await day.server.readCollection(`requests/${requestId}/quotes`);
   const ownQuotes = quotes.filter(({ shopId }) => shopId === shop.id);
-  const rivalQuote = random.pickItem(quotes.filter(({ shopId }) => shopId !== shop.id));
+  const otherQuote = random.pickItem(quotes.filter(({ shopId }) => shopId !== shop.id));
   const bookings = await Promise.all(
-    ownQuotes.concat(rivalQuote ?? []).map(({ shopId, slotStart, priceCents }) =>
+    ownQuotes.concat(otherQuote ?? []).map(({ shopId, slotStart, priceCents }) =>
       checkOut(visit, {
         shopId,
         item: { kind: 'quote', requestId },

@@ -41,7 +41,7 @@ function narrowQueryLocks(transaction) {
   return transaction;
 }
 
-// Firestore rolls back a dead client's transactions only after a timeout. To save that wait, a
+// Firestore rolls back a killed client's transactions only after a timeout. To save that wait, a
 // crash rolls them back itself. No handler runs past its transaction, and none replies.
 const runTransaction = context.db.runTransaction.bind(context.db);
 const suspendForever = () => new Promise(() => {});

@@ -1,6 +1,6 @@
 // Each check recomputes its answer from the stored documents, without the code under test.
 import { expect } from 'vitest';
-import { readProcessorBooks } from '@/dev/payments/processor-store';
+import { readProcessorPayments } from '@/dev/payments/processor-store';
 import { MINUTE_MS } from '@/domain/common/time';
 import { getTakingsDaysPath } from '@/domain/takings/takings';
 import { listAllDocuments } from '../../support/list-documents';
@@ -141,10 +141,10 @@ function checkJobMoney(job, { entries, payments, refundedCents }) {
 
 /** These hold once the sweep has finished what the crash and the lost calls left. */
 export async function checkSettlement({ server, shops, expectedFieldsByJobId }) {
-  const [jobs, ledgers, books] = await Promise.all([
+  const [jobs, ledgers, processorPayments] = await Promise.all([
     server.readCollection('jobs'),
     server.readCollection('payments'),
-    readProcessorBooks(server.context.db),
+    readProcessorPayments(server.context.db),
   ]);
   const findJob = (jobId) => jobs.find(({ id }) => id === jobId);
   for (const [jobId, fields] of expectedFieldsByJobId)
@@ -152,11 +152,11 @@ export async function checkSettlement({ server, shops, expectedFieldsByJobId }) 
 
   for (const jobId of new Set([
     ...jobs.map(({ id }) => id),
-    ...books.map((payment) => payment.jobId),
+    ...processorPayments.map((payment) => payment.jobId),
   ])) {
     checkJobMoney(findJob(jobId), {
       entries: ledgers.find(({ id }) => id === jobId)?.entries ?? [],
-      payments: books.filter((payment) => payment.jobId === jobId),
+      payments: processorPayments.filter((payment) => payment.jobId === jobId),
       refundedCents: expectedFieldsByJobId.get(jobId)?.refundedCents ?? 0,
     });
   }

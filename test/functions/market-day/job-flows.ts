@@ -31,9 +31,9 @@ function assignFitter({ client }, { shop, job }) {
   return client.call(shop.admin, 'assignJob', { jobId: job.id, fitterId: shop.fitter.id });
 }
 
-async function completeJob(visit, booking, furtherChanges = []) {
+async function completeJob(visit, booking, extraChanges = []) {
   await assignFitter(visit, booking);
-  await sendEdits(visit, booking, [...COMPLETION_CHANGES, ...furtherChanges]);
+  await sendEdits(visit, booking, [...COMPLETION_CHANGES, ...extraChanges]);
   expectFields(visit, booking, { status: 'completed' });
 }
 
@@ -94,7 +94,7 @@ async function completeWhileShopCancels(visit, booking) {
   expectFields(visit, booking, { status: cancellation ? 'cancelled' : 'completed' });
 }
 
-async function completeAndPayTwoWays(visit, booking) {
+async function completeJobWithTwoPayments(visit, booking) {
   await completeJob(visit, booking);
   await Promise.all([payByTap, payByQrCode].map((pay) => pay(visit, booking).catch(ignoreRefusal)));
   if (booking.job.paymentMode === 'on_day') expectFields(visit, booking, { paymentStatus: 'paid' });
@@ -135,7 +135,7 @@ export const JOB_FLOWS = [
   { runFlow: completeJob, paysByCard: true },
   { runFlow: moveJob, paysByCard: true },
   { runFlow: cancelJob, paysByCard: true },
-  { runFlow: completeAndPayTwoWays, paysByCard: false },
+  { runFlow: completeJobWithTwoPayments, paysByCard: false },
   { runFlow: completeForCashAndRefund, paysByCard: false },
   { runFlow: completeWhileShopCancels, paysByCard: true },
   { runFlow: moveJob, paysByCard: false },

@@ -33,7 +33,7 @@ export class SimulatedDevice {
     return reply;
   }
 
-  /** Keeps the storage and forgets everything that the outbox held in memory. */
+  /** Keeps the storage and discards the outbox's in-memory state. */
   restart() {
     const { author, server } = this;
     this.outbox = new Outbox(author.id, {

@@ -12,7 +12,7 @@ function listRefusedIds({ devices }) {
   return devices.flatMap((device) => device.getEntries()).map((entry) => entry.id);
 }
 
-function assertEverythingArrived(result) {
+function assertAllEntriesDelivered(result) {
   const { server, devices } = result;
   for (const { id, kind } of listQueuedEntries(result)) {
     const arrivedIds = kind === 'message' ? server.messageIds : server.arrivedEditIds;
@@ -118,7 +118,7 @@ function assertSoleAuthorHasNoConflict({ server, conflictNotes }, job) {
 }
 
 export function assertShiftInvariants(result) {
-  assertEverythingArrived(result);
+  assertAllEntriesDelivered(result);
   assertArrivalOrder(result);
   for (const job of result.jobs) {
     assertLegalStatuses(job);

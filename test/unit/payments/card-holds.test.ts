@@ -20,7 +20,7 @@ async function bookWithCard(card) {
   system.createJob('in_app');
 }
 
-async function sweepFor(durationMs) {
+async function runHourlySweeps(durationMs) {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += HOUR_MS) {
     system.clock.now += HOUR_MS;
     await system.runSweep();
@@ -35,7 +35,7 @@ async function completeJob() {
 test('a kept card covers a job 40 days away with one hold at a time', async () => {
   await bookWithCard(buildTestCard('approved', true));
   for (let day = 0; day < 40; day++) {
-    await sweepFor(DAY_MS);
+    await runHourlySweeps(DAY_MS);
     expect(system.records.job.paymentStatus).toBe('authorized');
     expect(system.listPayments('held')).toHaveLength(1);
   }
@@ -43,7 +43,7 @@ test('a kept card covers a job 40 days away with one hold at a time', async () =
 
 test('a hold without consent lapses, and the job says so', async () => {
   await bookWithCard(buildTestCard('approved', false));
-  await sweepFor(8 * DAY_MS);
+  await runHourlySweeps(8 * DAY_MS);
   expect(system.records.job).toMatchObject({
     paymentStatus: 'unpaid',
     paymentProblem: 'holdLapsed',
@@ -52,7 +52,7 @@ test('a hold without consent lapses, and the job says so', async () => {
 
 test('a declined renewal is shown while the earlier hold still stands', async () => {
   await bookWithCard(buildTestCard('declinedOnRenewal'));
-  await sweepFor(6.5 * DAY_MS);
+  await runHourlySweeps(6.5 * DAY_MS);
   expect(system.records.job).toMatchObject({
     paymentStatus: 'authorized',
     paymentProblem: 'declined',
@@ -61,7 +61,7 @@ test('a declined renewal is shown while the earlier hold still stands', async ()
 
 test('a declined renewal is not retried, and the job becomes unpaid', async () => {
   await bookWithCard(buildTestCard('declinedOnRenewal'));
-  await sweepFor(9 * DAY_MS);
+  await runHourlySweeps(9 * DAY_MS);
   expect(system.listPayments('declined')).toHaveLength(1);
   expect(system.records.job).toMatchObject({ paymentStatus: 'unpaid', paymentProblem: 'declined' });
 });
@@ -107,7 +107,7 @@ test('the same card can book after a failed booking released it', async () => {
 
 test('the sweep releases a hold whose job never appeared', async () => {
   await holdCard(buildTestCard());
-  await sweepFor(HOUR_MS);
+  await runHourlySweeps(HOUR_MS);
   expect(system.listPayments('released')).toHaveLength(1);
 });
 
@@ -128,7 +128,7 @@ test('the sweep charges a tap that the phone never confirmed', async () => {
   system.createJob('on_day');
   const readerToken = await startTapAttempt(system.services, system.terms, 'fitter');
   await system.processor.presentCard(readerToken, 'approved');
-  await sweepFor(HOUR_MS);
+  await runHourlySweeps(HOUR_MS);
   expect(system.records.job.paymentStatus).toBe('paid');
 });
 
@@ -136,7 +136,7 @@ test('a free job needs no hold and ends paid', async () => {
   system = createPaymentSystem({ amountCents: 0 });
   await bookWithCard(buildTestCard());
   await completeJob();
-  expect(system.processor.books.size).toBe(0);
+  expect(system.processor.paymentsById.size).toBe(0);
   expect(system.records.job.paymentStatus).toBe('paid');
 });
 

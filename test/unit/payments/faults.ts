@@ -17,7 +17,7 @@ export async function waitRandomTicks(random) {
 export function injectFaults(services, { random, delayedRequests, onFault }) {
   let hasCrashed = false;
 
-  async function passFaultPoint(label, onFailure = () => {}) {
+  async function runFaultPoint(label, onFailure = () => {}) {
     await waitRandomTicks(random);
     if (hasCrashed) throw new InjectedFault('The invocation crashed.');
     if (!random.nextBoolean(FAULT_PROBABILITY)) return;
@@ -29,11 +29,11 @@ export function injectFaults(services, { random, delayedRequests, onFault }) {
 
   function wrapCall(name, call, canBeDelayed = false) {
     return async (...args) => {
-      await passFaultPoint(`before ${name}`, () => {
+      await runFaultPoint(`before ${name}`, () => {
         if (canBeDelayed) delayedRequests.push(() => call(...args));
       });
       const result = await call(...args);
-      await passFaultPoint(`after ${name}`);
+      await runFaultPoint(`after ${name}`);
       return result;
     };
   }

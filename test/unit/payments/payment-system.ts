@@ -34,7 +34,8 @@ export function createPaymentSystem({ amountCents = 21_500, onCommit = () => {} 
     terms,
     records,
     services,
-    listPayments: (state) => [...processor.books.values()].filter((item) => item.state === state),
+    listPayments: (state) =>
+      [...processor.paymentsById.values()].filter((item) => item.state === state),
     createJob: (paymentMode) => {
       records.job ??= buildJob({ id: terms.id, paymentMode, agreedPriceCents: amountCents });
     },

@@ -28,7 +28,7 @@ export async function simulateHistory(seed) {
     onCommit: () => {
       observed.wasFalselyPaid ||= isFalselyPaid(system);
       const heldMethods = system.records.ledger.attempts
-        .filter(({ id }) => system.processor.books.get(id).state === 'held')
+        .filter(({ id }) => system.processor.paymentsById.get(id).state === 'held')
         .map(({ method }) => method);
       observed.hadRace ||= heldMethods.includes('tap') && heldMethods.includes('link');
     },
@@ -71,5 +71,10 @@ export async function simulateHistory(seed) {
     system.clock.now += 5 * MINUTE_MS;
     await system.runSweep();
   }
-  return { seed, ...observed, ...system.records, books: [...system.processor.books.values()] };
+  return {
+    seed,
+    ...observed,
+    ...system.records,
+    processorPayments: [...system.processor.paymentsById.values()],
+  };
 }

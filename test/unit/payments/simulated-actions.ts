@@ -61,7 +61,7 @@ export function createActions(system, random, delayedRequests) {
 
   /** Picks from every event so far, so that events come late, twice, out of order or never. */
   async function deliverEvents(services) {
-    for (const id of [...processor.books.keys()])
+    for (const id of [...processor.paymentsById.keys()])
       sentEvents.push(...(await processor.takeEvents(id)));
     for (let count = Math.min(3, sentEvents.length); count > 0; count--) {
       await receiveEvent(services, random.pickItem(sentEvents));

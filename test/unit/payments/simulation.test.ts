@@ -17,12 +17,12 @@ function findSeeds(predicate) {
   return histories.filter(predicate).map(({ seed }) => seed);
 }
 
-function countPayments({ books }, state) {
-  return books.filter((payment) => payment.state === state).length;
+function countPayments({ processorPayments }, state) {
+  return processorPayments.filter((payment) => payment.state === state).length;
 }
 
-function getCardCents({ books }) {
-  return books.reduce((total, payment) => total + getChargedCents(payment), 0);
+function getCardCents({ processorPayments }) {
+  return processorPayments.reduce((total, payment) => total + getChargedCents(payment), 0);
 }
 
 function listEntries({ ledger }, predicate) {
@@ -44,10 +44,10 @@ function isOwed({ job }) {
 }
 
 describe('after 1,000 payment histories with injected faults', () => {
-  test("the processor's books equal the ledger to the cent", () => {
-    const differs = (history) =>
+  test("the processor's payments equal the ledger to the cent", () => {
+    const hasLedgerMismatch = (history) =>
       getCardCents(history) !== sumCents(listEntries(history, ({ method }) => method !== 'cash'));
-    expect(findSeeds(differs)).toEqual([]);
+    expect(findSeeds(hasLedgerMismatch)).toEqual([]);
   });
 
   test('no job had two card charges, even briefly', () => {
@@ -63,11 +63,11 @@ describe('after 1,000 payment histories with injected faults', () => {
   });
 
   test('money went back only for a cancellation or at the request of an admin', () => {
-    const hasUnaskedRefund = (history) =>
+    const hasUnrequestedRefund = (history) =>
       history.job?.refundedCents > 0 &&
       history.job.status !== 'cancelled' &&
       listEntries(history, ({ note }) => note).length === 0;
-    expect(findSeeds(hasUnaskedRefund)).toEqual([]);
+    expect(findSeeds(hasUnrequestedRefund)).toEqual([]);
   });
 
   test('no job read paid, at any commit, before money was taken', () => {
@@ -82,10 +82,10 @@ describe('after 1,000 payment histories with injected faults', () => {
   });
 
   test('no hold or card charge outlives a cancelled job or a failed booking', () => {
-    const hasLeftover = (history) =>
+    const hasUnreleasedFunds = (history) =>
       (!history.job || history.job.status === 'cancelled') &&
       (countPayments(history, 'held') > 0 || getCardCents(history) > 0);
-    expect(findSeeds(hasLeftover)).toEqual([]);
+    expect(findSeeds(hasUnreleasedFunds)).toEqual([]);
   });
 
   test('no completed job is left with an uncaptured hold', () => {
@@ -95,9 +95,9 @@ describe('after 1,000 payment histories with injected faults', () => {
   });
 
   test('no card is kept once nothing is owed', () => {
-    const keepsCard = (history) =>
-      !isOwed(history) && history.books.some((item) => item.isCardKept);
-    expect(findSeeds(keepsCard)).toEqual([]);
+    const hasUnneededCard = (history) =>
+      !isOwed(history) && history.processorPayments.some((item) => item.isCardKept);
+    expect(findSeeds(hasUnneededCard)).toEqual([]);
   });
 
   test('the sweep has nothing left to do once nothing is owed', () => {
@@ -129,7 +129,7 @@ describe('the histories cover', () => {
     ['a link and a tap held at the same moment', ({ hadRace }) => hadRace],
     [
       'a hold whose booking failed',
-      ({ job, books }) => !job && books.some((item) => item.holdExpiresAt),
+      ({ job, processorPayments }) => !job && processorPayments.some((item) => item.holdExpiresAt),
     ],
     [
       'a renewal',

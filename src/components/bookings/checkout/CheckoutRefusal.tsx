@@ -8,7 +8,7 @@ import { OtherOffersButton } from '../../tires/OtherOffersButton';
 import { Alert, ErrorAlert } from '../../ui/Alert';
 import { Button } from '../../ui/Button';
 
-/** No change to the form gets past these. */
+/** No change to the form resolves these errors. */
 const FINAL_ERROR_CODES: ErrorCode[] = [
   'booking.errors.soldOut',
   'booking.errors.shopUnlisted',
@@ -23,7 +23,7 @@ interface CheckoutRefusalProps {
   onRetry?: () => unknown;
 }
 
-/** Says why nothing was booked, with a way on to other offers where this one has gone. */
+/** Shows why the booking failed, and links to other offers if this one is unavailable. */
 export function CheckoutRefusal({ error, params, onRetry }: CheckoutRefusalProps): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildJob, buildShop } from '@/dev/sample-data/build-records';
 import { getInstant } from '../common/local-date';
-import { listStrandedJobs } from './stranded-jobs';
+import { listConflictingJobs } from './conflicting-jobs';
 
 const shop = buildShop({ vanCount: 2 });
 const buildVanJob = (hour: number) =>
@@ -14,15 +14,15 @@ test.each([
   ['giving up vans', { vanCount: 0 }],
   ['dropping its ZIP', { coverageZips: ['78704'] }],
 ])('%s strands a job', (_name, changes) => {
-  expect(listStrandedJobs(shop, { ...shop, ...changes }, [job])).toEqual([job]);
+  expect(listConflictingJobs(shop, { ...shop, ...changes }, [job])).toEqual([job]);
 });
 
 test('one van fewer strands only the job that overlaps an earlier one', () => {
   const jobs = [buildVanJob(9), buildVanJob(10), buildVanJob(10.5)];
-  expect(listStrandedJobs(shop, { ...shop, vanCount: 1 }, jobs)).toEqual([jobs[2]]);
+  expect(listConflictingJobs(shop, { ...shop, vanCount: 1 }, jobs)).toEqual([jobs[2]]);
 });
 
-test('a job that was already stranded is not reported again', () => {
+test('a job that already conflicted is not reported again', () => {
   const closedShop = { ...shop, closedDates: ['2027-02-01'] };
-  expect(listStrandedJobs(closedShop, { ...closedShop, bayCount: 0 }, [job])).toEqual([]);
+  expect(listConflictingJobs(closedShop, { ...closedShop, bayCount: 0 }, [job])).toEqual([]);
 });

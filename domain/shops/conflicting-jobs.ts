@@ -24,7 +24,7 @@ function checkJob(settings: ShopSettings, job: Job, concurrentCount: number): bo
 }
 
 /** Lists the booked jobs that the change puts outside the hours, the capacity or the coverage. */
-export function listStrandedJobs(before: ShopSettings, after: ShopSettings, jobs: Job[]): Job[] {
+export function listConflictingJobs(before: ShopSettings, after: ShopSettings, jobs: Job[]): Job[] {
   const bookedJobs = jobs.filter((job) => job.status === 'booked' && job.parentJobId === null);
   return bookedJobs.filter((job) => {
     const concurrentCount = countConcurrentJobs(job, bookedJobs);

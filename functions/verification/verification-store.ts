@@ -19,7 +19,7 @@ export function getVerificationReference(
 }
 
 /** Lists the document paths of the uploaded photos, reading only their thumbnails. */
-export async function listPaperPaths(
+export async function listVerificationPhotoPaths(
   db: Firestore,
   transaction: Transaction,
   shopId: string,
