@@ -72,6 +72,12 @@ test('batches hold whole sizes up to the row limit of a call', () => {
   expect(planRows([], rows).batches.map((batch) => batch.length)).toEqual([1000, 1]);
 });
 
+test('one change in each of two large sizes takes two calls', () => {
+  const prices = [...buildRows('205/55R16', 600), ...buildRows('215/55R16', 600)];
+  const rows = [prices[0], prices[600]].map((price) => ({ ...price, unitPrice: 9900 }));
+  expect(planRows(prices, rows).batches.map((batch) => batch.length)).toEqual([1, 1]);
+});
+
 test('a plan that overfills a size is refused before anything is sent', () => {
   const prices = buildRows('225/45R17', MAX_PRICES_PER_SIZE);
   expect(() => planRows(prices, [buildTirePrice()])).toThrow('prices.errors.tooManyInSize');

@@ -22,6 +22,6 @@ export function planImport(
   checkPriceListLimits([...currentPrices, ...diff.added]);
 
   const unchangedKeys = new Set(diff.unchanged.map(getTireKey));
-  const batches = splitIntoBatches(rows.filter((row) => !unchangedKeys.has(getTireKey(row))));
-  return { ...diff, skipped, batches };
+  const sentRows = rows.filter((row) => !unchangedKeys.has(getTireKey(row)));
+  return { ...diff, skipped, batches: splitIntoBatches(sentRows, currentPrices) };
 }
