@@ -5,7 +5,7 @@ import { JOBS_PATH } from '@/domain/jobs/job';
 import { isJobActive } from '@/domain/jobs/job-work';
 import { getPhotosPath } from '@/domain/photos/photo';
 import type { MemberContext } from '../core/context';
-import { getReference, runQuery } from '../core/database';
+import { findDocument, getReference, runQuery } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { deriveId } from '../core/hash';
 import { requireShopJob } from '../jobs/job-access';
@@ -20,14 +20,15 @@ export async function offerExtraWork(
   if (!isJobActive(job)) throw new DomainError('payments.errors.visitOver');
 
   await db.runTransaction(async (transaction) => {
-    const quotes = await runQuery(db, queryExtraQuotes(jobId), transaction);
-    const earlierQuote = quotes.find(({ id }) => id === quoteId);
+    const reference = getReference(db, getExtraQuotesPath(jobId), quoteId);
+    const earlierQuote = await findDocument(reference, transaction);
     if (earlierQuote?.priceCents === terms.priceCents) return;
     if (earlierQuote) throw new DomainError('payments.errors.quoteAlreadySent');
+    const quotes = await runQuery(db, queryExtraQuotes(jobId), transaction);
     if (quotes.length >= MAX_EXTRA_QUOTES) {
       throw new DomainError('payments.errors.tooManyQuotes', { limit: MAX_EXTRA_QUOTES });
     }
-    transaction.create(getReference(db, getExtraQuotesPath(jobId), quoteId), {
+    transaction.create(reference, {
       ...terms,
       id: quoteId,
       jobId,
