@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
-import { JOBS_PATH } from '@/domain/jobs/job';
+import { JOBS_PATH, type Job } from '@/domain/jobs/job';
 import type { NoticeEvent } from '@/domain/notices/notice-event';
 import { getJobPaymentFields } from '@/domain/payments/balance';
 import { LEDGERS_PATH, type Ledger } from '@/domain/payments/ledger';
