@@ -5,9 +5,9 @@ import { queryServicePages } from '@/domain/providers/queries';
 import type { Shop } from '@/domain/shops/shop';
 import { useLiveQuery } from '@/src/hooks/useLive';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
+import { ShowMoreButton } from '../ui/ShowMoreButton';
 import { ServicePageCard } from './ServicePageCard';
 
 export function ProviderServices({ shop, zip }: { shop: Shop; zip?: string }): ReactNode {
@@ -37,9 +37,7 @@ export function ProviderServices({ shop, zip }: { shop: Shop; zip?: string }): R
       {servicePages.data?.length === 0 && (
         <AppText tone="muted">{t('providers.page.noServices')}</AppText>
       )}
-      {servicePages.loadMore && (
-        <Button label={t('providers.showMore')} variant="text" onPress={servicePages.loadMore} />
-      )}
+      <ShowMoreButton onPress={servicePages.loadMore} />
     </Section>
   );
 }

@@ -9,11 +9,11 @@ import { useProfile } from '@/src/auth/useSession';
 import { useLiveQuery } from '@/src/hooks/useLive';
 import { useFormat } from '@/src/i18n/useFormat';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Loaded } from '../ui/Loaded';
 import { Pill, PillRow } from '../ui/Pill';
 import { Section } from '../ui/Section';
+import { ShowMoreButton } from '../ui/ShowMoreButton';
 
 function ServiceRecord({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
@@ -67,9 +67,7 @@ export function ServiceHistory({ vehicleId }: { vehicleId: string }): ReactNode 
           )
         }
       </Loaded>
-      {history.loadMore && (
-        <Button label={t('payments.showMore')} variant="text" onPress={history.loadMore} />
-      )}
+      <ShowMoreButton onPress={history.loadMore} />
     </Section>
   );
 }

@@ -4,8 +4,8 @@ import { queryClosedQuotes } from '@/domain/requests/queries';
 import type { Quote } from '@/domain/requests/quote';
 import { useLiveQuery } from '@/src/hooks/useLive';
 import { useFormat } from '@/src/i18n/useFormat';
-import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
+import { ShowMoreButton } from '../ui/ShowMoreButton';
 
 export function ClosedQuoteRow({ quote }: { quote: Quote }): ReactNode {
   const { t } = useTranslation();
@@ -25,14 +25,13 @@ export function ClosedQuoteRow({ quote }: { quote: Quote }): ReactNode {
 
 /** Has its own query, so that cheap withdrawn quotes cannot push live ones off the first page. */
 export function ClosedQuoteList({ requestId }: { requestId: string }): ReactNode {
-  const { t } = useTranslation();
   const { data: quotes = [], loadMore } = useLiveQuery(queryClosedQuotes(requestId));
   return (
     <>
       {quotes.map((quote) => (
         <ClosedQuoteRow key={quote.id} quote={quote} />
       ))}
-      {loadMore && <Button label={t('requests.showMore')} variant="text" onPress={loadMore} />}
+      <ShowMoreButton onPress={loadMore} />
     </>
   );
 }

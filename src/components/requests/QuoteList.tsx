@@ -10,10 +10,10 @@ import { isQuoteLive, type Quote } from '@/domain/requests/quote';
 import type { Request } from '@/domain/requests/request';
 import { listLiveQuotes } from '@/domain/requests/request-state';
 import { useLiveQuery } from '@/src/hooks/useLive';
-import { Button } from '../ui/Button';
 import { RadioChips } from '../ui/Chips';
 import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
+import { ShowMoreButton } from '../ui/ShowMoreButton';
 import { ClosedQuoteList, ClosedQuoteRow } from './ClosedQuoteList';
 import { QuoteCard } from './QuoteCard';
 
@@ -71,9 +71,7 @@ export function QuoteList({ request, now }: { request: Request; now: Instant }):
           )
         }
       </Loaded>
-      {source.loadMore && (
-        <Button label={t('requests.showMore')} variant="text" onPress={source.loadMore} />
-      )}
+      <ShowMoreButton onPress={source.loadMore} />
       <ClosedQuoteList requestId={request.id} />
     </Section>
   );

@@ -11,10 +11,10 @@ import { useLiveDocument } from '@/src/hooks/useLive';
 import { useFormat } from '@/src/i18n/useFormat';
 import { ChatButton } from '../chat/ChatButton';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
+import { ShowMoreButton } from '../ui/ShowMoreButton';
 
 const PAGE_SIZE = 5;
 
@@ -61,11 +61,7 @@ export function RecipientList({ request, now }: { request: Request; now: Instant
         <RecipientRow key={shopId} request={request} shopId={shopId} />
       ))}
       {shopIds.length > shownCount && (
-        <Button
-          label={t('requests.showMore')}
-          variant="text"
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
+        <ShowMoreButton onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
       )}
     </Section>
   );

@@ -6,11 +6,11 @@ import { queryUnpaidJobs } from '@/domain/takings/queries';
 import { useLiveQuery } from '@/src/hooks/useLive';
 import { useFormat } from '@/src/i18n/useFormat';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Pill } from '../ui/Pill';
 import { Section } from '../ui/Section';
+import { ShowMoreButton } from '../ui/ShowMoreButton';
 
 /** Completed jobs of any date that are not paid. */
 export function UnpaidJobs({ shopId }: { shopId: string }): ReactNode {
@@ -44,7 +44,7 @@ export function UnpaidJobs({ shopId }: { shopId: string }): ReactNode {
           onPress={() => navigation.navigate('Job', { jobId: id })}
         />
       ))}
-      {loadMore && <Button label={t('payments.showMore')} variant="text" onPress={loadMore} />}
+      <ShowMoreButton onPress={loadMore} />
     </Section>
   );
 }
