@@ -8,7 +8,7 @@ const MAX_BACKOFF_MS = 20_000;
 export const LOCK_TIMEOUT = /ABORTED|Transaction is invalid or closed/;
 
 /** A refusal that a user would see, such as a taken slot. It ends that user's flow. */
-export class Refusal extends Error {}
+class Refusal extends Error {}
 
 export function ignoreRefusal(error) {
   if (!(error instanceof Refusal)) throw error;
