@@ -76,7 +76,7 @@ runScript(async () => {
       `  Inbox   ${getFunctionUrl(host, ports, 'dev')}/inbox (sign-in codes also print here)`,
     );
     console.log(`${describeSampleData()}\n\n  Ctrl-C stops everything and keeps the data.\n`);
-    await runExpo(['start', '--port', String(ports.web), 'dev'], {
+    await runExpo(['start', lan ? '--lan' : '--localhost', '--port', String(ports.web), 'dev'], {
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
     });
   } finally {
