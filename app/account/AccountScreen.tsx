@@ -6,11 +6,15 @@ import { SignOutButton } from '@/src/components/account/SignOutButton';
 import { LeaveShopButton } from '@/src/components/members/LeaveShopButton';
 import { NoticeSettings } from '@/src/components/notices/NoticeSettings';
 import { PrivacyActions } from '@/src/components/privacy/PrivacyActions';
+import { AppText } from '@/src/components/ui/AppText';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { savePreferences, usePreferences } from '@/src/services/preferences';
+
+// The licenses of the ZIP table and the outline map require this credit.
+const DATA_SOURCES = 'GeoNames (CC BY 4.0), © OpenStreetMap contributors (ODbL), US Census Bureau';
 
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +42,9 @@ export function AccountScreen(): ReactNode {
       <LeaveShopButton />
       <SignOutButton />
       <PrivacyActions />
+      <AppText variant="caption" tone="muted">
+        {t('account.dataCredit', { sources: DATA_SOURCES })}
+      </AppText>
     </Screen>
   );
 }
