@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import type { Profile } from '@/domain/account/profile';
 import { readStoredJson, writeStoredJson } from '@/src/services/json-storage';
@@ -58,4 +59,6 @@ export async function signOut(): Promise<void> {
   setProfile(null);
   await savePreferences({ mode: null });
   queryClient.clear();
+  // A browser's address would otherwise open this account's last screen for the next account.
+  if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
 }

@@ -35,5 +35,6 @@ test('an account can be deleted once its booking is no longer active', async ({
   await server.context.db.doc(`jobs/${job.id}`).update({ status: 'cancelled' });
   await pressButton(page, 'Delete my account');
   await expect(page.getByRole('button', { name: /^Customer/ })).toBeVisible();
+  await expect(page).toHaveURL('/');
   expect(await server.readDocument(`profiles/${customer.id}`)).toBeUndefined();
 });

@@ -1,21 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '@/src/auth/session-store';
-import { useGoBack } from '@/src/hooks/useGoBack';
 import { useSyncStatus } from '@/src/offline/useSyncStatus';
 import { UnsentChangesRow } from '../offline/UnsentChangesRow';
 import { ConfirmButton } from '../ui/Confirm';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const { waitingCount } = useSyncStatus();
-
-  function closeScreenAndSignOut(): Promise<void> {
-    // In a browser this screen's address would otherwise open it for the next account.
-    goBack();
-    return signOut();
-  }
 
   return (
     <>
@@ -30,7 +22,7 @@ export function SignOutButton(): ReactNode {
             ? t('fitter.sync.signOutWarning', { count: waitingCount })
             : t('account.signOut.message')
         }
-        onConfirm={closeScreenAndSignOut}
+        onConfirm={signOut}
       />
     </>
   );
