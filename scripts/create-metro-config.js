@@ -10,7 +10,7 @@ function createMetroConfig(projectDirectory) {
   config.watchFolders = [ROOT_DIRECTORY];
   config.resolver.blockList = [
     config.resolver.blockList,
-    /[\\/]build[\\/](functions|functions-dev|emulators|web|web-dev)[\\/](?<!node_modules.*)/,
+    /[\\/]build[\\/](bench|functions|functions-dev|emulators|web|web-dev)[\\/](?<!node_modules.*)/,
   ].flat();
   // With inline requires a module runs on first use, not at start-up.
   config.transformer.getTransformOptions = async () => ({
