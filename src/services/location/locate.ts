@@ -4,6 +4,7 @@ import {
   getCurrentPositionAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 import { DomainError } from '@/domain/common/domain-error';
 import { SECOND_MS } from '@/domain/common/time';
 import type { GeoPoint } from '@/domain/geo/distance';
@@ -19,6 +20,7 @@ const POSITION_OPTIONS = { accuracy: Accuracy.High, maximumAge: 30 * SECOND_MS }
  * offline, or on Android before location is allowed.
  */
 export async function locateAddress(address: string): Promise<GeoPoint | null> {
+  if (Platform.OS === 'web') return null;
   const matches = await resolveWithin(geocodeAsync(address), GEOCODER_TIMEOUT_MS);
   const match = matches?.[0];
   return match ? { lat: match.latitude, lon: match.longitude } : null;
