@@ -1,20 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { TakingsSummary } from '@/domain/takings/summarize-takings';
 import { useFormat } from '@/src/i18n/useFormat';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
-
-const CHART_HEIGHT = 140;
-const MIN_BAR_HEIGHT = 2;
-
-function getBarColorClass(amountCents: number, isSelected: boolean): string {
-  if (isSelected) return 'bg-text';
-  if (amountCents === 0) return 'bg-border';
-  return amountCents < 0 ? 'bg-danger' : 'bg-accent';
-}
+import { ChartBars } from './ChartBars';
 
 /** One bar a day. The two buttons reach every day for screen readers, and where bars are thin. */
 export function DailyChart({ days }: { days: TakingsSummary['byDay'] }): ReactNode {
@@ -22,9 +14,6 @@ export function DailyChart({ days }: { days: TakingsSummary['byDay'] }): ReactNo
   const { formatLocalDate, formatMoney } = useFormat();
   const [selectedIndex, setSelectedIndex] = useState(days.length - 1);
   const selectedDay = days[selectedIndex];
-  const amounts = days.map((day) => day.amountCents);
-  const lowestCents = Math.min(0, ...amounts);
-  const pixelsPerCent = CHART_HEIGHT / (Math.max(1, ...amounts) - lowestCents);
   const axisDays = days.filter((_, index) => index === 0 || index === days.length - 1);
   if (!selectedDay) return null;
 
@@ -50,24 +39,11 @@ export function DailyChart({ days }: { days: TakingsSummary['byDay'] }): ReactNo
           onPress={() => setSelectedIndex(selectedIndex + 1)}
         />
       </View>
-      <View aria-hidden className="flex-row" style={{ height: CHART_HEIGHT + MIN_BAR_HEIGHT }}>
-        {days.map(({ date, amountCents }, index) => (
-          <Pressable
-            key={date}
-            tabIndex={-1}
-            onPress={() => setSelectedIndex(index)}
-            className="flex-1 items-center justify-end"
-          >
-            <View
-              className={`w-3/4 max-w-12 rounded-sm ${getBarColorClass(amountCents, index === selectedIndex)}`}
-              style={{
-                height: Math.max(MIN_BAR_HEIGHT, Math.abs(amountCents) * pixelsPerCent),
-                marginBottom: (Math.min(0, amountCents) - lowestCents) * pixelsPerCent,
-              }}
-            />
-          </Pressable>
-        ))}
-      </View>
+      <ChartBars
+        amountsCents={days.map((day) => day.amountCents)}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+      />
       <View className="flex-row justify-between">
         {axisDays.map(({ date }) => (
           <AppText key={date} variant="caption" tone="muted">
