@@ -1,13 +1,9 @@
-import NetInfo from '@react-native-community/netinfo';
 import { create } from 'zustand';
+import { watchConnection } from './watch-connection';
 
 export const useNetwork = create<{ isOnline: boolean }>(() => ({ isOnline: true }));
 
-// NetInfo's own reachability check would poll a third party's address.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-NetInfo.addEventListener(({ isConnected }) =>
-  useNetwork.setState({ isOnline: isConnected !== false }),
-);
+watchConnection((isOnline) => useNetwork.setState({ isOnline }));
 
 /** Calls `listener` each time the device regains a connection. Returns the unsubscribe function. */
 export function watchReconnects(listener: () => void): () => void {

@@ -26,3 +26,11 @@ test("an address outside a fitter's own tabs opens Today", async ({ openApp, ser
     await expect(page).toHaveURL('/today');
   }
 });
+
+test("the browser's offline event alone shows the offline banner", async ({ openApp, server }) => {
+  const { customer } = await insertCustomer(server.context);
+  const page = await openApp(customer);
+  await expect(page.getByRole('button', { name: 'See prices' })).toBeVisible();
+  await page.evaluate(() => window.dispatchEvent(new Event('offline')));
+  await expect(page.getByText("You're offline")).toBeVisible();
+});
