@@ -6,6 +6,8 @@ const EMULATOR_TEST_TIMEOUT_MS = 90_000;
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
   test: {
+    // The default leaves one of two cores idle.
+    maxWorkers: 2,
     projects: [
       {
         extends: true,
