@@ -7,6 +7,9 @@ const ROOT_DIRECTORY = path.dirname(__dirname);
 /** Creates the same Metro configuration for the production and the dev entry. */
 function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
+  // A production build inlines these values, and Metro's cache key does not include them.
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  config.cacheVersion += JSON.stringify(settings.sort());
   config.watchFolders = [ROOT_DIRECTORY];
   config.resolver.blockList = [
     config.resolver.blockList,
