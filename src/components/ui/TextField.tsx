@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { colors } from '@/src/constants/theme';
 import { getFieldErrorProps } from './control-props';
 import { Field, type FieldProps } from './Field';
@@ -15,6 +15,7 @@ export function TextField({
   error,
   className,
   onBlur,
+  selectTextOnFocus,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
@@ -33,7 +34,14 @@ export function TextField({
         selectionColor={colors.accent}
         keyboardAppearance="dark"
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-        onFocus={() => setIsFocused(true)}
+        // react-native-web selects on a timer, so the second key could overwrite a quick first one.
+        selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
+        onFocus={({ target }) => {
+          setIsFocused(true);
+          if (selectTextOnFocus && Platform.OS === 'web') {
+            (target as unknown as HTMLInputElement).select();
+          }
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);
