@@ -9,6 +9,7 @@ import { LeadPills } from '@/src/components/leads/LeadCard';
 import { QuoteActions } from '@/src/components/leads/QuoteActions';
 import { QuoteFields } from '@/src/components/leads/QuoteFields';
 import { SentQuoteSummary } from '@/src/components/leads/SentQuoteSummary';
+import { useQuoteEditor } from '@/src/components/leads/useQuoteEditor';
 import { RequestDetails } from '@/src/components/requests/RequestDetails';
 import { Alert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
@@ -19,7 +20,6 @@ import { Section } from '@/src/components/ui/Section';
 import { showToast } from '@/src/components/ui/Toast';
 import { useLiveDocument } from '@/src/hooks/useLive';
 import { useSeenRequest } from '@/src/hooks/useNotices';
-import { useQuoteEditor } from '@/src/hooks/useQuoteEditor';
 
 function LeadContent({ lead }: { lead: Lead }): ReactNode {
   const { t } = useTranslation();

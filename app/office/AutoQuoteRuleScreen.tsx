@@ -8,6 +8,7 @@ import { useShopId } from '@/src/auth/useSession';
 import { RuleFields } from '@/src/components/auto-quotes/RuleFields';
 import { RuleSwitch } from '@/src/components/auto-quotes/RuleSwitch';
 import { RuleTestSheet } from '@/src/components/auto-quotes/RuleTestSheet';
+import { useRuleEditor } from '@/src/components/auto-quotes/useRuleEditor';
 import { ErrorAlert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
@@ -17,7 +18,6 @@ import { showToast } from '@/src/components/ui/Toast';
 import { useAction } from '@/src/hooks/useAction';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import { useRuleEditor } from '@/src/hooks/useRuleEditor';
 import { useShop } from '@/src/hooks/useShop';
 import { createId } from '@/src/services/create-id';
 

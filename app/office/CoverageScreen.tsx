@@ -9,12 +9,12 @@ import { MapView } from '@/src/components/maps/MapView';
 import { CoveredTowns } from '@/src/components/shops/CoveredTowns';
 import { RadiusForm } from '@/src/components/shops/RadiusForm';
 import { SettingsForm } from '@/src/components/shops/SettingsForm';
+import { useLiveForm } from '@/src/components/shops/useLiveForm';
 import { ZipListField } from '@/src/components/shops/ZipListField';
 import { Loaded } from '@/src/components/ui/Loaded';
 import { LoadedScreen } from '@/src/components/ui/Screen';
 import { useShop } from '@/src/hooks/useShop';
 import { useZipList } from '@/src/hooks/useZipList';
-import { useLiveForm } from '@/src/hooks/useLiveForm';
 
 const formSchema = z.object({ coverageZips: zipListSchema });
 

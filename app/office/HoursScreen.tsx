@@ -9,13 +9,13 @@ import {
 } from '@/domain/shops/work-settings';
 import { ClosedDatesField } from '@/src/components/shops/ClosedDatesField';
 import { SettingsForm } from '@/src/components/shops/SettingsForm';
+import { useLiveForm } from '@/src/components/shops/useLiveForm';
 import { WeekHoursField } from '@/src/components/shops/WeekHoursField';
 import { WorkFields } from '@/src/components/shops/WorkFields';
 import { FormRadioChips } from '@/src/components/ui/FormFields';
 import { LoadedScreen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { useShop } from '@/src/hooks/useShop';
-import { useLiveForm } from '@/src/hooks/useLiveForm';
 import { useFormat } from '@/src/i18n/useFormat';
 
 const formSchema = z.object({ settings: workSettingsFormSchema });

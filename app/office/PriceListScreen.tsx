@@ -7,6 +7,7 @@ import { isLowOnStock } from '@/domain/price-list/search-prices';
 import type { TirePrice } from '@/domain/tires/tire-price';
 import { PriceRow } from '@/src/components/price-list/PriceRow';
 import { PriceSheet } from '@/src/components/price-list/PriceSheet';
+import { usePriceList } from '@/src/components/price-list/usePriceList';
 import { ErrorAlert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
 import { RadioChips } from '@/src/components/ui/Chips';
@@ -15,7 +16,6 @@ import { ListScreen } from '@/src/components/ui/ListScreen';
 import { Pill } from '@/src/components/ui/Pill';
 import { TextField } from '@/src/components/ui/TextField';
 import { useAction } from '@/src/hooks/useAction';
-import { usePriceList } from '@/src/hooks/usePriceList';
 import { saveFile } from '@/src/services/save-file';
 
 export function PriceListScreen(): ReactNode {

@@ -14,14 +14,14 @@ import { callServer } from '@/src/api/call-server';
 import { useShopId } from '@/src/auth/useSession';
 import { CloseShopButton } from '@/src/components/shops/CloseShopButton';
 import { ShopDetailsFields } from '@/src/components/shops/ShopDetailsFields';
+import { useFinishEditing } from '@/src/components/shops/useFinishEditing';
+import { useLiveForm } from '@/src/components/shops/useLiveForm';
+import { useVerification } from '@/src/components/shops/useVerification';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Alert } from '@/src/components/ui/Alert';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
-import { useFinishEditing } from '@/src/hooks/useFinishEditing';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import { useLiveForm } from '@/src/hooks/useLiveForm';
 import { useShop } from '@/src/hooks/useShop';
-import { useVerification } from '@/src/hooks/useVerification';
 import { useFormAction } from '@/src/hooks/useZodForm';
 
 const formSchema = z.object({ details: shopDetailsSchema });

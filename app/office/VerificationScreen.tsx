@@ -10,6 +10,7 @@ import { submitVerificationPhotos } from '@/src/api/verification';
 import { useProfile } from '@/src/auth/useSession';
 import { PhotoGrid } from '@/src/components/photos/PhotoGrid';
 import { FormPhotoPicker } from '@/src/components/photos/FormPhotoPicker';
+import { useVerification } from '@/src/components/shops/useVerification';
 import { ActionButton } from '@/src/components/ui/ActionButton';
 import { Alert } from '@/src/components/ui/Alert';
 import { AppText } from '@/src/components/ui/AppText';
@@ -18,7 +19,6 @@ import { ConfirmButton } from '@/src/components/ui/Confirm';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { useAction } from '@/src/hooks/useAction';
 import { useShop } from '@/src/hooks/useShop';
-import { useVerification } from '@/src/hooks/useVerification';
 import { useFormat } from '@/src/i18n/useFormat';
 
 function PendingSubmission({ verification }: { verification: Verification }): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/src/hooks/useAction';
-import type { RuleEditor } from '@/src/hooks/useRuleEditor';
 import { ErrorAlert } from '../ui/Alert';
 import { SwitchRow } from '../ui/ToggleRows';
+import type { RuleEditor } from './useRuleEditor';
 
 export function RuleSwitch({ editor }: { editor: RuleEditor }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { sampleRequestSchema, type RuleTestResult } from '@/domain/auto-quotes/rule-test';
 import type { Shop } from '@/domain/shops/shop';
 import { callServer } from '@/src/api/call-server';
-import type { RuleEditor } from '@/src/hooks/useRuleEditor';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 import { useLanguage } from '@/src/i18n/language';
 import { PlaceChips } from '../bookings/PlaceChips';
@@ -14,6 +13,7 @@ import { FormTextField } from '../ui/FormFields';
 import { Sheet } from '../ui/Sheet';
 import { RuleSwitch } from './RuleSwitch';
 import { RuleTestOutcome } from './RuleTestOutcome';
+import type { RuleEditor } from './useRuleEditor';
 
 interface RuleTestSheetProps {
   editor: RuleEditor;

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import type { Lead } from '@/domain/requests/lead';
 import { callServer } from '@/src/api/call-server';
 import { useAction } from '@/src/hooks/useAction';
-import type { QuoteEditor } from '@/src/hooks/useQuoteEditor';
 import { Alert, ErrorAlert } from '../ui/Alert';
 import { Button } from '../ui/Button';
 import { ConfirmButton } from '../ui/Confirm';
+import type { QuoteEditor } from './useQuoteEditor';
 
 interface QuoteActionsProps {
   lead: Lead;

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Lead } from '@/domain/requests/lead';
-import type { QuoteEditor } from '@/src/hooks/useQuoteEditor';
 import { SlotPicker } from '../scheduling/SlotPicker';
 import { Alert } from '../ui/Alert';
 import { Field } from '../ui/Field';
@@ -10,6 +9,7 @@ import { FormTextField } from '../ui/FormFields';
 import { Section } from '../ui/Section';
 import { DurationField } from '../work-terms/DurationField';
 import { GuaranteeField } from '../work-terms/GuaranteeField';
+import type { QuoteEditor } from './useQuoteEditor';
 
 export function QuoteFields({
   lead,

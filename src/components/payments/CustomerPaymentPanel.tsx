@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { Job } from '@/domain/jobs/job';
 import { isJobActive } from '@/domain/jobs/job-work';
 import { getPaymentState } from '@/domain/payments/payment-state';
-import { usePaymentOptions } from '@/src/hooks/usePaymentOptions';
 import { ExtraWorkSection } from '../extra-work/ExtraWorkSection';
 import { ReceiptButton } from '../receipts/ReceiptButton';
 import { AppText } from '../ui/AppText';
@@ -11,6 +10,7 @@ import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
 import { PayByCardSheet } from './PayByCardSheet';
 import { PaymentProblemAlert, PaymentStateAlert } from './PaymentStateAlert';
+import { usePaymentOptions } from './usePaymentOptions';
 
 export function CustomerPaymentPanel({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/src/auth/useSession';
-import { usePaymentOptions } from '@/src/hooks/usePaymentOptions';
 import { Alert } from '../ui/Alert';
+import { usePaymentOptions } from './usePaymentOptions';
 
 /** Tells a shop's members that cards are off, and its admins why. */
 export function NoGatewayAlert(): ReactNode {

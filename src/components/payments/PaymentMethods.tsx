@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@/domain/jobs/job';
-import { usePaymentOptions } from '@/src/hooks/usePaymentOptions';
 import { useFormat } from '@/src/i18n/useFormat';
 import { useQueueJobChanges } from '@/src/offline/useOutbox';
 import { useNetwork } from '@/src/services/network';
@@ -12,6 +11,7 @@ import { Loaded } from '../ui/Loaded';
 import { NoGatewayAlert } from './NoGatewayAlert';
 import { PayLinkSheet } from './PayLinkSheet';
 import { TapSheet } from './TapSheet';
+import { usePaymentOptions } from './usePaymentOptions';
 
 const METHOD_ICONS = { tap: 'wifi', qr: 'maximize', link: 'send', cash: 'dollar-sign' } as const;
 type Method = keyof typeof METHOD_ICONS;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChecklistStep } from '@/domain/shops/checklist';
-import { useChecklist } from '@/src/hooks/useChecklist';
 import { Alert } from '../ui/Alert';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Progress } from '../ui/Progress';
+import { useChecklist } from './useChecklist';
 
 const STEP_ICONS = {
   coverage: 'map',

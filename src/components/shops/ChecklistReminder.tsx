@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChecklist } from '@/src/hooks/useChecklist';
 import { ListRow } from '../ui/ListRow';
+import { useChecklist } from './useChecklist';
 
 /** Leads an admin from Today to the checklist, for as long as it has an open step. */
 export function ChecklistReminder(): ReactNode {

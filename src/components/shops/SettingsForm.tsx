@@ -7,7 +7,6 @@ import type { Shop, ShopSettings } from '@/domain/shops/shop';
 import { listConflictingJobs } from '@/domain/shops/conflicting-jobs';
 import { fetchQuery } from '@/src/api/documents';
 import { updateShopSettings } from '@/src/api/shops';
-import { useFinishEditing } from '@/src/hooks/useFinishEditing';
 import { useFormAction } from '@/src/hooks/useZodForm';
 import { useFormat } from '@/src/i18n/useFormat';
 import { ActionButton } from '../ui/ActionButton';
@@ -16,6 +15,7 @@ import { Button } from '../ui/Button';
 import { DetailList } from '../ui/DetailList';
 import { Screen } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
+import { useFinishEditing } from './useFinishEditing';
 
 interface SettingsFormProps<Input extends FieldValues, Output> extends PropsWithChildren {
   shop: Shop;

@@ -6,11 +6,11 @@ import type { Instant } from '@/domain/common/time';
 import type { DaySummary } from '@/domain/jobs/day-plan';
 import { useProfile } from '@/src/auth/useSession';
 import { useFormat } from '@/src/i18n/useFormat';
-import { ShiftSwitch } from '../dispatch/ShiftSwitch';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Divider } from '../ui/Divider';
+import { ShiftSwitch } from './ShiftSwitch';
 
 function Counter({ label, count }: { label: string; count: number }): ReactNode {
   return (

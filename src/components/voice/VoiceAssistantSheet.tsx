@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { Job } from '@/domain/jobs/job';
 import { EXAMPLE_COMMANDS } from '@/domain/voice/example-commands';
 import { useSpeech } from '@/src/hooks/useSpeech';
-import { useVoiceDialog } from '@/src/hooks/useVoiceDialog';
 import { useLanguage } from '@/src/i18n/language';
 import { stopReadingAloud } from '@/src/services/speech/read-aloud';
 import { useJobLabels } from '../jobs/useJobLabels';
@@ -13,6 +12,7 @@ import { SpeechStatus } from '../speech/SpeechStatus';
 import { IconButton } from '../ui/IconButton';
 import { FormSheet } from '../ui/FormSheet';
 import { TextField } from '../ui/TextField';
+import { useVoiceDialog } from './useVoiceDialog';
 import { VoiceChoices } from './VoiceChoices';
 import { VoiceResponse } from './VoiceResponse';
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EXAMPLE_COMMANDS } from '@/domain/voice/example-commands';
-import type { VoiceDialog } from '@/src/hooks/useVoiceDialog';
 import { useLanguage } from '@/src/i18n/language';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chips';
+import type { VoiceDialog } from './useVoiceDialog';
 
 /** Offers the answers to the open question, or else every command, to tap instead of saying it. */
 export function VoiceChoices({ dialog }: { dialog: VoiceDialog }): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VoiceStep } from '@/domain/voice/voice-dialog';
 import type { Tone } from '@/src/constants/theme';
-import type { VoiceDialog } from '@/src/hooks/useVoiceDialog';
 import { Alert, ErrorAlert } from '../ui/Alert';
 import { AppText } from '../ui/AppText';
+import type { VoiceDialog } from './useVoiceDialog';
 
 const TONE_BY_STEP_TYPE: Record<VoiceStep['type'], Tone> = {
   perform: 'success',

@@ -8,11 +8,11 @@ import {
   quoteFormSchema,
   type QuoteFormValues,
 } from '@/domain/requests/quote-form';
-import { callServer } from '../api/call-server';
-import { refreshCall } from '../api/query-client';
-import { useProfile } from '../auth/useSession';
-import type { Action } from './useAction';
-import { useFormAction, useZodForm } from './useZodForm';
+import { callServer } from '@/src/api/call-server';
+import { refreshCall } from '@/src/api/query-client';
+import { useProfile } from '@/src/auth/useSession';
+import type { Action } from '@/src/hooks/useAction';
+import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 
 export interface QuoteEditor {
   control: Control<QuoteFormValues, unknown, QuoteTerms>;

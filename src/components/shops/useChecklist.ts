@@ -1,11 +1,11 @@
 import { queryTirePriceGroups } from '@/domain/price-list/queries';
 import { queryServicePages } from '@/domain/providers/queries';
 import { listChecklistSteps, type ChecklistStep } from '@/domain/shops/checklist';
-import { useShopId } from '../auth/useSession';
-import { combineLoadStatus, type Loadable } from './loadable';
-import { useCapabilities } from './useCapabilities';
-import { useLiveQuery } from './useLive';
-import { useShop } from './useShop';
+import { useShopId } from '@/src/auth/useSession';
+import { combineLoadStatus, type Loadable } from '@/src/hooks/loadable';
+import { useCapabilities } from '@/src/hooks/useCapabilities';
+import { useLiveQuery } from '@/src/hooks/useLive';
+import { useShop } from '@/src/hooks/useShop';
 
 /** Listens to what still keeps the signed-in admin's shop out of search results. */
 export function useChecklist(): Loadable<{ isSuspended: boolean; steps: ChecklistStep[] }> {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { useZodForm } from './useZodForm';
+import { useZodForm } from '@/src/hooks/useZodForm';
 
 /**
  * A form that follows `savedValues` until it is edited. A tablet's pane can stay open for days, and

@@ -9,9 +9,9 @@ import {
   type VoiceQuestion,
   type VoiceStep,
 } from '@/domain/voice/voice-dialog';
-import { useLanguage } from '../i18n/language';
-import { readAloud } from '../services/speech/read-aloud';
-import { useAction } from './useAction';
+import { useAction } from '@/src/hooks/useAction';
+import { useLanguage } from '@/src/i18n/language';
+import { readAloud } from '@/src/services/speech/read-aloud';
 import { useVoiceActions } from './useVoiceActions';
 
 interface VoiceInput {

@@ -10,8 +10,8 @@ import {
   ruleFormSchema,
   type RuleFormValues,
 } from '@/domain/auto-quotes/rule-form';
-import { addRule, setRuleEnabled, updateRule } from '../api/auto-quote-rules';
-import { useZodForm } from './useZodForm';
+import { addRule, setRuleEnabled, updateRule } from '@/src/api/auto-quote-rules';
+import { useZodForm } from '@/src/hooks/useZodForm';
 
 export interface RuleEditor {
   ruleId: string;

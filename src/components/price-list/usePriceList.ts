@@ -8,9 +8,9 @@ import {
   searchPrices,
 } from '@/domain/price-list/search-prices';
 import type { TirePrice } from '@/domain/tires/tire-price';
-import { useShopId } from '../auth/useSession';
-import type { Loadable } from './loadable';
-import { useLiveQuery } from './useLive';
+import { useShopId } from '@/src/auth/useSession';
+import type { Loadable } from '@/src/hooks/loadable';
+import { useLiveQuery } from '@/src/hooks/useLive';
 
 interface PriceList {
   allPrices: TirePrice[];

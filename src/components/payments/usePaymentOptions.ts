@@ -1,6 +1,6 @@
-import { getAdapters } from '../services/adapters';
-import type { Loadable } from './loadable';
-import { useCapabilities } from './useCapabilities';
+import type { Loadable } from '@/src/hooks/loadable';
+import { useCapabilities } from '@/src/hooks/useCapabilities';
+import { getAdapters } from '@/src/services/adapters';
 
 interface PaymentOptions {
   hasGateway: boolean;

@@ -4,9 +4,9 @@ import { getLocalDate } from '@/domain/common/local-date';
 import { getDrivingMinutes } from '@/domain/geo/distance';
 import { findNextJob } from '@/domain/jobs/day-plan';
 import type { Job } from '@/domain/jobs/job';
-import { UNREACHABLE_CODE } from '../api/errors';
-import { useFormat } from '../i18n/useFormat';
-import { useFitterJobs } from '../offline/useFitterJobs';
+import { UNREACHABLE_CODE } from '@/src/api/errors';
+import { useFormat } from '@/src/i18n/useFormat';
+import { useFitterJobs } from '@/src/offline/useFitterJobs';
 
 /** Returns a function that describes the fitter's job after `currentJob`, and the drive to it. */
 export function useNextJobSummary(currentJob: Job): () => string {

@@ -1,8 +1,8 @@
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailPaneContext } from '../components/ui/screen-context';
-import { showToast } from '../components/ui/Toast';
-import { useGoBack } from './useGoBack';
+import { useGoBack } from '@/src/hooks/useGoBack';
+import { DetailPaneContext } from '../ui/screen-context';
+import { showToast } from '../ui/Toast';
 
 /** Returns a function that confirms a save and goes back, unless the screen is a tablet's pane. */
 export function useFinishEditing(): () => void {

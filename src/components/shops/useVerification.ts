@@ -3,9 +3,9 @@ import {
   VERIFICATION_DOCUMENT_ID,
   type Verification,
 } from '@/domain/verification/verification';
-import { useShopId } from '../auth/useSession';
-import type { Loadable } from './loadable';
-import { useLiveDocument } from './useLive';
+import { useShopId } from '@/src/auth/useSession';
+import type { Loadable } from '@/src/hooks/loadable';
+import { useLiveDocument } from '@/src/hooks/useLive';
 
 export function useVerification(): Loadable<Verification | null> {
   return useLiveDocument(getVerificationPath(useShopId()), VERIFICATION_DOCUMENT_ID);

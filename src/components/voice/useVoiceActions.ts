@@ -4,10 +4,10 @@ import { STATUS_BY_ACTION } from '@/domain/jobs/job-actions';
 import type { JobChange } from '@/domain/jobs/job-edit';
 import { createStatusChanges } from '@/domain/jobs/transitions';
 import type { VoiceAction } from '@/domain/voice/voice-dialog';
-import { useJobLabels } from '../components/jobs/useJobLabels';
-import { useQueueJobChanges, useQueueMessage } from '../offline/useOutbox';
-import { useNetwork } from '../services/network';
-import { startPhoneCall } from '../services/phone-call';
+import { useQueueJobChanges, useQueueMessage } from '@/src/offline/useOutbox';
+import { useNetwork } from '@/src/services/network';
+import { startPhoneCall } from '@/src/services/phone-call';
+import { useJobLabels } from '../jobs/useJobLabels';
 import { useNextJobSummary } from './useNextJobSummary';
 
 /**
