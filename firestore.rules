@@ -189,13 +189,19 @@ service cloud.firestore {
           && isValidDay(days[4]) && isValidDay(days[5]) && isValidDay(days[6]);
       }
 
+      function hasValidCoverage(data) {
+        return isZipList(data.coverageZips)
+          && data.coverageIndex.keys().toSet() == data.coverageZips.toSet()
+          && data.coverageIndex.values().hasOnly([true]);
+      }
+
       function hasValidSettings(data) {
         return isIntInRange(data.bayCount, 0, 20)
           && isIntInRange(data.vanCount, 0, 20)
           && data.mobile == (data.vanCount > 0)
           && isCents(data.calloutCents)
           && data.payOnDayAllowed is bool
-          && isZipList(data.coverageZips)
+          && hasValidCoverage(data)
           && isTextList(data.kinds, 3, '(tire|service|repair)')
           && isValidWeek(data.hours)
           && isTextList(data.closedDates, 366, '[0-9]{4}-[0-9]{2}-[0-9]{2}')
@@ -213,7 +219,7 @@ service cloud.firestore {
       allow update: if isAdmin(shopId)
         && changesOnly([
           'mobile', 'bayCount', 'vanCount', 'calloutCents', 'payOnDayAllowed', 'coverageZips',
-          'kinds', 'hours', 'closedDates', 'noticeMin', 'location'
+          'coverageIndex', 'kinds', 'hours', 'closedDates', 'noticeMin', 'location'
         ])
         && hasValidSettings(request.resource.data)
         && hasValidLocation(request.resource.data);

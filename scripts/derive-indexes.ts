@@ -34,6 +34,7 @@ const UNINDEXED_FIELDS = {
   leads: ['summary', 'transcript'],
   photos: ['base64'],
   requests: ['sentQuotes', 'shopIds', 'summary', 'transcript'],
+  shops: ['closedDates', 'coverageZips'],
   thumbnails: ['base64'],
   tirePrices: ['prices'],
 };

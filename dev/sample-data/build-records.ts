@@ -4,6 +4,7 @@ import { HOUR_MS } from '@/domain/common/time';
 import type { Job } from '@/domain/jobs/job';
 import { createJobWork } from '@/domain/jobs/job-work';
 import { createJobPayment } from '@/domain/payments/job-payment';
+import { createCoverageFields } from '@/domain/shops/coverage-fields';
 import type { Shop } from '@/domain/shops/shop';
 import type { TirePrice } from '@/domain/tires/tire-price';
 import type { Vehicle } from '@/domain/vehicles/vehicle';
@@ -68,7 +69,7 @@ export function buildShop(overrides: Partial<Shop> = {}): Shop {
     vanCount: 1,
     calloutCents: 3500,
     payOnDayAllowed: true,
-    coverageZips: ['78704', '78745'],
+    ...createCoverageFields(overrides.coverageZips ?? ['78704', '78745']),
     kinds: ['tire', 'service', 'repair'],
     hours: Array.from({ length: 7 }, () => ({ openMin: 8 * 60, closeMin: 18 * 60 })),
     closedDates: [],

@@ -1,12 +1,23 @@
 import type { QuerySpec } from '../common/collections';
-import { SHOPS_PATH, type Shop } from './shop';
+import { SHOP_LISTING_FIELDS, SHOPS_PATH, type Shop, type ShopListing } from './shop';
 
 const MAX_SHOPS_PER_ZIP = 1000;
 
-export function queryShopsCoveringZip(zip: string): QuerySpec<Shop> {
+export function queryListingsCoveringZip(zip: string): QuerySpec<ShopListing> {
   return {
     path: SHOPS_PATH,
-    where: [['coverageZips', 'array-contains', zip]],
+    select: SHOP_LISTING_FIELDS,
+    where: [[`coverageIndex.${zip}`, '==', true]],
     limit: MAX_SHOPS_PER_ZIP,
+  };
+}
+
+export function queryShopsCoveringZip(
+  zip: string,
+): QuerySpec<ShopListing & Pick<Shop, 'coverageZips'>> {
+  return {
+    ...queryListingsCoveringZip(zip),
+    path: SHOPS_PATH,
+    select: [...SHOP_LISTING_FIELDS, 'coverageZips'],
   };
 }

@@ -21,6 +21,7 @@ export interface ShopSettings {
   vanCount: number;
   calloutCents: number;
   payOnDayAllowed: boolean;
+  /** Write it only through `createCoverageFields`. */
   coverageZips: string[];
   kinds: WorkKind[];
   /** Seven entries from Sunday; null is closed. */
@@ -47,17 +48,50 @@ export interface Shop extends ShopSettings {
 /** What an offer, quote or provider card shows of a shop. */
 export type ShopSummary = Pick<Shop, 'id' | 'name' | 'verified' | 'rating' | 'ratingCount'>;
 
+export const SHOP_LISTING_FIELDS = [
+  'id',
+  'name',
+  'ownerId',
+  'location',
+  'verified',
+  'suspended',
+  'rating',
+  'ratingCount',
+  'createdAt',
+  'mobile',
+  'bayCount',
+  'vanCount',
+  'calloutCents',
+  'payOnDayAllowed',
+  'kinds',
+  'hours',
+  'closedDates',
+  'noticeMin',
+] satisfies (keyof Shop)[];
+
+/** A shop without its coverage, which is most of its document. */
+export type ShopListing = Pick<Shop, (typeof SHOP_LISTING_FIELDS)[number]>;
+
 export const SHOPS_PATH: CollectionPath<Shop> = 'shops';
 
-export function getShopSummary({ id, name, verified, rating, ratingCount }: Shop): ShopSummary {
+export function getShopSummary({
+  id,
+  name,
+  verified,
+  rating,
+  ratingCount,
+}: ShopListing): ShopSummary {
   return { id, name, verified, rating, ratingCount };
 }
 
-export function servesInstallPlace(shop: ShopSettings, installPlace: InstallPlace): boolean {
+export function servesInstallPlace(
+  shop: Pick<ShopSettings, 'bayCount' | 'vanCount'>,
+  installPlace: InstallPlace,
+): boolean {
   return installPlace === 'shop' ? shop.bayCount > 0 : shop.vanCount > 0;
 }
 
 /** A suspended shop, or one that cannot be paid in any way, gets no searches, leads or bookings. */
-export function isShopListed(shop: Shop, hasPaymentGateway: boolean): boolean {
+export function isShopListed(shop: ShopListing, hasPaymentGateway: boolean): boolean {
   return !shop.suspended && (hasPaymentGateway || shop.payOnDayAllowed);
 }

@@ -50,6 +50,7 @@ export function buildQuery<T>(db: Firestore, spec: QuerySpec<T>): Query<T> {
   let query: Query = spec.isCollectionGroup
     ? db.collectionGroup(spec.path)
     : db.collection(spec.path);
+  if (spec.select) query = query.select(...spec.select);
   for (const [field, operator, value] of spec.where ?? [])
     query = query.where(field, operator, value);
   for (const [field, direction] of spec.orderBy ?? []) query = query.orderBy(field, direction);

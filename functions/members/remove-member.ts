@@ -10,6 +10,7 @@ import { resolveNextOwnerId } from '@/domain/members/ownership';
 import { queryMembers, queryOpenInvites } from '@/domain/members/queries';
 import { getRemovalsPath } from '@/domain/members/removal';
 import { getShopPositionsPath } from '@/domain/positions/position';
+import { createCoverageFields } from '@/domain/shops/coverage-fields';
 import { SHOPS_PATH, type Shop } from '@/domain/shops/shop';
 import { syncClaims } from '../account/claims';
 import type { UserContext } from '../core/context';
@@ -34,7 +35,7 @@ async function prepareShopClosure(
 ): Promise<Partial<Shop>> {
   const activeJobs = await runQuery(db, { ...queryShopActiveJobs(shopId), limit: 1 }, transaction);
   if (activeJobs.length > 0) throw new DomainError('office.errors.shopHasJobs');
-  return { suspended: true, coverageZips: [], location: { ...location, street: '' } };
+  return { suspended: true, ...createCoverageFields([]), location: { ...location, street: '' } };
 }
 
 /** Ends a membership, unassigns the member's active jobs and withdraws the invites that they made. */

@@ -8,7 +8,7 @@ import {
   scanForEarliestSlot,
   type Visit,
 } from '@/domain/scheduling/slots';
-import type { InstallPlace, Shop } from '@/domain/shops/shop';
+import type { InstallPlace, ShopListing } from '@/domain/shops/shop';
 import type { ServerContext } from '../core/context';
 import { requireZipArea } from '../shops/shop-location';
 import { readReservations, readWeeks } from './calendar';
@@ -26,7 +26,10 @@ interface SlotChoice extends SlotNeed {
   movedJobId?: string;
 }
 
-export function resolveVisit(shop: Shop, { installPlace, zip, durationMin }: SlotNeed): Visit {
+export function resolveVisit(
+  shop: ShopListing,
+  { installPlace, zip, durationMin }: SlotNeed,
+): Visit {
   const site = installPlace === 'shop' ? shop.location : requireZipArea(zip);
   return { installPlace, site, durationMin };
 }
@@ -38,7 +41,7 @@ export function resolveVisit(shop: Shop, { installPlace, zip, durationMin }: Slo
  */
 export async function findEarliestSlots(
   context: ServerContext,
-  searches: { shop: Shop; need: SlotNeed }[],
+  searches: { shop: ShopListing; need: SlotNeed }[],
   maxReadCount: number = Infinity,
 ): Promise<(Instant | null)[]> {
   const now = context.getNow();
@@ -66,7 +69,7 @@ export async function findEarliestSlots(
 /** The free-slot check. Returns what to pass to `addReservation`, or null if the slot is closed or taken. */
 export async function findFreeUnit(
   context: ServerContext,
-  shop: Shop,
+  shop: ShopListing,
   { slotStart, movedJobId, ...need }: SlotChoice,
   transaction?: Transaction,
 ): Promise<Omit<Reservation, 'id'> | null> {

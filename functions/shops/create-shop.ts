@@ -1,6 +1,7 @@
 import { PROFILES_PATH } from '@/domain/account/profile';
 import { DomainError } from '@/domain/common/domain-error';
 import { BUSINESS_DOCUMENT_ID, getBusinessPath } from '@/domain/shops/business';
+import { createCoverageFields } from '@/domain/shops/coverage-fields';
 import { SHOPS_PATH, type Shop } from '@/domain/shops/shop';
 import { syncClaims } from '../account/claims';
 import type { UserContext } from '../core/context';
@@ -20,7 +21,7 @@ export async function createShop(
     name: details.name,
     ownerId: uid,
     location: locateShop(details, settings.bayCount),
-    coverageZips: [...new Set(coverageZips)].map((zip) => requireZipArea(zip).zip),
+    ...createCoverageFields(coverageZips.map((zip) => requireZipArea(zip).zip)),
     verified: false,
     suspended: false,
     rating: 0,

@@ -1,12 +1,12 @@
 import { formatAddress } from '@/domain/bookings/address';
 import { getDrivingKm } from '@/domain/geo/distance';
-import { queryShopsCoveringZip } from '@/domain/shops/queries';
+import { queryListingsCoveringZip } from '@/domain/shops/queries';
 import {
   getShopSummary,
   isShopListed,
   servesInstallPlace,
   SHOPS_PATH,
-  type Shop,
+  type ShopListing,
 } from '@/domain/shops/shop';
 import { createTireOffer, sortOffers } from '@/domain/tires/tire-offer';
 import { getFittingDurationMin, listTireSets, type OfferedTire } from '@/domain/tires/tire-set';
@@ -26,13 +26,13 @@ const MAX_READS_PER_SHOP = 5;
 async function listCoveringShops(
   { db }: ServerContext,
   { shopId, zip }: TireSearch,
-): Promise<Shop[]> {
-  if (!shopId) return runQuery(db, queryShopsCoveringZip(zip));
+): Promise<ShopListing[]> {
+  if (!shopId) return runQuery(db, queryListingsCoveringZip(zip));
   const shop = await requireDocument(getReference(db, SHOPS_PATH, shopId));
   return shop.coverageZips.includes(zip) ? [shop] : [];
 }
 
-async function listEligibleShops(context: UserContext, search: TireSearch): Promise<Shop[]> {
+async function listEligibleShops(context: UserContext, search: TireSearch): Promise<ShopListing[]> {
   const [shops, blockedShopIds] = await Promise.all([
     listCoveringShops(context, search),
     listBlockedShopIds(context, context.uid),
@@ -49,9 +49,9 @@ async function listEligibleShops(context: UserContext, search: TireSearch): Prom
 /** Reads the prices of all `shops` in one round trip, and keeps the shops that have `tires`. */
 async function listStockedShops(
   { db }: ServerContext,
-  shops: Shop[],
+  shops: ShopListing[],
   tires: TireSearch['tires'],
-): Promise<(Shop & { tireSets: OfferedTire[][] })[]> {
+): Promise<(ShopListing & { tireSets: OfferedTire[][] })[]> {
   const groups = await findDocuments(
     shops.flatMap(({ id }) =>
       tires.map(({ tireSize }) => getPriceGroupReference(db, id, tireSize)),

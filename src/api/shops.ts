@@ -2,19 +2,27 @@ import { DomainError } from '@/domain/common/domain-error';
 import { MAX_COVERAGE_ZIPS } from '@/domain/common/limits';
 import { convertMilesToKm } from '@/domain/geo/distance';
 import { BUSINESS_DOCUMENT_ID, getBusinessPath, getPublicStreet } from '@/domain/shops/business';
+import { createCoverageFields } from '@/domain/shops/coverage-fields';
 import { SHOPS_PATH, type Shop, type ShopSettings } from '@/domain/shops/shop';
 import { callServer } from './call-server';
 import { fetchDocument, updateDocument } from './documents';
 
-/** The rules require the public street to follow the bay count in the same write. */
+async function fetchPublicLocation(shop: Shop, bayCount: number): Promise<Shop['location']> {
+  const business = await fetchDocument(getBusinessPath(shop.id), BUSINESS_DOCUMENT_ID);
+  return { ...shop.location, street: getPublicStreet(business?.street ?? '', bayCount) };
+}
+
+/** The rules require the coverage index and the public street to follow `changes` in the same write. */
 export async function updateShopSettings(
   shop: Shop,
   changes: Partial<ShopSettings>,
 ): Promise<void> {
-  if (changes.bayCount === undefined) return updateDocument(SHOPS_PATH, shop.id, changes);
-  const business = await fetchDocument(getBusinessPath(shop.id), BUSINESS_DOCUMENT_ID);
-  const street = getPublicStreet(business?.street ?? '', changes.bayCount);
-  await updateDocument(SHOPS_PATH, shop.id, { ...changes, location: { ...shop.location, street } });
+  const { coverageZips, bayCount } = changes;
+  await updateDocument(SHOPS_PATH, shop.id, {
+    ...changes,
+    ...(coverageZips && createCoverageFields(coverageZips)),
+    ...(bayCount !== undefined && { location: await fetchPublicLocation(shop, bayCount) }),
+  });
 }
 
 export async function fetchZipsWithin(zip: string, radiusMiles: number): Promise<string[]> {

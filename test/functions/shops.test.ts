@@ -40,6 +40,14 @@ describe('createShop', () => {
     });
   });
 
+  test('lists the shop under the ZIPs that it covers', async () => {
+    const user = await insertUser(context);
+    const input = buildInput({ coverageZips: ['02135'] });
+    await server.call(user, 'createShop', input);
+    const { providers } = await server.call(user, 'findProviders', { zip: '02135' });
+    expect(providers).toMatchObject([{ id: input.shopId, coverageZipCount: 1 }]);
+  });
+
   test('derives the location and ignores a verified mark in the input', async () => {
     const input = buildInput({ settings: { ...DEFAULT_WORK_SETTINGS, verified: true } });
     await server.call(await insertUser(context), 'createShop', input);

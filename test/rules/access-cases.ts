@@ -1,4 +1,5 @@
 import { buildJob, buildProfile, buildShop, buildVehicle } from '@/dev/sample-data/build-records';
+import { createCoverageFields } from '@/domain/shops/coverage-fields';
 import { AUTO_QUOTE_RULE, IDENTITIES, POSITION, SERVICE_PAGE } from './support/documents';
 import {
   deleteDocument,
@@ -96,7 +97,7 @@ export const ACCESS_CASES = [
   [listDocuments('shops'), SIGNED_IN],
   [
     updateDocument('shops/shop', {
-      coverageZips: LARGEST_COVERAGE,
+      ...createCoverageFields(LARGEST_COVERAGE),
       closedDates: ['2027-07-04'],
       payOnDayAllowed: false,
     }),

@@ -1,5 +1,6 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { buildVehicle } from '@/dev/sample-data/build-records';
+import { createCoverageFields } from '@/domain/shops/coverage-fields';
 import { AUTO_QUOTE_RULE } from './support/documents';
 import { sendEditBatch, setDocument, updateDocument, uploadPhoto } from './support/operations';
 
@@ -48,10 +49,13 @@ export const VALIDATION_CASES = [
     { calloutCents: 1.5 },
     { mobile: false },
     { bayCount: 21 },
-    { coverageZips: ['7870'] },
-    { coverageZips: [78704] },
-    { coverageZips: ['78704\n78745'] },
-    { coverageZips: Array.from({ length: 2001 }, () => '78704') },
+    createCoverageFields(['7870']),
+    createCoverageFields([78704]),
+    createCoverageFields(['78704\n78745']),
+    createCoverageFields(Array.from({ length: 2001 }, (_, index) => String(10_000 + index))),
+    { coverageZips: ['78704'] },
+    { 'coverageIndex.10001': true },
+    { 'coverageIndex.78704': 'text' },
     { kinds: ['towing'] },
     { hours: [] },
     { hours: Array.from({ length: 7 }, () => ({ openMin: 600, closeMin: 600 })) },
