@@ -1,4 +1,4 @@
 import { registerApp } from './app/register-app';
 import { readAppConfig } from './src/services/app-config';
 
-registerApp({ config: readAppConfig(), loadMainApp: () => import('./app/ProductionApp') });
+registerApp({ config: readAppConfig(), loadSignedInApp: () => import('./app/ProductionApp') });

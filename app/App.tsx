@@ -1,35 +1,55 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { lazy, Suspense, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from '@/src/api/query-client';
+import { useHasSession, watchSession } from '@/src/auth/session-store';
 import { ErrorBoundary } from '@/src/components/ErrorBoundary';
 import { SplashView } from '@/src/components/SplashView';
+import { useSignedInApp } from '@/src/hooks/useSignedInApp';
 import { useStartup } from '@/src/hooks/useStartup';
 import { DirectionView } from '@/src/i18n/DirectionView';
+import { listMissingSettings } from '@/src/services/app-config';
 import { getAppEntry } from '@/src/services/app-entry';
 import { usePreferences } from '@/src/services/preferences';
+import { NotConfiguredScreen } from './entry/NotConfiguredScreen';
+import { SignInScreen } from './entry/SignInScreen';
 import { WelcomeScreen } from './entry/WelcomeScreen';
 
-// Everything past Welcome is one lazy chunk. A module shared by two chunks would load up front.
-const MainApp = lazy(async () => ({ default: (await getAppEntry().loadMainApp()).MainApp }));
+function SessionGate({ children }: PropsWithChildren): ReactNode {
+  useEffect(() => watchSession(), []);
+  return useHasSession() ? children : <SignInScreen />;
+}
 
-function AppContent(): ReactNode {
-  const isReady = useStartup();
+function CurrentScreen(): ReactNode {
   const mode = usePreferences((preferences) => preferences.mode);
+  const missingSettings = listMissingSettings(getAppEntry().config);
+  const { SignedInApp = SplashView } = useSignedInApp();
 
-  if (!isReady) return <SplashView />;
+  if (!mode) return <WelcomeScreen />;
+  if (missingSettings.length > 0) return <NotConfiguredScreen missingSettings={missingSettings} />;
   return (
-    <DirectionView>
-      <Suspense fallback={<SplashView />}>{mode ? <MainApp /> : <WelcomeScreen />}</Suspense>
-    </DirectionView>
+    <SessionGate>
+      <SignedInApp />
+    </SessionGate>
   );
 }
 
 export function App(): ReactNode {
+  const isReady = useStartup();
   return (
     <SafeAreaProvider>
       <StatusBar style="light" />
       <ErrorBoundary>
-        <AppContent />
+        <QueryClientProvider client={queryClient}>
+          {isReady ? (
+            <DirectionView>
+              <CurrentScreen />
+            </DirectionView>
+          ) : (
+            <SplashView />
+          )}
+        </QueryClientProvider>
       </ErrorBoundary>
     </SafeAreaProvider>
   );

@@ -1,5 +1,5 @@
 import { deviceSpeechRecognizer } from '@/src/services/speech/device-speech-recognizer';
-import { createMainApp } from './MainApp';
+import { createSignedInApp } from './SignedInApp';
 
 /** The production adapters. docs/adapters.md shows how to add one. */
-export const MainApp = createMainApp({ speechRecognizer: deviceSpeechRecognizer });
+export const SignedInApp = createSignedInApp({ speechRecognizer: deviceSpeechRecognizer });

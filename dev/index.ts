@@ -1,5 +1,6 @@
 import { registerApp } from '@/app/register-app';
 import { readAppConfig } from '@/src/services/app-config';
+import { connectEmulators, FIRESTORE_EMULATOR_SETTINGS } from './app/connect-emulators';
 import { getServerUrl } from './app/server-url';
 import { LOCAL_PROJECT_ID } from './local-project';
 
@@ -9,5 +10,7 @@ registerApp({
     firebase: { projectId: LOCAL_PROJECT_ID, apiKey: 'emulator' },
     appUrl: getServerUrl().origin,
   },
-  loadMainApp: () => import('./app/DevApp'),
+  configureFirebase: connectEmulators,
+  firestoreSettings: FIRESTORE_EMULATOR_SETTINGS,
+  loadSignedInApp: () => import('./app/DevApp'),
 });

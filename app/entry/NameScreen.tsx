@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { signOut } from '@/src/auth/session-store';
+import { signOut } from '@/src/auth/sign-out';
 import { NameForm } from '@/src/components/account/NameForm';
 import { Screen } from '@/src/components/ui/Screen';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { signInWithCode } from '@/src/api/account';
+import { signInWithCode } from '@/src/api/auth';
 import { ContactVerification } from '@/src/components/account/ContactVerification';
 import { Screen } from '@/src/components/ui/Screen';
 import { useCapabilities } from '@/src/hooks/useCapabilities';

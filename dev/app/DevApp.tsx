@@ -1,21 +1,19 @@
 import type { ReactNode } from 'react';
-import { createMainApp } from '@/app/MainApp';
+import { createSignedInApp } from '@/app/SignedInApp';
 import { bannerNotificationService } from './banner-service';
 import { BannerHost } from './BannerHost';
-import { connectEmulators } from './connect-emulators';
 import { devSpeechRecognizer } from './dev-speech-recognizer';
 import { TestCardField } from './TestCardField';
 import { TestTapReader } from './TestTapReader';
 
-const AppWithStandIns = createMainApp({
-  configureFirebase: connectEmulators,
+const AppWithStandIns = createSignedInApp({
   notificationService: bannerNotificationService,
   speechRecognizer: devSpeechRecognizer,
   CardField: TestCardField,
   TapReader: TestTapReader,
 });
 
-export function MainApp(): ReactNode {
+export function SignedInApp(): ReactNode {
   return (
     <BannerHost>
       <AppWithStandIns />

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import type { ErrorCode } from '../common/domain-error';
+import { CODE_LIFETIME_MIN } from '../common/limits';
 import { normalizeDigits } from '../common/normalize-digits';
 import { MINUTE_MS, type Instant } from '../common/time';
 
 export const CODE_LENGTH = 6;
-export const CODE_LIFETIME_MIN = 10;
 export const MAX_CODE_ATTEMPTS = 5;
 
 export const codeSchema = z

@@ -10,3 +10,4 @@ export const MAX_OPEN_REQUESTS = 20;
 export const MAX_PAY_ON_DAY_BOOKINGS = 10;
 export const MAX_VEHICLES = 50;
 export const MAX_PRICE_CENTS = 10_000_000;
+export const CODE_LIFETIME_MIN = 10;

@@ -1,5 +1,5 @@
-import { CODE_LIFETIME_MIN } from '@/domain/account/sign-in-code';
 import { DomainError } from '@/domain/common/domain-error';
+import { CODE_LIFETIME_MIN } from '@/domain/common/limits';
 import type { PublicContext } from '../core/context';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { logFailure } from '../core/log';

@@ -16,11 +16,12 @@ import {
   type DocumentData,
   type DocumentReference,
   type Query,
+  type Transaction,
   type WithFieldValue,
 } from 'firebase/firestore';
 import type { CollectionPath, QuerySpec } from '@/domain/common/collections';
 import { convertFirebaseError } from './errors';
-import { getFirebase } from './firebase';
+import { getDatabase } from './database';
 import { sendRequest } from './send-request';
 
 export interface LiveObserver<T> {
@@ -30,16 +31,22 @@ export interface LiveObserver<T> {
 
 export type Unsubscribe = () => void;
 
+interface DocumentWrite<T> {
+  path: CollectionPath<T>;
+  id: string;
+  data: WithFieldValue<NoInfer<T>>;
+}
+
 // Without it, a listener is not told when the server confirms an empty result.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 function getReference(path: string, id: string): DocumentReference {
-  return doc(getFirebase().db, path, id);
+  return doc(getDatabase(), path, id);
 }
 
 function buildQuery<T>(spec: QuerySpec<T>): Query {
   return query(
-    collection(getFirebase().db, spec.path),
+    collection(getDatabase(), spec.path),
     ...(spec.where ?? []).map(([field, operator, value]) => where(field, operator, value)),
     ...(spec.orderBy ?? []).map(([field, direction]) => orderBy(field, direction)),
     ...(spec.startAfter ? [startAfter(...spec.startAfter)] : []),
@@ -98,19 +105,13 @@ export function setDocument<T>(
   return sendRequest(() => setDoc(getReference(path, id), data as DocumentData));
 }
 
-/** Sends the write now or never, as a write-only transaction. `setDoc` holds it through an outage. */
-export function setDocumentUnqueued<T>(
-  path: CollectionPath<T>,
-  id: string,
-  data: WithFieldValue<NoInfer<T>>,
-): Promise<void> {
-  return sendRequest(() =>
-    runTransaction(
-      getFirebase().db,
-      async (transaction) => void transaction.set(getReference(path, id), data as DocumentData),
-      { maxAttempts: 1 },
-    ),
-  );
+/** Commits `writes` now or never, as a write-only transaction. `setDoc` waits through an outage. */
+export function commitUnqueued<T>(writes: DocumentWrite<T>[]): Promise<void> {
+  async function setDocuments(transaction: Transaction): Promise<void> {
+    for (const { path, id, data } of writes)
+      transaction.set(getReference(path, id), data as DocumentData);
+  }
+  return sendRequest(() => runTransaction(getDatabase(), setDocuments, { maxAttempts: 1 }));
 }
 
 export function updateDocument<T>(

@@ -1,4 +1,3 @@
-import { doc, waitForPendingWrites, writeBatch } from 'firebase/firestore';
 import { DomainError, hasErrorCode } from '@/domain/common/domain-error';
 import {
   findFreePhotoId,
@@ -11,18 +10,10 @@ import {
 } from '@/domain/photos/photo';
 import { queryThumbnails } from '@/domain/photos/queries';
 import { readPhoto } from '../services/photos/memory-photos';
-import { fetchDocument, fetchQuery } from './documents';
-import { getFirebase } from './firebase';
-import { sendRequest } from './send-request';
+import { commitUnqueued, fetchDocument, fetchQuery } from './documents';
 
 function getCollectionPath(parentPath: string, size: PhotoSize): ReturnType<typeof getPhotosPath> {
   return size === 'full' ? getPhotosPath(parentPath) : getThumbnailsPath(parentPath);
-}
-
-async function fetchConfirmedThumbnails(parentPath: string, maxCount: number): Promise<Photo[]> {
-  // A write that timed out is still queued, and a query would report it as if it had arrived.
-  await sendRequest(() => waitForPendingWrites(getFirebase().db));
-  return fetchQuery(queryThumbnails(parentPath, maxCount));
 }
 
 async function writePhoto(
@@ -30,13 +21,12 @@ async function writePhoto(
   photo: LocalPhoto,
   fields: Omit<Photo, 'base64'>,
 ): Promise<void> {
-  const { db } = getFirebase();
-  const batch = writeBatch(db);
-  for (const size of ['full', 'thumbnail'] as const) {
-    const base64 = await readPhoto(photo, size);
-    batch.set(doc(db, getCollectionPath(parentPath, size), fields.id), { ...fields, base64 });
-  }
-  await sendRequest(() => batch.commit());
+  const writes = (['full', 'thumbnail'] as const).map(async (size) => ({
+    path: getCollectionPath(parentPath, size),
+    id: fields.id,
+    data: { ...fields, base64: await readPhoto(photo, size) },
+  }));
+  await commitUnqueued(await Promise.all(writes));
 }
 
 /**
@@ -50,7 +40,7 @@ export async function uploadPhoto(
 ): Promise<string> {
   const refusedIds = new Set<string>();
   for (;;) {
-    const thumbnails = await fetchConfirmedThumbnails(parentPath, maxCount);
+    const thumbnails = await fetchQuery(queryThumbnails(parentPath, maxCount));
     const earlierUpload = thumbnails.find(({ uploadId }) => uploadId === photo.id);
     if (earlierUpload) return `${getPhotosPath(parentPath)}/${earlierUpload.id}`;
 

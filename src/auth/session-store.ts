@@ -1,64 +1,36 @@
-import { Platform } from 'react-native';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import type { Profile } from '@/domain/account/profile';
-import { readStoredJson, writeStoredJson } from '@/src/services/json-storage';
-import { signOutOfFirebase, watchSignedInUid } from '../api/account';
+import { watchSignedInUid } from '../api/auth';
 import type { Unsubscribe } from '../api/documents';
-import { queryClient } from '../api/query-client';
 import { reportError } from '../services/crash-reports';
-import { endShift } from '../services/location/shift';
-import { savePreferences } from '../services/preferences';
-import { watchProfile } from './watch-profile';
+import { readStoredJson, writeStoredJson } from '../services/json-storage';
 
 interface SessionState {
-  /** False until it is known whether anyone is signed in. */
-  isRestored: boolean;
+  /** Firebase Auth's user: undefined until it has reported, and null if nobody is signed in. */
+  uid: string | null | undefined;
+  /** Stored on the device, so that the app opens without waiting for Auth or a network. */
   profile: Profile | null;
 }
 
 const STORAGE_KEY = 'session.profile';
 
-export const useSessionStore = create<SessionState>(() => ({ isRestored: false, profile: null }));
+export const useSessionStore = create<SessionState>(() => ({ uid: undefined, profile: null }));
 
-function setProfile(profile: Profile | null): void {
-  useSessionStore.setState({ isRestored: true, profile });
-  writeStoredJson(STORAGE_KEY, profile).catch(reportError);
-}
-
-/** Opens the app from the saved profile, without waiting for a network that may not be there. */
-async function restoreProfile(): Promise<void> {
-  const profile = await readStoredJson<Profile>(STORAGE_KEY);
-  if (useSessionStore.getState().isRestored) return;
-  useSessionStore.setState({ isRestored: true, profile });
+export function useHasSession(): boolean {
+  return useSessionStore(({ uid, profile }) => Boolean(uid ?? profile));
 }
 
 export function watchSession(): Unsubscribe {
-  restoreProfile().catch(reportError);
-  let stopProfileWatch: Unsubscribe | undefined;
-  const stopUidWatch = watchSignedInUid((uid) => {
-    stopProfileWatch?.();
-    if (uid) {
-      stopProfileWatch = watchProfile(uid, (profile) =>
-        profile ? setProfile(profile) : void signOut(),
-      );
-    } else {
-      void endShift();
-      setProfile(null);
-    }
-  });
-  return () => {
-    stopUidWatch();
-    stopProfileWatch?.();
-  };
+  return watchSignedInUid((uid) => useSessionStore.setState({ uid }));
 }
 
-export async function signOut(): Promise<void> {
-  // Deleting the last position needs the signed-in identity.
-  await endShift();
-  await signOutOfFirebase();
-  setProfile(null);
-  await savePreferences({ mode: null });
-  queryClient.clear();
-  // A browser's address would otherwise open this account's last screen for the next account.
-  if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
+export async function restoreProfile(): Promise<void> {
+  useSessionStore.setState({ profile: await readStoredJson<Profile>(STORAGE_KEY) });
+}
+
+export function saveProfile(profile: Profile | null): void {
+  // Every screen reads the profile, so an equal copy must not render them again.
+  useSessionStore.setState((state) => ({ profile: replaceEqualDeep(state.profile, profile) }));
+  writeStoredJson(STORAGE_KEY, profile).catch(reportError);
 }

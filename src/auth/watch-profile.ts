@@ -1,6 +1,6 @@
 import { PROFILES_PATH, type Profile } from '@/domain/account/profile';
 import { SECOND_MS } from '@/domain/common/time';
-import { refreshClaims } from '../api/account';
+import { refreshClaims } from '../api/auth';
 import { watchDocument, type Unsubscribe } from '../api/documents';
 import { reportError } from '../services/crash-reports';
 

@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 import { DEFAULT_LANGUAGE, isLanguage, type Language } from '@/domain/common/languages';
 import { savePreferences, usePreferences } from '../services/preferences';
 import { i18n } from './i18n';
@@ -47,6 +47,10 @@ export async function chooseLanguage(language: Language): Promise<void> {
   await i18n.changeLanguage(language);
 }
 
+// Every text and icon reads the language, and `useTranslation` is too slow to mount that often.
+const useLanguageStore = create(() => ({ language: i18n.language as Language }));
+i18n.on('languageChanged', (language: Language) => useLanguageStore.setState({ language }));
+
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useLanguageStore().language;
 }

@@ -1,8 +1,9 @@
 import { DomainError, hasErrorCode } from '@/domain/common/domain-error';
 import { MAX_JOB_PHOTOS } from '@/domain/common/limits';
 import { JOBS_PATH } from '@/domain/jobs/job';
+import { requireSignedInUser } from '../api/auth';
 import { callServer } from '../api/call-server';
-import { requireSignedInUser, writeEditBatch } from '../api/job-edits';
+import { writeEditBatch } from '../api/job-edits';
 import { uploadPhoto } from '../api/photos';
 import { readLocalPhoto } from '../services/photos/photo-store';
 import type { PhotoEntry } from './outbox-entry';

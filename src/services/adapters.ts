@@ -1,12 +1,9 @@
-import type { FirebaseClients } from '../api/firebase';
 import type { CardAdapters } from './card-adapters';
 import type { NotificationService } from './notification-service';
 import type { SpeechRecognizer } from './speech/speech-recognizer';
 
 /** The outside services that an entry point hands in. Where one is absent, the app says so. */
 export interface Adapters extends CardAdapters {
-  /** Runs once, before the Firebase clients are first used. */
-  configureFirebase?: (clients: FirebaseClients) => void;
   notificationService?: NotificationService;
   speechRecognizer?: SpeechRecognizer;
 }

@@ -1,10 +1,16 @@
 import type { ComponentType } from 'react';
+import type { FirebaseOverrides } from '../api/firebase';
 import type { AppConfig } from './app-config';
 
+export interface SignedInModule {
+  SignedInApp: ComponentType;
+}
+
 /** What an entry point hands in. It is held outside React because background tasks need it too. */
-export interface AppEntry {
+export interface AppEntry extends FirebaseOverrides {
   config: AppConfig;
-  loadMainApp: () => Promise<{ MainApp: ComponentType }>;
+  /** One `import()` for all of it, since Metro loads a module that two lazy chunks share up front. */
+  loadSignedInApp: () => Promise<SignedInModule>;
 }
 
 let appEntry: AppEntry | null = null;

@@ -2,12 +2,12 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
-import { getFirebase } from '@/src/api/firebase';
+import { getDatabase } from '@/src/api/database';
 import { fetchPhoto, uploadPhoto } from '@/src/api/photos';
 import { DOCUMENTS, IDENTITIES } from './support/documents';
 
 // The app's own upload code runs here, against the real rules.
-vi.mock('@/src/api/firebase', () => ({ getFirebase: vi.fn() }));
+vi.mock('@/src/api/database', () => ({ getDatabase: vi.fn() }));
 vi.mock('@/src/services/network', () => ({ useNetwork: { getState: () => ({ isOnline: true }) } }));
 vi.mock('@/src/services/photos/photo-store', () => ({
   readLocalPhoto: async (photo, size) => `${photo.id} ${size}`,
@@ -23,7 +23,7 @@ const REQUEST_PATH = 'requests/request';
 /** Returns a function that uploads a photo of the request as `uid`. */
 function signInAs(uid) {
   const db = environment.authenticatedContext(uid, IDENTITIES[uid]).firestore();
-  getFirebase.mockReturnValue({ db });
+  getDatabase.mockReturnValue(db);
   return (id, maxCount = 6) => uploadPhoto(REQUEST_PATH, { id, ownerId: uid }, { uid, maxCount });
 }
 

@@ -1,16 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { accountCalls } from '@/domain/account/calls';
-import { CODE_LIFETIME_MIN } from '@/domain/account/sign-in-code';
+import { CODE_LIFETIME_MIN } from '@/domain/common/limits';
 import { useAction } from '@/src/hooks/useAction';
-import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 import { useFormat } from '@/src/i18n/useFormat';
 import { ActionButton } from '../ui/ActionButton';
 import { Alert } from '../ui/Alert';
 import { Button } from '../ui/Button';
-import { FormTextField } from '../ui/FormFields';
-
-const codeFormSchema = accountCalls.signIn.input.pick({ code: true });
+import { SingleFieldForm } from './SingleFieldForm';
 
 interface CodeFormProps {
   address: string;
@@ -29,35 +25,32 @@ export function CodeForm({
 }: CodeFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatCode } = useFormat();
-  const [isResent, setIsResent] = useState(false);
-  const form = useZodForm(codeFormSchema, { code: '' });
-  const submit = useFormAction(form, ({ code }) => onSubmit(code));
+  const [resendCount, setResendCount] = useState(0);
   const resend = useAction(async () => {
     await onResend();
-    setIsResent(true);
-    submit.clearError();
-    form.reset();
+    setResendCount(resendCount + 1);
   });
 
   return (
     <>
       <Alert
         icon="mail"
-        message={t(isResent ? 'account.code.resent' : 'account.code.sent', {
+        message={t(resendCount > 0 ? 'account.code.resent' : 'account.code.sent', {
           address: formatCode(address),
           minutes: CODE_LIFETIME_MIN,
         })}
       />
-      <FormTextField
-        control={form.control}
-        name="code"
+      <SingleFieldForm
+        // A new code starts with an empty field.
+        key={resendCount}
         label={t('account.code.label')}
         inputMode="numeric"
         autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={submit.run}
+        invalidMessage={t('validation.codeInvalid')}
+        submitLabel={submitLabel}
+        submitIcon="check"
+        onSubmit={onSubmit}
       />
-      <ActionButton label={submitLabel} icon="check" action={submit} />
       <ActionButton
         label={t('account.code.resend')}
         icon="refresh-cw"

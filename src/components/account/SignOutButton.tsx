@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { signOut } from '@/src/auth/session-store';
+import { signOut } from '@/src/auth/sign-out';
 import { useSyncStatus } from '@/src/offline/useSyncStatus';
 import { UnsentChangesRow } from '../offline/UnsentChangesRow';
 import { ConfirmButton } from '../ui/Confirm';

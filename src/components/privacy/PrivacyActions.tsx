@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callServer } from '@/src/api/call-server';
-import { signOut } from '@/src/auth/session-store';
+import { signOut } from '@/src/auth/sign-out';
 import { useProfile } from '@/src/auth/useSession';
 import { useAction } from '@/src/hooks/useAction';
 import { reportError } from '@/src/services/crash-reports';

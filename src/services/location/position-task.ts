@@ -1,7 +1,6 @@
 import type { LocationObject } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import type { Fix } from '@/domain/positions/position';
-import { getAppEntry } from '../app-entry';
 
 export const POSITION_TASK_NAME = 'share-position';
 
@@ -14,8 +13,7 @@ export function convertToFix({ coords, timestamp }: LocationObject): Fix {
 defineTask<{ locations?: LocationObject[] } | null>(POSITION_TASK_NAME, async ({ data }) => {
   const location = data?.locations?.at(-1);
   if (!location) return;
-  // Loading the main app hands in the adapters that Firebase needs.
-  await getAppEntry().loadMainApp();
+  // A static import would be circular, through tracker.ts.
   const { handleFix } = await import('./shift');
   await handleFix(convertToFix(location));
 });

@@ -36,7 +36,6 @@ vi.mock('@/src/api/positions', () => ({
   withdrawPosition: (shopId, fitterId) => phone.withdrawPosition(shopId, fitterId),
 }));
 vi.mock('@/src/i18n/i18n', () => ({ i18n: { t: (key) => key } }));
-vi.mock('../app-entry', () => ({ getAppEntry: () => ({ loadMainApp: async () => ({}) }) }));
 vi.mock('../crash-reports', () => ({ reportError: vi.fn() }));
 
 let app;

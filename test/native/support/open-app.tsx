@@ -10,7 +10,7 @@ import { useSessionStore } from '@/src/auth/session-store';
 import { MapView } from '@/src/components/maps/MapView';
 import { i18n } from '@/src/i18n/i18n';
 import { savePreferences } from '@/src/services/preferences';
-import { session } from './api/account';
+import { session } from './api/auth';
 import { NOW } from './records/accounts';
 
 export const APP_URL = 'https://app.example.com';
@@ -73,7 +73,7 @@ export async function openApp({
   const mode = user?.role === 'customer' ? 'customer' : 'fitter';
   await savePreferences({ language, mode: user && mode });
 
-  registerApp({ config: { ...CONFIG, ...config }, loadMainApp: async () => devApp });
+  registerApp({ config: { ...CONFIG, ...config }, loadSignedInApp: async () => devApp });
   render(<App />);
   await flushUpdates();
 }

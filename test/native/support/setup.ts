@@ -7,11 +7,10 @@ import { format } from 'node:util';
 // The browser and emulator tests cover Firebase. Here the app's own API layer is replaced.
 jest.mock('firebase/app', () => ({ FirebaseError: class extends Error {} }));
 jest.mock('firebase/firestore', () => ({}));
-jest.mock('@/src/api/firebase', () => ({}));
-jest.mock('@/src/api/account', () => jest.requireActual('./api/account'));
+jest.mock('@/src/api/database', () => ({}));
+jest.mock('@/src/api/auth', () => jest.requireActual('./api/auth'));
 jest.mock('@/src/api/call-server', () => jest.requireActual('./api/call-server'));
 jest.mock('@/src/api/documents', () => jest.requireActual('./api/documents'));
-jest.mock('@/dev/app/connect-emulators', () => ({}));
 jest.mock('@/src/services/crash-reports', () => ({
   startCrashReports: () => {},
   reportError: (error) => console.error(error),
