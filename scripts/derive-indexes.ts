@@ -32,6 +32,7 @@ const UNINDEXED_FIELDS = {
   jobs: ['editCursors', 'formAnswers', 'notes'],
   layouts: ['choices'],
   leads: ['summary', 'transcript'],
+  pendingNotices: ['drafts'],
   photos: ['base64'],
   requests: ['sentQuotes', 'shopIds', 'summary', 'transcript'],
   shops: ['closedDates', 'coverageZips'],

@@ -52,7 +52,7 @@ export function queryLinkedJobs(parentJobId: string): QuerySpec<Job> {
 }
 
 export function queryDueReminders(now: Instant): QuerySpec<Job> {
-  return { path: JOBS_PATH, where: [['remindAt', '<=', now]], limit: 500 };
+  return { path: JOBS_PATH, where: [['remindAt', '<=', now]], limit: 30 };
 }
 
 export function queryAbandonedExtraWork(now: Instant): QuerySpec<Job> {

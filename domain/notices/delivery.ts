@@ -7,16 +7,12 @@ export type NoticeChannel = keyof Profile['noticeChannels'];
 
 export const NOTICE_CHANNELS: NoticeChannel[] = ['email', 'sms'];
 
-/** A notice that has yet to reach `uid` by `channels`. */
-export interface Delivery {
-  uid: string;
-  notice: Notice;
-  channels: NoticeChannel[];
-}
-
-export interface QueuedDelivery extends Delivery {
+/** A notice, or the receipt of a job, that has yet to reach `uid` by `channels`. */
+export type Delivery = {
   id: string;
+  uid: string;
+  channels: NoticeChannel[];
   queuedAt: Instant;
-}
+} & ({ notice: Notice } | { receiptJobId: string });
 
-export const QUEUED_DELIVERIES_PATH: CollectionPath<QueuedDelivery> = 'queuedDeliveries';
+export const QUEUED_DELIVERIES_PATH: CollectionPath<Delivery> = 'queuedDeliveries';

@@ -13,7 +13,7 @@ export type Audience =
 export interface NoticeDraft extends Pick<Notice, 'kind' | 'targetId' | 'values'> {
   audience: Audience;
   /** Drafts with the same kind, target and key are one notice. */
-  key?: string | number;
+  key?: string | number | null;
   isInAppOnly?: boolean;
 }
 
@@ -33,12 +33,12 @@ function draftJobNotices(event: JobEvent): NoticeDraft[] {
     ...('rating' in event && { rating: event.rating }),
   };
 
-  function draftForCustomer(kind: NoticeKind, key?: NoticeDraft['key']): NoticeDraft {
+  function draftForCustomer(kind: NoticeKind, key: NoticeDraft['key'] = null): NoticeDraft {
     const audience = getCustomerAudience(job.customerId);
     return { kind, key, targetId, audience, values: { ...values, name: job.shopName } };
   }
 
-  function draftForShop(kind: NoticeKind, key?: NoticeDraft['key']): NoticeDraft {
+  function draftForShop(kind: NoticeKind, key: NoticeDraft['key'] = null): NoticeDraft {
     const audience: Audience = { type: 'office', shopId, fitterId };
     const name = getFirstName(job.customer.name);
     return { kind, key, targetId, audience, values: { ...values, name } };

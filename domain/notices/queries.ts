@@ -1,11 +1,13 @@
 import type { QuerySpec } from '../common/collections';
-import { QUEUED_DELIVERIES_PATH, type QueuedDelivery } from './delivery';
+import type { Instant } from '../common/time';
+import { QUEUED_DELIVERIES_PATH, type Delivery } from './delivery';
 import { getNoticesPath, type Notice } from './notice';
+import { PENDING_NOTICES_PATH, type PendingNotices } from './pending-notices';
 
 const NOTICES_PAGE_SIZE = 30;
 const MAX_UNREAD_NOTICES = 100;
 const MAX_THREAD_NOTICES = 1000;
-const MAX_DELIVERIES_PER_SWEEP = 1000;
+const SWEEP_PAGE_SIZE = 100;
 
 export function queryNotices(uid: string): QuerySpec<Notice> {
   return { path: getNoticesPath(uid), orderBy: [['at', 'desc']], limit: NOTICES_PAGE_SIZE };
@@ -25,10 +27,16 @@ export function queryThreadNotices(threadId: string): QuerySpec<Notice> {
   };
 }
 
-export function queryQueuedDeliveries(): QuerySpec<QueuedDelivery> {
+export function queryPendingNotices(before: Instant): QuerySpec<PendingNotices> {
+  return { path: PENDING_NOTICES_PATH, where: [['at', '<=', before]], limit: SWEEP_PAGE_SIZE };
+}
+
+/** Oldest first. */
+export function queryQueuedDeliveries(before: Instant, limit: number): QuerySpec<Delivery> {
   return {
     path: QUEUED_DELIVERIES_PATH,
+    where: [['queuedAt', '<=', before]],
     orderBy: [['queuedAt', 'asc']],
-    limit: MAX_DELIVERIES_PER_SWEEP,
+    limit,
   };
 }

@@ -3,8 +3,8 @@ import { queryAbandonedExtraWork, queryLinkedJobs } from '@/domain/bookings/quer
 import { HOUR_MS } from '@/domain/common/time';
 import { getVisitId, JOBS_PATH, type Job } from '@/domain/jobs/job';
 import type { ServerContext } from '../core/context';
-import { generatePages, getReference, requireDocument, runQuery } from '../core/database';
-import { logFailure } from '../core/log';
+import { getReference, requireDocument, runQuery } from '../core/database';
+import { sweepItems } from '../core/sweep-task';
 import { cancelBooking } from './cancel-booking';
 
 /** The extra work may be the remedy, or its edits may still be in the fitter's outbox. */
@@ -34,12 +34,6 @@ async function cancelIfUnstarted(context: ServerContext, job: Job): Promise<void
   await getReference(db, JOBS_PATH, job.id).update({ cancelAt: null });
 }
 
-export async function cancelAbandonedExtraWork(context: ServerContext): Promise<void> {
-  for await (const jobs of generatePages(context.db, queryAbandonedExtraWork(context.getNow()))) {
-    for (const job of jobs) {
-      await cancelIfUnstarted(context, job).catch((error: unknown) =>
-        logFailure(`Cancellation of job ${job.id}`, error),
-      );
-    }
-  }
+export function cancelAbandonedExtraWork(context: ServerContext): Promise<void> {
+  return sweepItems(context, queryAbandonedExtraWork(context.getNow()), cancelIfUnstarted);
 }

@@ -6,12 +6,12 @@ import type { ServerContext } from '../core/context';
 import { getReference } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { deleteJobPosition } from '../dispatch/job-position';
-import { sendNotice } from '../notices/send-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
 import { settleJobPayment } from '../payments/settle-job-payment';
 import { readOwnBooking, type BookingActor } from './booking-access';
 import { prepareJobClosure } from './job-closure';
 
-/** Returns the cancelled job, followed by the extra work that was cancelled with it. */
+/** Returns the cancelled job, followed by its extra work. Empty after a repeated call. */
 async function cancelVisit(
   context: ServerContext,
   transaction: Transaction,
@@ -20,7 +20,7 @@ async function cancelVisit(
 ): Promise<Job[]> {
   const now = context.getNow();
   const { job, linkedJobs } = await readOwnBooking(context, transaction, actor, jobId);
-  if (job.status === 'cancelled') return [job];
+  if (job.status === 'cancelled') return [];
   const refusal = findCancelRefusal(job, actor.party, now);
   if (refusal) throw new DomainError(refusal);
 
@@ -50,11 +50,12 @@ export async function cancelBooking(
   actor: BookingActor,
   input: HandlerInput<'cancelBooking'>,
 ): Promise<HandlerOutput<'cancelBooking'>> {
-  const jobs = await context.db.runTransaction((transaction) =>
-    cancelVisit(context, transaction, actor, input),
-  );
+  const jobs = await runTransactionWithNotices(context, async (transaction, addNotice) => {
+    const cancelledJobs = await cancelVisit(context, transaction, actor, input);
+    const [job] = cancelledJobs;
+    if (job) addNotice({ kind: 'booking_cancelled', job });
+    return cancelledJobs;
+  });
   await Promise.all(jobs.map(({ id }) => settleJobPayment(context, id)));
-  const [job] = jobs;
-  if (job) await sendNotice(context, { kind: 'booking_cancelled', job });
   return {};
 }

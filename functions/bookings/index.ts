@@ -1,12 +1,10 @@
 import type { bookingCalls } from '@/domain/bookings/calls';
-import type { Handlers, SweepTask } from '../core/handlers';
-import { cancelAbandonedExtraWork } from './abandoned-extra-work';
+import type { Handlers } from '../core/handlers';
 import { getCalendarFile } from './calendar-file';
 import { cancelBooking } from './cancel-booking';
 import { createBooking } from './create-booking';
 import { moveBooking } from './move-booking';
 import { previewBooking } from './preview-booking';
-import { sendReminders } from './send-reminders';
 
 export const bookingHandlers: Handlers<typeof bookingCalls> = {
   previewBooking,
@@ -21,5 +19,3 @@ export const bookingHandlers: Handlers<typeof bookingCalls> = {
     cancelBooking(context, { party: 'shop', id: context.shopId }, input),
   getCalendarFile,
 };
-
-export const bookingSweepTasks: SweepTask[] = [sendReminders, cancelAbandonedExtraWork];

@@ -8,7 +8,7 @@ import { SHOPS_PATH } from '@/domain/shops/shop';
 import type { ServerContext } from '../core/context';
 import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
-import { sendNotice } from '../notices/send-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
 import { findFreeUnit } from '../scheduling/availability';
 import { addReservation, removeReservation } from '../scheduling/calendar';
 import { readOwnBooking, type BookingActor } from './booking-access';
@@ -51,9 +51,9 @@ export async function moveBooking(
   actor: BookingActor,
   input: HandlerInput<'moveBooking'>,
 ): Promise<HandlerOutput<'moveBooking'>> {
-  const job = await context.db.runTransaction((transaction) =>
-    moveVisit(context, transaction, actor, input),
-  );
-  if (job) await sendNotice(context, { kind: 'booking_moved', job });
+  await runTransactionWithNotices(context, async (transaction, addNotice) => {
+    const job = await moveVisit(context, transaction, actor, input);
+    if (job) addNotice({ kind: 'booking_moved', job });
+  });
   return {};
 }

@@ -5,12 +5,13 @@ import type { PrivateDetails } from '@/domain/chat/find-private-details';
 import { getMessagesPath, THREADS_PATH, type Thread } from '@/domain/chat/thread';
 import { DomainError } from '@/domain/common/domain-error';
 import { JOBS_PATH } from '@/domain/jobs/job';
+import type { MessageEvent } from '@/domain/notices/notice-event';
 import { getPrivateDetails } from '@/domain/requests/lead-content';
 import type { UserContext } from '../core/context';
 import { findDocument, getReference } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { requireNotBlocked } from '../moderation/block-check';
-import { sendNotice } from '../notices/send-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
 import { getRequestReference } from '../requests/references';
 import { requireThreadAccess } from './thread-access';
 
@@ -50,30 +51,25 @@ async function storeMessage(
   return appended;
 }
 
-async function notifyReader(
-  context: UserContext,
+async function createMessageEvent(
+  { db }: UserContext,
   { thread, message, shouldMail }: AppendedMessage,
-): Promise<void> {
+): Promise<MessageEvent> {
   const job =
     thread.jobId && message.side === 'customer'
-      ? await findDocument(getReference(context.db, JOBS_PATH, thread.jobId))
+      ? await findDocument(getReference(db, JOBS_PATH, thread.jobId))
       : null;
-  await sendNotice(context, {
-    kind: 'message',
-    thread,
-    message,
-    fitterId: job?.fitterId ?? null,
-    isInAppOnly: !shouldMail,
-  });
+  const fitterId = job?.fitterId ?? null;
+  return { kind: 'message', thread, message, fitterId, isInAppOnly: !shouldMail };
 }
 
 export async function sendMessage(
   context: UserContext,
   input: HandlerInput<'sendMessage'>,
 ): Promise<HandlerOutput<'sendMessage'>> {
-  const appended = await context.db.runTransaction((transaction) =>
-    storeMessage(context, transaction, input),
-  );
-  if (appended) await notifyReader(context, appended);
+  await runTransactionWithNotices(context, async (transaction, addNotice) => {
+    const appended = await storeMessage(context, transaction, input);
+    if (appended) addNotice(await createMessageEvent(context, appended));
+  });
   return {};
 }

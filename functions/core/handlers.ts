@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { CallName, Calls } from '@/domain/calls';
-import type { MemberContext, PublicContext, ServerContext, UserContext } from './context';
+import type { MemberContext, PublicContext, UserContext } from './context';
 
 interface ContextByAccess {
   public: PublicContext;
@@ -20,9 +20,3 @@ export type Handlers<SubjectCalls> = {
     input: HandlerInput<Name>,
   ) => Promise<HandlerOutput<Name>>;
 };
-
-/**
- * One idempotent step of the scheduled sweep. Where an item can keep failing, the task reads its
- * items with `generatePages`, so that such items cannot fill its only page.
- */
-export type SweepTask = (context: ServerContext) => Promise<void>;

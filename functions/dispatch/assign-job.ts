@@ -8,7 +8,7 @@ import type { MemberContext } from '../core/context';
 import { findDocument, getReference, requireDocument, runQuery } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { requireShopJob } from '../jobs/job-access';
-import { sendNotice } from '../notices/send-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
 import { deleteJobPosition } from './job-position';
 
 async function readFitterName(
@@ -45,7 +45,7 @@ export async function assignJob(
   { jobId, fitterId }: HandlerInput<'assignJob'>,
 ): Promise<HandlerOutput<'assignJob'>> {
   const { db } = context;
-  const [assignedJob] = await db.runTransaction(async (transaction) => {
+  await runTransactionWithNotices(context, async (transaction, addNotice) => {
     const visitJobs = await readVisitJobs(context, transaction, jobId);
     const fitterName = await readFitterName(context, transaction, fitterId);
     const changes = { fitterId, fitterName, updatedAt: context.getNow() };
@@ -54,9 +54,8 @@ export async function assignJob(
       transaction.update(getReference(db, JOBS_PATH, job.id), changes);
       deleteJobPosition(db, transaction, job);
     }
-    return movedJobs.map((job) => ({ ...job, ...changes }));
+    const [assignedJob] = movedJobs;
+    if (assignedJob) addNotice({ kind: 'job_assigned', job: { ...assignedJob, ...changes } });
   });
-  if (assignedJob && fitterId !== context.uid)
-    await sendNotice(context, { kind: 'job_assigned', job: assignedJob });
   return {};
 }

@@ -12,8 +12,9 @@ import type { UserContext } from '../core/context';
 import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { requireCustomerJob } from '../jobs/job-access';
-import { holdCardForBooking, releaseBookingHold } from '../payments/booking-hold';
-import { sendAnswerNotice } from './send-answer-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
+import { bookWithCardHold } from '../payments/booking-hold';
+import { createAnswerEvent } from './answer-event';
 
 function assertQuoteOpen(quote: ExtraQuote, job: Job): void {
   if (getExtraQuoteStatus(quote, job) !== 'sent')
@@ -31,7 +32,7 @@ function bookExtraWork(
   paymentMode: PaymentMode,
 ): Promise<void> {
   const { db } = context;
-  return db.runTransaction(async (transaction) => {
+  return runTransactionWithNotices(context, async (transaction, addNotice) => {
     const quoteReference = getReference(db, getExtraQuotesPath(jobId), id);
     const quote = await requireDocument(quoteReference, transaction);
     if (quote.status === 'accepted') return;
@@ -41,6 +42,7 @@ function bookExtraWork(
     const terms = { title, description, priceCents, durationMin, guaranteeMonths };
     await createLinkedJob(context, transaction, job, { ...terms, id: linkedJobId, paymentMode });
     transaction.update(quoteReference, { status: 'accepted' });
+    addNotice(createAnswerEvent(job, quote, 'accepted'));
   });
 }
 
@@ -54,16 +56,13 @@ export async function acceptExtraWork(
   if (quote.status === 'accepted') return {};
   assertQuoteOpen(quote, job);
 
-  const { shopId, customerId } = job;
-  const terms = { jobId: quote.linkedJobId, shopId, customerId, amountCents: quote.priceCents };
-  if (card) await holdCardForBooking(context, { ...terms, card });
-  else await assertPayOnDayAllowed(context, shopId);
-  try {
-    await bookExtraWork(context, quote, card ? 'in_app' : 'on_day');
-  } catch (error) {
-    if (card) await releaseBookingHold(context, quote.linkedJobId);
-    throw error;
+  const { shopId } = job;
+  if (card) {
+    const hold = { jobId: quote.linkedJobId, shopId, amountCents: quote.priceCents, card };
+    await bookWithCardHold(context, hold, () => bookExtraWork(context, quote, 'in_app'));
+  } else {
+    await assertPayOnDayAllowed(context, shopId);
+    await bookExtraWork(context, quote, 'on_day');
   }
-  await sendAnswerNotice(context, { job, quote, isAccepted: true });
   return {};
 }

@@ -1,40 +1,41 @@
 import { DomainError } from '@/domain/common/domain-error';
-import { getExtraQuotesPath, type ExtraQuote } from '@/domain/extra-work/extra-quote';
+import { getExtraQuotesPath } from '@/domain/extra-work/extra-quote';
+import type { Job } from '@/domain/jobs/job';
 import type { MemberContext, UserContext } from '../core/context';
 import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { requireCustomerJob, requireShopJob } from '../jobs/job-access';
-import { sendAnswerNotice } from './send-answer-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
+import { createAnswerEvent } from './answer-event';
 
 function closeQuote(
-  { db }: UserContext,
-  { jobId, quoteId }: { jobId: string; quoteId: string },
+  context: UserContext,
+  job: Job,
+  quoteId: string,
   status: 'declined' | 'withdrawn',
-): Promise<ExtraQuote> {
-  return db.runTransaction(async (transaction) => {
-    const reference = getReference(db, getExtraQuotesPath(jobId), quoteId);
+): Promise<void> {
+  const reference = getReference(context.db, getExtraQuotesPath(job.id), quoteId);
+  return runTransactionWithNotices(context, async (transaction, addNotice) => {
     const quote = await requireDocument(reference, transaction);
-    if (quote.status === 'sent') transaction.update(reference, { status });
-    else if (quote.status !== status) throw new DomainError('payments.errors.quoteClosed');
-    return quote;
+    if (quote.status === status) return;
+    if (quote.status !== 'sent') throw new DomainError('payments.errors.quoteClosed');
+    transaction.update(reference, { status });
+    if (status === 'declined') addNotice(createAnswerEvent(job, quote, status));
   });
 }
 
 export async function declineExtraWork(
   context: UserContext,
-  input: HandlerInput<'declineExtraWork'>,
+  { jobId, quoteId }: HandlerInput<'declineExtraWork'>,
 ): Promise<HandlerOutput<'declineExtraWork'>> {
-  const job = await requireCustomerJob(context, input.jobId);
-  const quote = await closeQuote(context, input, 'declined');
-  await sendAnswerNotice(context, { job, quote, isAccepted: false });
+  await closeQuote(context, await requireCustomerJob(context, jobId), quoteId, 'declined');
   return {};
 }
 
 export async function withdrawExtraWork(
   context: MemberContext,
-  input: HandlerInput<'withdrawExtraWork'>,
+  { jobId, quoteId }: HandlerInput<'withdrawExtraWork'>,
 ): Promise<HandlerOutput<'withdrawExtraWork'>> {
-  await requireShopJob(context, input.jobId);
-  await closeQuote(context, input, 'withdrawn');
+  await closeQuote(context, await requireShopJob(context, jobId), quoteId, 'withdrawn');
   return {};
 }

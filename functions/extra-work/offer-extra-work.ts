@@ -9,7 +9,7 @@ import { findDocument, getReference, runQuery } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { deriveId } from '../core/hash';
 import { requireShopJob } from '../jobs/job-access';
-import { sendNotice } from '../notices/send-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
 
 export async function offerExtraWork(
   context: MemberContext,
@@ -19,7 +19,7 @@ export async function offerExtraWork(
   const job = await requireShopJob(context, jobId);
   if (!isJobActive(job)) throw new DomainError('payments.errors.visitOver');
 
-  await db.runTransaction(async (transaction) => {
+  await runTransactionWithNotices(context, async (transaction, addNotice) => {
     const reference = getReference(db, getExtraQuotesPath(jobId), quoteId);
     const earlierQuote = await findDocument(reference, transaction);
     if (earlierQuote?.priceCents === terms.priceCents) return;
@@ -37,8 +37,7 @@ export async function offerExtraWork(
       linkedJobId: deriveId(context, 'extraWork', jobId, quoteId),
       createdAt: context.getNow(),
     });
+    addNotice({ kind: 'extra_work_offered', job, key: quoteId, amountCents: terms.priceCents });
   });
-  const amountCents = terms.priceCents;
-  await sendNotice(context, { kind: 'extra_work_offered', job, key: quoteId, amountCents });
   return {};
 }

@@ -6,19 +6,20 @@ import { JOBS_PATH, type Job } from '@/domain/jobs/job';
 import type { EditAuthor } from '@/domain/jobs/job-change';
 import { getEditsPath, type EditBatch } from '@/domain/jobs/job-edit';
 import { queryUnfoldedBatches } from '@/domain/jobs/queries';
+import { needsTravel } from '@/domain/jobs/transitions';
 import { getMembersPath } from '@/domain/members/member';
 import { getRemovalsPath } from '@/domain/members/removal';
+import type { NoticeEvent } from '@/domain/notices/notice-event';
 import { prepareExtraWorkDeadline } from '../bookings/abandoned-extra-work';
 import { prepareJobClosure } from '../bookings/job-closure';
 import type { ServerContext } from '../core/context';
 import { findDocument, getReference, hasGrpcStatus, runQuery } from '../core/database';
 import { deleteJobPosition } from '../dispatch/job-position';
+import { runTransactionWithNotices } from '../notices/pending-notices';
 
 const FOLDED_BATCH_RETENTION_MS = 7 * DAY_MS;
 
 export interface FoldCommit {
-  before: Job;
-  after: Job;
   /** True if the commit closed the job or reported cash. */
   changesBalance: boolean;
   hasMoreBatches: boolean;
@@ -56,6 +57,13 @@ function getClosure(before: Job, { status }: Job): 'completed' | 'cancelled' | n
   return status === 'completed' || status === 'cancelled' ? status : null;
 }
 
+function findNoticeEvent(before: Job, job: Job): NoticeEvent | null {
+  if (job.status === before.status) return null;
+  if (job.status === 'completed') return { kind: 'job_completed', job };
+  if (job.status === 'cancelled') return { kind: 'booking_cancelled', job };
+  return job.status === 'en_route' && needsTravel(job) ? { kind: 'fitter_on_the_way', job } : null;
+}
+
 export function isStaleJobError(error: unknown): boolean {
   return hasGrpcStatus(error, GrpcStatus.FAILED_PRECONDITION);
 }
@@ -91,7 +99,8 @@ export async function commitNextBatches(
     deleteAt: new Date(context.getNow() + FOLDED_BATCH_RETENTION_MS),
   };
 
-  await db.runTransaction(async (transaction) => {
+  const noticeEvent = findNoticeEvent(before, after);
+  await runTransactionWithNotices(context, async (transaction, addNotice) => {
     const closeJob = closure && (await prepareJobClosure(context, transaction, before, closure));
     const setExtraWorkDeadline =
       closure === 'cancelled' ? await prepareExtraWorkDeadline(context, transaction, before) : null;
@@ -105,6 +114,7 @@ export async function commitNextBatches(
     for (const batch of batches) {
       transaction.update(getReference(db, getEditsPath(jobId), batch.id), foldedFields);
     }
+    if (noticeEvent) addNotice(noticeEvent);
   });
-  return { before, after, changesBalance, hasMoreBatches: batches.length === query.limit };
+  return { changesBalance, hasMoreBatches: batches.length === query.limit };
 }

@@ -1,21 +1,10 @@
 import { queryAllUnfoldedBatches } from '@/domain/jobs/queries';
-import { needsTravel } from '@/domain/jobs/transitions';
-import type { NoticeEvent } from '@/domain/notices/notice-event';
 import type { ServerContext } from '../core/context';
-import { generatePages } from '../core/database';
-import { logFailure } from '../core/log';
-import { sendNotice } from '../notices/send-notice';
+import { sweepItems } from '../core/sweep-task';
 import { settleJobPayment } from '../payments/settle-job-payment';
 import { commitNextBatches, isStaleJobError, type FoldCommit } from './fold-batches';
 
 const MAX_COMMIT_ATTEMPTS = 8;
-
-function findNoticeEvent({ before, after: job }: FoldCommit): NoticeEvent | null {
-  if (job.status === before.status) return null;
-  if (job.status === 'completed') return { kind: 'job_completed', job };
-  if (job.status === 'cancelled') return { kind: 'booking_cancelled', job };
-  return job.status === 'en_route' && needsTravel(job) ? { kind: 'fitter_on_the_way', job } : null;
-}
 
 async function commitWithRetries(
   context: ServerContext,
@@ -37,21 +26,13 @@ async function commitWithRetries(
 export async function foldJobEdits(context: ServerContext, jobId: string): Promise<void> {
   const commit = await commitWithRetries(context, jobId);
   if (!commit) return;
-  const noticeEvent = findNoticeEvent(commit);
-  await Promise.all([
-    commit.changesBalance && settleJobPayment(context, jobId),
-    noticeEvent && sendNotice(context, noticeEvent),
-  ]);
+  if (commit.changesBalance) await settleJobPayment(context, jobId);
   if (commit.hasMoreBatches) await foldJobEdits(context, jobId);
 }
 
 /** Folds the batches whose trigger failed or never fired. */
-export async function foldMissedBatches(context: ServerContext): Promise<void> {
-  for await (const batches of generatePages(context.db, queryAllUnfoldedBatches())) {
-    for (const jobId of new Set(batches.map((batch) => batch.jobId))) {
-      await foldJobEdits(context, jobId).catch((error: unknown) =>
-        logFailure(`Fold of job ${jobId}`, error),
-      );
-    }
-  }
+export function foldMissedBatches(context: ServerContext): Promise<void> {
+  return sweepItems(context, queryAllUnfoldedBatches(), (_context, { jobId }) =>
+    foldJobEdits(context, jobId),
+  );
 }

@@ -1,10 +1,9 @@
 import type { paymentCalls } from '@/domain/payments/calls';
-import type { Handlers, SweepTask } from '../core/handlers';
+import type { Handlers } from '../core/handlers';
 import { exportTakings } from '../takings/export-takings';
 import { createPayLink } from './create-pay-link';
 import { payByCard } from './pay-by-card';
 import { refundPayment } from './refund-payment';
-import { sweepPayments } from './sweep-payments';
 import { confirmTapPayment, startTapPayment } from './tap-payment';
 
 export const paymentHandlers: Handlers<typeof paymentCalls> = {
@@ -15,5 +14,3 @@ export const paymentHandlers: Handlers<typeof paymentCalls> = {
   refundPayment,
   exportTakings,
 };
-
-export const paymentSweepTasks: SweepTask[] = [sweepPayments];

@@ -1,21 +1,14 @@
-import { LEDGERS_PATH } from '@/domain/payments/ledger';
-import { RECEIPTS_PATH } from '@/domain/receipts/receipt';
 import type { UserContext } from '../core/context';
-import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { requireCustomerOrShopJob } from '../jobs/job-access';
-import { buildReceiptContent } from './receipt-content';
+import { readReceiptContent } from './read-receipt';
 import { renderReceiptHtml } from './render-receipt';
 
 export async function getReceipt(
   context: UserContext,
   { jobId, language }: HandlerInput<'getReceipt'>,
 ): Promise<HandlerOutput<'getReceipt'>> {
-  const [job, receipt, { entries }] = await Promise.all([
-    requireCustomerOrShopJob(context, jobId),
-    requireDocument(getReference(context.db, RECEIPTS_PATH, jobId)),
-    requireDocument(getReference(context.db, LEDGERS_PATH, jobId)),
-  ]);
-  const content = buildReceiptContent({ receipt, job, entries }, language);
+  const job = await requireCustomerOrShopJob(context, jobId);
+  const content = await readReceiptContent(context, job, language);
   return { content, html: renderReceiptHtml(content, language) };
 }

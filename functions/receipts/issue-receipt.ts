@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { PROFILES_PATH } from '@/domain/account/profile';
 import { formatAddress } from '@/domain/bookings/address';
 import { JOBS_PATH, type Job } from '@/domain/jobs/job';
+import { QUEUED_DELIVERIES_PATH, type Delivery } from '@/domain/notices/delivery';
 import type { Ledger } from '@/domain/payments/ledger';
 import {
   getReceiptCounterPath,
@@ -13,9 +13,7 @@ import { BUSINESS_DOCUMENT_ID, getBusinessPath } from '@/domain/shops/business';
 import { SHOPS_PATH } from '@/domain/shops/shop';
 import type { ServerContext } from '../core/context';
 import { findDocument, getReference, requireDocument } from '../core/database';
-import { logFailure } from '../core/log';
-import { buildReceiptContent, type ReceiptSource } from './receipt-content';
-import { renderReceiptHtml, renderReceiptText } from './render-receipt';
+import { sendNewDeliveries } from '../messaging/delivery-queue';
 
 async function readBusiness({ db }: ServerContext, job: Job): Promise<Receipt['business']> {
   const [shop, business] = await Promise.all([
@@ -48,33 +46,25 @@ async function createReceipt(
   return { id: job.id, number, issuedAt, business, entryCount: 0 };
 }
 
-async function mailReceipt({ db, mail }: ServerContext, source: ReceiptSource): Promise<void> {
-  const customer = await findDocument(getReference(db, PROFILES_PATH, source.job.customerId));
-  if (!customer?.email) return;
-  const content = buildReceiptContent(source, customer.locale);
-  await mail.sendMail({
-    to: customer.email,
-    subject: `${content.title} · ${content.businessName}`,
-    text: renderReceiptText(content, customer.locale),
-    html: renderReceiptHtml(content, customer.locale),
-  });
-}
-
 /** Numbers a job's receipt once, and mails a copy whenever the ledger has new entries. */
 export async function issueReceipt(context: ServerContext, { id, entries }: Ledger): Promise<void> {
   const { db } = context;
   const job = await requireDocument(getReference(db, JOBS_PATH, id));
-  const receipt = await db.runTransaction(async (transaction) => {
+  const queuedDelivery = await db.runTransaction(async (transaction) => {
     const reference = getReference(db, RECEIPTS_PATH, id);
     const stored = await findDocument(reference, transaction);
     if (stored && stored.entryCount >= entries.length) return null;
     const current = stored ?? (await createReceipt(context, transaction, job));
     transaction.set(reference, { ...current, entryCount: entries.length });
-    return current;
+    const delivery: Delivery = {
+      id: `${id}-receipt-${entries.length}`,
+      uid: job.customerId,
+      receiptJobId: id,
+      channels: ['email'],
+      queuedAt: context.getNow(),
+    };
+    transaction.set(getReference(db, QUEUED_DELIVERIES_PATH, delivery.id), delivery);
+    return delivery;
   });
-  if (!receipt) return;
-  // A refused address would fail forever, and the receipt is still available in the app.
-  await mailReceipt(context, { receipt, job, entries }).catch((error: unknown) =>
-    logFailure('Receipt mail', error),
-  );
+  if (queuedDelivery) await sendNewDeliveries(context, [queuedDelivery]);
 }

@@ -14,7 +14,7 @@ import {
 import { getVehicleTitle } from '@/domain/vehicles/vehicle';
 import { getTranslate } from '../i18n/translate';
 
-export interface ReceiptSource {
+interface ReceiptSource {
   receipt: Receipt;
   job: Job;
   entries: LedgerEntry[];

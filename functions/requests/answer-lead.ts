@@ -10,7 +10,7 @@ import type { MemberContext } from '../core/context';
 import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { requireNotBlocked } from '../moderation/block-check';
-import { sendNotice } from '../notices/send-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
 import { findFreeUnit } from '../scheduling/availability';
 import { applyLapses } from './apply-lapses';
 import { createQuoteEvent } from './notice-events';
@@ -32,18 +32,20 @@ async function requireLiveRequest(context: MemberContext, requestId: string): Pr
 
 /** Changes the caller's lead, its quote and the request's view of them together. */
 async function saveAnswer(
-  { db, shopId, getNow }: MemberContext,
+  context: MemberContext,
   requestId: string,
   getAnswer: (lead: Lead) => LeadAnswer,
 ): Promise<void> {
+  const { db, shopId, getNow } = context;
   const requestReference = getRequestReference(db, requestId);
-  await db.runTransaction(async (transaction) => {
+  await runTransactionWithNotices(context, async (transaction, addNotice) => {
     const request = await requireDocument(requestReference, transaction);
     const lead = await requireDocument(getLeadReference(db, requestId, shopId), transaction);
     if (!canQuoteLead(lead)) throw new DomainError('requests.errors.closed');
     const answer = getAnswer(lead);
     updateLead(db, transaction, lead, answer);
     transaction.update(requestReference, getAnswerState(request, { shopId, ...answer }, getNow()));
+    if (answer.quote?.status === 'sent') addNotice(createQuoteEvent(request, answer.quote));
   });
 }
 
@@ -75,7 +77,6 @@ export async function sendQuote(
     sentAt: context.getNow(),
   });
   await saveAnswer(context, requestId, () => ({ status: 'quoted', quote }));
-  await sendNotice(context, createQuoteEvent(request, quote));
   return {};
 }
 

@@ -5,7 +5,7 @@ import type { Request } from '@/domain/requests/request';
 import { getQuoteState, isRequestLive, listLiveQuotes } from '@/domain/requests/request-state';
 import type { ServerContext } from '../core/context';
 import { requireDocument } from '../core/database';
-import { sendNotice } from '../notices/send-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
 import { createExpiryEvent } from './notice-events';
 import { findLeads, getRequestReference } from './references';
 import { prepareRequestClosure } from './request-closure';
@@ -39,16 +39,13 @@ export async function applyLapses(context: ServerContext, stored: Request): Prom
   const { db } = context;
   const now = context.getNow();
   if (!isLapseDue(stored, now)) return;
-  const isNewlyExpired = await db.runTransaction(async (transaction) => {
+  await runTransactionWithNotices(context, async (transaction, addNotice) => {
     const request = await requireDocument(getRequestReference(db, stored.id), transaction);
-    if (!isLapseDue(request, now)) return false;
-    if (isRequestLive(request, now)) {
-      await withdrawLapsedQuotes(context, transaction, request, now);
-      return false;
-    }
+    if (!isLapseDue(request, now)) return;
+    if (isRequestLive(request, now))
+      return withdrawLapsedQuotes(context, transaction, request, now);
     const closeRequest = await prepareRequestClosure(context, transaction, request);
     closeRequest({ status: 'expired' });
-    return true;
+    addNotice(createExpiryEvent(request));
   });
-  if (isNewlyExpired) await sendNotice(context, createExpiryEvent(stored));
 }

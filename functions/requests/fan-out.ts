@@ -5,7 +5,7 @@ import { SHOPS_PATH, type Shop } from '@/domain/shops/shop';
 import { createRuleQuotes } from '../auto-quotes/rule-quotes';
 import type { ServerContext } from '../core/context';
 import { findDocuments, getReference, requireDocument } from '../core/database';
-import { sendNotice } from '../notices/send-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
 import { createLeadEvent, createQuoteEvent } from './notice-events';
 import { getLeadReference, getQuoteReference, getRequestReference } from './references';
 
@@ -65,15 +65,21 @@ async function deliverNextBatch(
   });
 }
 
-async function sendFanOutNotices(context: ServerContext, request: Request): Promise<void> {
-  const events = [createLeadEvent(request)];
-  // Rule quotes arrive together, so the customer gets one notice, for the cheapest.
-  const cheapest = findCheapestQuote(request.sentQuotes);
-  if (cheapest) {
-    const quote = await requireDocument(getQuoteReference(context.db, request.id, cheapest.shopId));
-    events.push(createQuoteEvent(request, quote));
-  }
-  await sendNotice(context, ...events);
+function finishFanOut(context: ServerContext, requestId: string): Promise<void> {
+  const { db } = context;
+  const reference = getRequestReference(db, requestId);
+  return runTransactionWithNotices(context, async (transaction, addNotice) => {
+    const request = await requireDocument(reference, transaction);
+    // Recipients added meanwhile belong to another fan-out, which is still running.
+    if (!request.isFanOutPending || request.deliveredCount < request.shopIds.length) return;
+    transaction.update(reference, { isFanOutPending: false });
+    addNotice(createLeadEvent(request));
+    // Rule quotes arrive together, so the customer gets one notice, for the cheapest.
+    const cheapest = findCheapestQuote(request.sentQuotes);
+    if (!cheapest) return;
+    const quote = await requireDocument(getQuoteReference(db, requestId, cheapest.shopId));
+    addNotice(createQuoteEvent(request, quote));
+  });
 }
 
 /**
@@ -90,17 +96,5 @@ export async function fanOutRequest(
   while (request.isFanOutPending && request.deliveredCount < request.shopIds.length) {
     request = await deliverNextBatch(context, request, { content, loadedShops });
   }
-  if (!request.isFanOutPending) return;
-  await sendFanOutNotices(context, request);
-  await markFanOutDone(context, request);
-}
-
-async function markFanOutDone({ db }: ServerContext, { id, shopIds }: Request): Promise<void> {
-  const reference = getRequestReference(db, id);
-  await db.runTransaction(async (transaction) => {
-    const request = await requireDocument(reference, transaction);
-    // Recipients added meanwhile belong to another fan-out, which is still running.
-    if (request.shopIds.length === shopIds.length)
-      transaction.update(reference, { isFanOutPending: false });
-  });
+  if (request.isFanOutPending) await finishFanOut(context, request.id);
 }

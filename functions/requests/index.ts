@@ -1,12 +1,11 @@
 import type { requestCalls } from '@/domain/requests/calls';
-import type { Handlers, SweepTask } from '../core/handlers';
+import type { Handlers } from '../core/handlers';
 import { passLead, sendQuote, withdrawQuote } from './answer-lead';
 import { attachRequestPhotos } from './attach-photos';
 import { cancelRequest } from './cancel-request';
 import { createRequest } from './create-request';
 import { countRecipients } from './recipients';
 import { resendRequest } from './resend-request';
-import { expireRequests, resumeFanOuts } from './sweep-requests';
 
 export const requestHandlers: Handlers<typeof requestCalls> = {
   countRecipients,
@@ -18,5 +17,3 @@ export const requestHandlers: Handlers<typeof requestCalls> = {
   withdrawQuote,
   passLead,
 };
-
-export const requestSweepTasks: SweepTask[] = [resumeFanOuts, expireRequests];

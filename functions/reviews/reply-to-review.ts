@@ -4,7 +4,7 @@ import { getReviewsPath } from '@/domain/reviews/review';
 import type { MemberContext } from '../core/context';
 import { findDocument, getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
-import { sendNotice } from '../notices/send-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
 
 /** Sets or replaces the shop's public reply. It is masked, so it cannot publish the driver's number. */
 export async function replyToReview(
@@ -13,9 +13,11 @@ export async function replyToReview(
 ): Promise<HandlerOutput<'replyToReview'>> {
   const { db, shopId } = context;
   const reference = getReference(db, getReviewsPath(shopId), jobId);
-  const review = await requireDocument(reference);
-  await reference.update({ reply: { text: maskContacts(text), at: context.getNow() } });
   const job = await findDocument(getReference(db, JOBS_PATH, jobId));
-  if (job && review.author) await sendNotice(context, { kind: 'review_reply', job });
+  await runTransactionWithNotices(context, async (transaction, addNotice) => {
+    const review = await requireDocument(reference, transaction);
+    transaction.update(reference, { reply: { text: maskContacts(text), at: context.getNow() } });
+    if (job && review.author) addNotice({ kind: 'review_reply', job });
+  });
   return {};
 }

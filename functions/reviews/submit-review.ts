@@ -15,7 +15,7 @@ import type { UserContext } from '../core/context';
 import { findDocument, getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { requireCustomerJob } from '../jobs/job-access';
-import { sendNotice } from '../notices/send-notice';
+import { runTransactionWithNotices } from '../notices/pending-notices';
 
 async function requireReviewableJob(context: UserContext, jobId: string): Promise<Job> {
   const { db, uid } = context;
@@ -49,7 +49,7 @@ export async function submitReview(
   };
   const reviewReference = getReference(db, getReviewsPath(job.shopId), jobId);
   const shopReference = getReference(db, SHOPS_PATH, job.shopId);
-  await db.runTransaction(async (transaction) => {
+  await runTransactionWithNotices(context, async (transaction, addNotice) => {
     const storedReview = await findDocument(reviewReference, transaction);
     if (storedReview?.rating === review.rating && storedReview.text === review.text) return;
     const removal = await findDocument(
@@ -60,7 +60,7 @@ export async function submitReview(
     const shop = await requireDocument(shopReference, transaction);
     transaction.create(reviewReference, review);
     transaction.update(shopReference, addRating(shop, rating));
+    addNotice({ kind: 'new_review', job, rating });
   });
-  await sendNotice(context, { kind: 'new_review', job, rating });
   return {};
 }

@@ -1,7 +1,8 @@
 import { SHOPS_PATH } from '@/domain/shops/shop';
 import type { ServerContext } from '../core/context';
 import { findDocument, getReference } from '../core/database';
-import { queueNotice } from '../notices/send-notice';
+import { createPendingNotices } from '../notices/pending-notices';
+import { storeNotices } from '../notices/store-notices';
 import { getVerificationReference } from './verification-store';
 
 interface Decision {
@@ -19,7 +20,7 @@ export async function decideVerification(
   const { db } = context;
   const isApproved = refusalReason === null;
   const reference = getVerificationReference(db, shopId);
-  await db.runTransaction(async (transaction) => {
+  const pendingNotices = await db.runTransaction(async (transaction) => {
     const verification = await findDocument(reference, transaction);
     if (verification?.submissionId !== submissionId) {
       throw new Error(
@@ -31,11 +32,11 @@ export async function decideVerification(
       refusalReason: refusalReason ?? '',
     });
     transaction.update(getReference(db, SHOPS_PATH, shopId), { verified: isApproved });
+    const key = `${submissionId}-${isApproved}`;
+    return createPendingNotices(context, transaction, [
+      { kind: 'verification_decided', shopId, isApproved, key },
+    ]);
   });
-  await queueNotice(context, {
-    kind: 'verification_decided',
-    shopId,
-    isApproved,
-    key: `${submissionId}-${isApproved}`,
-  });
+  // The script has no mail or SMS sender, so the next sweep sends the deliveries.
+  await storeNotices(context, pendingNotices);
 }

@@ -1,13 +1,16 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { insertFitter, insertShop } from '@/dev/sample-data/insert-records';
 import { DAY_MS } from '@/domain/common/time';
-import { sendQueuedDeliveries } from '@/functions/notices/deliver-notices';
-import { sendNotice } from '@/functions/notices/send-notice';
+import { SWEEP_DELAY_MS } from '@/functions/core/sweep-task';
+import { runTransactionWithNotices, sendMissedNotices } from '@/functions/notices/pending-notices';
+import { storeNotices } from '@/functions/notices/store-notices';
 import { bookJob, insertMarket } from '../support/book-job';
 import { insertJobChat } from '../support/chat';
-import { createTestServer } from '../support/server';
+import { insertHeldJob, insertParties, settleCompletedJob } from '../support/payments';
+import { createTestServer, wrapServerContext } from '../support/server';
 
 vi.mock('@/functions/core/log');
+vi.mock('@/functions/notices/store-notices', { spy: true });
 
 const FAILING_MAIL = { sendMail: () => Promise.reject(new Error('Connection refused')) };
 const UNRESPONSIVE_MAIL_SENDER = { sendMail: () => new Promise(() => {}) };
@@ -19,6 +22,15 @@ beforeEach(() => {
 
 function readNotices(user) {
   return server.readCollection(`profiles/${user.id}/notices`);
+}
+
+function sendNotice(context, event) {
+  return runTransactionWithNotices(context, async (_transaction, addNotice) => addNotice(event));
+}
+
+function runNextSweep() {
+  server.clock.now += SWEEP_DELAY_MS;
+  return sendMissedNotices(server.context);
 }
 
 function buildLeadEvent(shopIds) {
@@ -66,7 +78,7 @@ describe('recipients', () => {
   test('a fan-out too large for one call is finished by the sweep, with one mail each', async () => {
     const shops = await Promise.all(Array.from({ length: 35 }, () => insertShop(server.context)));
     await sendNotice(server.context, buildLeadEvent(shops.map(({ shop }) => shop.id)));
-    await sendQueuedDeliveries(server.context);
+    await runNextSweep();
     await expect
       .poll(async () => (await server.readInbox()).map(({ to }) => to).sort(), { timeout: 30_000 })
       .toEqual(shops.map(({ admin }) => admin.email).sort());
@@ -100,6 +112,42 @@ describe('channels', () => {
   });
 });
 
+describe('transactions', () => {
+  test('the sweep sends the notices of a booking that was interrupted after its commit', async () => {
+    const market = await insertMarket(server);
+    vi.mocked(storeNotices).mockRejectedValueOnce(new Error('The instance stopped.'));
+    await bookJob(server, market);
+    expect(await readNotices(market.admin)).toEqual([]);
+
+    await runNextSweep();
+
+    expect(await readNotices(market.admin)).toMatchObject([{ kind: 'booking_received' }]);
+    expect(await server.readInbox(market.admin.email)).toHaveLength(1);
+  });
+
+  test('a transaction that fails tells nobody', async () => {
+    const { job, customer } = await insertJobChat(server);
+    const transaction = runTransactionWithNotices(
+      server.context,
+      async (_transaction, addNotice) => {
+        addNotice({ kind: 'reminder', job });
+        throw new Error('Refused');
+      },
+    );
+    await expect(transaction).rejects.toThrow('Refused');
+    await runNextSweep();
+    expect(await readNotices(customer)).toEqual([]);
+  });
+
+  test('a notice that was sent leaves nothing for the sweep', async () => {
+    await bookJob(server, await insertMarket(server));
+    await expect
+      .poll(() => server.readCollection('queuedDeliveries'), { timeout: 30_000 })
+      .toEqual([]);
+    expect(await server.readCollection('pendingNotices')).toEqual([]);
+  });
+});
+
 describe('sender faults', () => {
   test.each([
     ['rejects', FAILING_MAIL],
@@ -114,17 +162,44 @@ describe('sender faults', () => {
   test('the sweep resends only the channel that failed, once', async () => {
     const { job, customer } = await insertJobChat(server);
     await sendNotice({ ...server.context, mail: FAILING_MAIL }, { kind: 'reminder', job });
-    await sendQueuedDeliveries(server.context);
-    await sendQueuedDeliveries(server.context);
+    await runNextSweep();
+    await runNextSweep();
     expect(await server.readInbox(customer.email)).toHaveLength(1);
     expect(await server.readInbox(customer.phone)).toHaveLength(1);
+  });
+
+  test('the sweep resends a mail whose sender never answered', async () => {
+    const { job, customer } = await insertJobChat(server);
+    await sendNotice(
+      { ...server.context, mail: UNRESPONSIVE_MAIL_SENDER },
+      { kind: 'reminder', job },
+    );
+    await runNextSweep();
+    expect(await server.readInbox(customer.email)).toHaveLength(1);
+  });
+
+  test('the sweep leaves a delivery that its call may still be sending', async () => {
+    const { job, customer } = await insertJobChat(server);
+    await sendNotice({ ...server.context, mail: FAILING_MAIL }, { kind: 'reminder', job });
+    await sendMissedNotices(server.context);
+    expect(await server.readInbox(customer.email)).toEqual([]);
+  });
+
+  test('the sweep resends a rejected receipt', async () => {
+    const parties = await insertParties(server);
+    const job = await insertHeldJob(server, parties);
+    await settleCompletedJob(wrapServerContext({ ...server.context, mail: FAILING_MAIL }), job);
+    await runNextSweep();
+    expect(await server.readInbox(parties.customer.email)).toMatchObject([
+      { subject: 'Receipt 00001 · Barton Tread Works' },
+    ]);
   });
 
   test("the sweep does not mail a shop's notice to a member who has left", async () => {
     const { job, admin } = await insertJobChat(server);
     await sendNotice({ ...server.context, mail: FAILING_MAIL }, { kind: 'booking_made', job });
     await server.context.db.doc(`profiles/${admin.id}`).update({ shopId: null });
-    await sendQueuedDeliveries(server.context);
+    await runNextSweep();
     expect(await server.readInbox(admin.email)).toEqual([]);
   });
 
@@ -132,7 +207,7 @@ describe('sender faults', () => {
     const { job, customer } = await insertJobChat(server);
     await sendNotice({ ...server.context, mail: FAILING_MAIL }, { kind: 'fitter_on_the_way', job });
     server.clock.now += DAY_MS;
-    await sendQueuedDeliveries(server.context);
+    await runNextSweep();
     expect(await server.readInbox(customer.email)).toEqual([]);
     expect(await server.readCollection('queuedDeliveries')).toEqual([]);
   });

@@ -29,6 +29,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'payLinks',
   'receipts',
   'reports',
+  'pendingNotices',
   'queuedDeliveries',
   'shops/shop/calendars',
 ];

@@ -178,3 +178,25 @@ export async function checkSettlement({ server, shops, expectedFieldsByJobId }) 
       .toEqual(paidJobs.map((_, index) => index + 1));
   }
 }
+
+/** Whatever the crash interrupted, both sides hear of each booking, in the app and by mail. */
+export async function checkBookingNotices({ server, shops, drivers }) {
+  const jobs = await server.readCollection('jobs');
+  const messages = await server.readCollection('devInbox');
+  for (const job of jobs.filter(({ parentJobId }) => !parentJobId)) {
+    const readersByKind = {
+      booking_confirmed: drivers.find(({ id }) => id === job.customerId),
+      booking_received: shops.find(({ id }) => id === job.shopId).admin,
+    };
+    for (const [kind, reader] of Object.entries(readersByKind)) {
+      const notices = await server.readCollection(`profiles/${reader.id}/notices`);
+      expect
+        .soft(notices, kind)
+        .toContainEqual(expect.objectContaining({ kind, targetId: job.id }));
+      const isMailed = messages.some(
+        ({ to, text }) => to === reader.email && text.includes(job.id),
+      );
+      expect.soft(isMailed, `mail of ${kind}`).toBe(true);
+    }
+  }
+}

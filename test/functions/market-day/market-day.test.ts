@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '@/domain/common/time';
-import { checkBookingInvariants, checkSettlement } from './invariants';
+import { checkBookingInvariants, checkBookingNotices, checkSettlement } from './invariants';
 import { LOCK_TIMEOUT } from './network';
 import { runMarketDay } from './run-market-day';
 
@@ -25,6 +25,7 @@ test(
 
     await checkBookingInvariants(day);
     await checkSettlement(day);
+    await checkBookingNotices(day);
     expect(day.logLines.filter((line) => !LOCK_TIMEOUT.test(line))).toEqual([]);
 
     // A day on which nothing happened would keep every invariant too.

@@ -1,6 +1,7 @@
 import { onTestFinished } from 'vitest';
 import { createDevProcessor } from '@/dev/payments/dev-processor';
 import { HOUR_MS } from '@/domain/common/time';
+import { SWEEP_DELAY_MS } from '@/functions/core/sweep-task';
 import { createRandom } from '../../support/random';
 import { createTestServer } from '../../support/server';
 import { bookQuote, bookTires } from './booking-flows';
@@ -72,6 +73,8 @@ export async function runMarketDay({ seed, driverCount, shopCount, onCrash }) {
   await Promise.all(day.drivers.map((driver, index) => runVisit(day, driver, index, seed)));
   await concurrentSweep;
 
+  clock.now += SWEEP_DELAY_MS;
+  await secondInstance.sendRequest('runSweep', []);
   // Long enough for every abandoned checkout and open payment to time out.
   clock.now += 2 * HOUR_MS;
   await secondInstance.sendRequest('runSweep', []);
