@@ -2,6 +2,7 @@ import { abandonBookingHold } from '@/domain/payments/booking-hold';
 import type { Card } from '@/domain/payments/card';
 import type { ServerContext, UserContext } from '../core/context';
 import { logFailure } from '../core/log';
+import { countCardAttempt } from './card-attempt-limit';
 import { placeBookingHold } from './engine/card-holds';
 import { reconcileLedger } from './engine/reconcile';
 import { getPaymentServices } from './payment-services';
@@ -33,6 +34,7 @@ export async function bookWithCardHold(
   { jobId, shopId, amountCents, card }: BookingHoldRequest,
   createJob: () => Promise<void>,
 ): Promise<void> {
+  await countCardAttempt(context);
   const terms = { id: jobId, shopId, customerId: context.uid, amountCents };
   await placeBookingHold(getPaymentServices(context), terms, card);
   try {

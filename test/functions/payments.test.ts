@@ -30,6 +30,19 @@ function refundJob(job, amountCents, { key = 'key', user = parties.admin } = {})
   return server.call(user, 'refundPayment', { jobId: job.id, key, amountCents, reason: '=Late' });
 }
 
+test("a customer's 21st card in an hour is refused, though each was for another job", async () => {
+  const payNewJob = async () =>
+    server.call(parties.customer, 'payByCard', {
+      jobId: (await insertUnpaidJob()).id,
+      card: buildTestCard('declined'),
+    });
+  for (let attempt = 0; attempt < 20; attempt++) {
+    await expect(payNewJob()).rejects.toMatchObject({ code: 'payments.errors.declined' });
+  }
+  await expect(payNewJob()).rejects.toMatchObject({ code: 'common.errors.rateLimited' });
+  expect(await readPayments()).toHaveLength(20);
+});
+
 describe('a held card', () => {
   test('is captured by the sweep when a late completion was not settled', async () => {
     const job = await insertHeldJob(server, parties);
