@@ -71,7 +71,7 @@ function Checkout(source: CheckoutSource): ReactNode {
       eyebrow={source.preview.shop.name}
       title={t('booking.checkout.title')}
       detail={`${workTitle} · ${formatDuration(durationMin)}`}
-      hasUnsavedChanges={Boolean(street ?? accessNotes) && !submit.isPending}
+      hasUnsavedChanges={Boolean(street || accessNotes) && !submit.isPending}
       scrollRef={scrollRef}
       footer={<CheckoutFooter {...checkout} submit={submit} />}
     >

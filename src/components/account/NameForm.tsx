@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { nameSchema } from '@/domain/common/schemas';
@@ -10,13 +10,13 @@ import { FormTextField } from '../ui/FormFields';
 
 const nameFormSchema = z.object({ name: nameSchema });
 
-export function NameForm({
-  submitLabel,
-  onSaved,
-}: {
+interface NameFormProps {
   submitLabel: string;
   onSaved?: () => void;
-}): ReactNode {
+  onDirtyChange?: (isDirty: boolean) => void;
+}
+
+export function NameForm({ submitLabel, onSaved, onDirtyChange }: NameFormProps): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
   const form = useZodForm(nameFormSchema, { name: profile.name });
@@ -24,6 +24,9 @@ export function NameForm({
     await saveName(profile, name);
     onSaved?.();
   });
+  const { isDirty } = form.formState;
+  useEffect(() => onDirtyChange?.(isDirty), [onDirtyChange, isDirty]);
+
   return (
     <>
       <FormTextField

@@ -1,14 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '@/domain/account/contact';
-import { callServer } from '@/src/api/call-server';
 import { useProfile } from '@/src/auth/useSession';
 import { useCapabilities } from '@/src/hooks/useCapabilities';
 import { useFormat } from '@/src/i18n/useFormat';
 import { ListRow } from '../ui/ListRow';
-import { Sheet } from '../ui/Sheet';
-import { ContactVerification } from './ContactVerification';
-import { NameForm } from './NameForm';
+import { ProfileSheet, type ProfileField } from './ProfileSheet';
 
 /** The user's name, email and phone, each opening its own editor. */
 export function ProfileRows(): ReactNode {
@@ -16,8 +13,7 @@ export function ProfileRows(): ReactNode {
   const { formatCode } = useFormat();
   const { name, email, phone } = useProfile();
   const hasSms = useCapabilities().data?.hasSms ?? true;
-  const [editedField, setEditedField] = useState<'name' | 'email' | 'phone' | null>(null);
-  const closeEditor = (): void => setEditedField(null);
+  const [editedField, setEditedField] = useState<ProfileField | null>(null);
   const missingPhoneText = t(hasSms ? 'account.contact.notAdded' : 'account.errors.smsUnavailable');
 
   return (
@@ -40,20 +36,7 @@ export function ProfileRows(): ReactNode {
         detail={phone ? formatCode(formatPhone(phone)) : missingPhoneText}
         onPress={hasSms ? () => setEditedField('phone') : undefined}
       />
-      {editedField === 'name' && (
-        <Sheet title={t('account.name.label')} onClose={closeEditor} hasUnsavedChanges>
-          <NameForm submitLabel={t('common.save')} onSaved={closeEditor} />
-        </Sheet>
-      )}
-      {(editedField === 'email' || editedField === 'phone') && (
-        <Sheet title={t(`account.contact.${editedField}`)} onClose={closeEditor} hasUnsavedChanges>
-          <ContactVerification
-            channel={editedField}
-            submitLabel={t('common.save')}
-            onSubmit={(proof) => callServer('setContact', proof).then(closeEditor)}
-          />
-        </Sheet>
-      )}
+      {editedField && <ProfileSheet field={editedField} onClose={() => setEditedField(null)} />}
     </>
   );
 }

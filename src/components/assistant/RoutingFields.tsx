@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getZipForPlace } from '@/domain/account/place-zip';
 import { SHOPS_PATH, type InstallPlace } from '@/domain/shops/shop';
 import { useProfile } from '@/src/auth/useSession';
 import { useLiveDocument } from '@/src/hooks/useLive';
@@ -48,11 +49,8 @@ export function RoutingFields({ form }: { form: RequestForm }): ReactNode {
 
   function changePlace(installPlace: InstallPlace): void {
     field.onChange(installPlace);
-    const address = installPlace === 'shop' ? null : addresses[installPlace];
-    const isZipPrefilled = ['', addresses.home?.zip, addresses.work?.zip].includes(
-      form.getValues('zip'),
-    );
-    if (address && isZipPrefilled) form.setValue('zip', address.zip, { shouldValidate: true });
+    const zip = getZipForPlace(addresses, installPlace, form.getValues('zip'));
+    if (zip !== form.getValues('zip')) form.setValue('zip', zip, { shouldValidate: true });
   }
 
   return (

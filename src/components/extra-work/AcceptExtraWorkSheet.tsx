@@ -13,8 +13,8 @@ import { usePaymentOptions } from '../payments/usePaymentOptions';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { RadioChips } from '../ui/Chips';
+import { FormSheet } from '../ui/FormSheet';
 import { Loaded } from '../ui/Loaded';
-import { Sheet } from '../ui/Sheet';
 import { TotalBlock } from '../ui/TotalBlock';
 
 interface AcceptExtraWorkSheetProps {
@@ -44,7 +44,7 @@ export function AcceptExtraWorkSheet({
   });
 
   return (
-    <Sheet title={t('payments.extra.title')} onClose={onClose} hasUnsavedChanges={card !== null}>
+    <FormSheet title={t('payments.extra.title')} onClose={onClose} isDirty={card !== null}>
       <AppText tone="muted">{t('payments.extra.acceptDetail')}</AppText>
       <TotalBlock label={quote.title} cents={quote.priceCents} detail={t('common.totalDetail')} />
       <Loaded source={shop} skeletonRows={1}>
@@ -67,6 +67,6 @@ export function AcceptExtraWorkSheet({
           </>
         )}
       </Loaded>
-    </Sheet>
+    </FormSheet>
   );
 }

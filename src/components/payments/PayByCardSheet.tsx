@@ -8,7 +8,7 @@ import { useAction } from '@/src/hooks/useAction';
 import { useFormat } from '@/src/i18n/useFormat';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
-import { Sheet } from '../ui/Sheet';
+import { FormSheet } from '../ui/FormSheet';
 import { CardPaymentField } from './CardPaymentField';
 
 export function PayByCardSheet({ job, onClose }: { job: Job; onClose: () => void }): ReactNode {
@@ -22,7 +22,7 @@ export function PayByCardSheet({ job, onClose }: { job: Job; onClose: () => void
     onClose();
   });
   return (
-    <Sheet title={t('payments.card.add')} onClose={onClose} hasUnsavedChanges={card !== null}>
+    <FormSheet title={t('payments.card.add')} onClose={onClose} isDirty={card !== null}>
       {!isChargedNow && <AppText tone="muted">{t('payments.card.holdDetail')}</AppText>}
       <CardPaymentField value={card} onChange={setCard} isChargedNow={isChargedNow} />
       <ActionButton
@@ -30,6 +30,6 @@ export function PayByCardSheet({ job, onClose }: { job: Job; onClose: () => void
         icon="lock"
         action={pay}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,28 +1,29 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@/domain/jobs/job';
 import { reviewFormSchema } from '@/domain/reviews/review';
 import { callServer } from '@/src/api/call-server';
-import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+import { useAction } from '@/src/hooks/useAction';
+import { useStoredDraft } from '@/src/hooks/useStoredDraft';
+import { describeIssue } from '@/src/i18n/validation-messages';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { FormTextField } from '../ui/FormFields';
+import { TextField } from '../ui/TextField';
 import { showToast } from '../ui/Toast';
-import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
 import { RatingField } from './Stars';
 
 /** Shows only the stars until one is chosen. */
 export function ReviewForm({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
-  const form = useZodForm(reviewFormSchema, { rating: 0, text: '' });
-  const { value: rating, onChange } = useController({
-    control: form.control,
-    name: 'rating',
-  }).field;
-  const submit = useFormAction(form, async (values) => {
-    await callServer('submitReview', { ...values, jobId: job.id });
+  const [storedRating, saveRating] = useStoredDraft(`reviewRating.${job.id}`);
+  const [text, saveText] = useStoredDraft(`reviewText.${job.id}`);
+  const rating = Number(storedRating);
+  const review = reviewFormSchema.safeParse({ rating, text }, { error: describeIssue });
+  const submit = useAction(async () => {
+    await callServer('submitReview', { jobId: job.id, rating, text });
+    saveRating('');
+    saveText('');
     showToast(t('reviews.submitted'));
   });
   return (
@@ -30,20 +31,30 @@ export function ReviewForm({ job }: { job: Job }): ReactNode {
       <AppText variant="subheading" headingLevel={2}>
         {t('reviews.prompt', { name: job.shopName })}
       </AppText>
-      <RatingField label={t('reviews.rating')} isLabelHidden value={rating} onChange={onChange} />
+      <RatingField
+        label={t('reviews.rating')}
+        isLabelHidden
+        value={rating}
+        onChange={(value) => saveRating(String(value))}
+      />
       {rating > 0 && (
         <>
-          <FormTextField
-            control={form.control}
-            name="text"
+          <TextField
             label={t('reviews.text')}
             hint={t('reviews.textHint')}
+            error={review.error?.issues[0]?.message}
+            value={text}
+            onChangeText={saveText}
             multiline
           />
-          <ActionButton label={t('reviews.submit')} icon="star" action={submit} />
+          <ActionButton
+            label={t('reviews.submit')}
+            icon="star"
+            isDisabled={!review.success}
+            action={submit}
+          />
         </>
       )}
-      {form.formState.dirtyFields.text && <UnsavedChangesGuard />}
     </Card>
   );
 }

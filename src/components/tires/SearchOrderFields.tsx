@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getZipForPlace } from '@/domain/account/place-zip';
 import type { InstallPlace } from '@/domain/shops/shop';
 import { AXLE_CHOICES } from '@/domain/tires/search-form';
 import { MAX_TIRE_QUANTITY } from '@/domain/tires/tire-set';
@@ -18,8 +19,10 @@ export function SearchOrderFields({ form, isStaggered, search }: TireSearchForm)
 
   function changePlace(place: InstallPlace): void {
     form.setValue('installPlace', place);
-    const savedZip = place !== 'shop' && addresses[place]?.zip;
-    if (savedZip && !form.getFieldState('zip').isTouched) form.setValue('zip', savedZip);
+    const zip = form.getValues('zip');
+    // The form opens with the last search's ZIP, which a saved address replaces.
+    const typedZip = zip === form.formState.defaultValues?.zip ? '' : zip;
+    form.setValue('zip', getZipForPlace(addresses, place, typedZip) || zip);
   }
 
   return (

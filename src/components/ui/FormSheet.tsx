@@ -13,7 +13,7 @@ export function FormSheet({
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Sheet
-      hasUnsavedChanges={isDirty}
+      isDismissible={!isDirty}
       onClose={isDirty ? () => setIsConfirming(true) : onClose}
       {...props}
     >

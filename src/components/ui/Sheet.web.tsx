@@ -6,7 +6,7 @@ import { SheetContent, type SheetProps } from './SheetContent';
 
 /** In a browser a sheet is a dialog, which traps focus and closes on Escape. */
 export function Sheet(props: SheetProps): ReactNode {
-  const { title, onClose, hasUnsavedChanges } = props;
+  const { title, onClose, isDismissible = true } = props;
   const isWide = useIsWide();
   if (use(HiddenPaneContext)) return null;
   return (
@@ -22,7 +22,7 @@ export function Sheet(props: SheetProps): ReactNode {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={hasUnsavedChanges ? undefined : onClose}
+          onPress={isDismissible ? onClose : undefined}
           className="absolute inset-0 bg-page/80"
         />
       </View>

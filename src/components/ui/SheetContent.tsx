@@ -8,8 +8,8 @@ import { IconButton } from './IconButton';
 export interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
-  /** While true, a tap outside or a swipe does not close the sheet and lose what was typed. */
-  hasUnsavedChanges?: boolean;
+  /** While false, a tap outside or a swipe does not close the sheet. Typed text needs a FormSheet. */
+  isDismissible?: boolean;
 }
 
 export function SheetContent({ title, onClose, children }: SheetProps): ReactNode {

@@ -13,7 +13,7 @@ import { SheetContent, type SheetProps } from './SheetContent';
 
 /** A phone's sliding panel and its backdrop, which cover the parent view. */
 export function SheetPanel(props: SheetProps): ReactNode {
-  const { onClose, hasUnsavedChanges = false } = props;
+  const { onClose, isDismissible = true } = props;
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const { contentRef, scrollProps } = useFocusedInputScroll(scrollRef);
@@ -26,10 +26,10 @@ export function SheetPanel(props: SheetProps): ReactNode {
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.7}
-        pressBehavior={hasUnsavedChanges ? 'none' : 'close'}
+        pressBehavior={isDismissible ? 'close' : 'none'}
       />
     ),
-    [hasUnsavedChanges],
+    [isDismissible],
   );
 
   return (
@@ -38,7 +38,7 @@ export function SheetPanel(props: SheetProps): ReactNode {
       accessible={false}
       // Only the handle drags. A pan on the content would cancel a held microphone button.
       enableContentPanningGesture={false}
-      enablePanDownToClose={!hasUnsavedChanges}
+      enablePanDownToClose={isDismissible}
       onClose={onClose}
       topInset={insets.top}
       backgroundStyle={{ backgroundColor: colors.surface }}

@@ -55,7 +55,7 @@ export function VoiceAssistantSheet({
     <FormSheet
       title={t('voice.title')}
       isDirty={typedText !== ''}
-      hasUnsavedChanges={typedText !== '' || question !== null || speech.isListening}
+      isDismissible={typedText === '' && question === null && !speech.isListening}
       onClose={onClose}
     >
       <VoiceResponse dialog={dialog} />

@@ -80,7 +80,7 @@ export async function openApp({
 
 /** Presses the last control named `name`, which is the uppermost sheet's where one is open. */
 export async function pressControl(name) {
-  const control = screen.getAllByRole(/^(button|tab|checkbox)$/, { name }).at(-1);
+  const control = screen.getAllByRole(/^(button|tab|checkbox|radio)$/, { name }).at(-1);
   await userEvent.press(control);
   await flushUpdates();
 }

@@ -37,7 +37,7 @@ export const CASE_BY_SHEET_FILE = {
   PayLinkSheet: [fitter, '/jobs/started/payment', t('payments.method.qr')],
   PhotoViewer: [customer, '/bookings/completed', t('photos.position', { number: 1, total: 1 })],
   PriceSheet: [admin, '/shop/prices', t('prices.add')],
-  ProfileRows: [customer, '/account', customer.email],
+  ProfileSheet: [customer, '/account', customer.email],
   RefundSheet: [admin, '/jobs/completed', t('payments.refund.title')],
   ReplySheet: [admin, '/shop/reviews', t('reviews.reply')],
   RuleTestSheet: [admin, '/shop/rule/rule', t('leads.test.start')],
