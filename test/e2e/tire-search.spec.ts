@@ -41,6 +41,14 @@ test('acceptance 3: an offer total equals the formula, also after place and quan
   await expect(findOffers(page)).toContainText(['$526.47']);
 });
 
+test('arrow keys move the focus within radios and tabs', async ({ openApp, server }) => {
+  const page = await openApp((await insertCustomer(server.context)).customer);
+  await page.getByRole('radio', { name: 'Home' }).press('ArrowRight');
+  await expect(page.getByRole('radio', { name: 'Work' })).toBeFocused();
+  await page.getByRole('tab', { name: 'Tires' }).press('ArrowLeft');
+  await expect(page.getByRole('tab', { name: 'Shortlist' })).toBeFocused();
+});
+
 test('offers sort by price or slot, and filter by brand', async ({ openApp, server }) => {
   const { customer } = await insertMarket(server);
   const { shop } = await insertShop(server.context, { noticeMin: 3 * 24 * 60 });

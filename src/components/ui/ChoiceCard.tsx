@@ -31,7 +31,7 @@ export function ChoiceCard({
       className={`flex-row items-center gap-3.5 overflow-hidden rounded-lg border p-4 ${isSelected ? 'border-accent bg-accent/12' : 'border-border bg-surface'}`}
     >
       {isSelected && (
-        <View className="absolute bottom-3 w-1 rounded bg-accent" style={{ start: 0 }} />
+        <View className="absolute inset-y-3 w-1 rounded bg-accent" style={{ start: 0 }} />
       )}
       <IconCircle name={icon} />
       <View className="flex-1 gap-0.5">
