@@ -124,7 +124,7 @@ export function AssistantChat({
           <ConversationHistory entries={draft.entries} />
           {draft.photos.length > 0 && (
             <View className="max-w-full self-end">
-              <PhotoGrid paths={[]} localPhotos={draft.photos} />
+              <PhotoGrid localPhotos={draft.photos} />
             </View>
           )}
           <View aria-live="polite" className="gap-3">

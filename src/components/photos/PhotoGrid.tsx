@@ -2,28 +2,49 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LocalPhoto } from '@/domain/photos/photo';
+import { useFormat } from '@/src/i18n/useFormat';
+import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import { PhotoThumbnail } from './PhotoThumbnail';
+import { PhotoThumbnail, TILE_CLASSES } from './PhotoThumbnail';
 import { PhotoViewer } from './PhotoViewer';
+
+/** Three rows on a phone. Each thumbnail is one document read. */
+const MAX_INITIAL_TILE_COUNT = 9;
 
 interface PhotoGridProps {
   /** Entries of `photoUrls`. */
-  paths: string[];
+  paths?: string[];
   localPhotos?: LocalPhoto[];
   /** Gives each of `localPhotos` a remove button. */
   onRemove?: (photo: LocalPhoto) => unknown;
 }
 
-/** Thumbnails. The full photo loads only when one is tapped. */
-export function PhotoGrid({ paths, localPhotos = [], onRemove }: PhotoGridProps): ReactNode {
+/** The latest thumbnails, after a tile that shows the rest. A full photo loads only when tapped. */
+export function PhotoGrid({ paths = [], localPhotos = [], onRemove }: PhotoGridProps): ReactNode {
   const { t } = useTranslation();
+  const { formatCode } = useFormat();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
+  // Set once, so that a photo added later never hides another.
+  const [hiddenCount, setHiddenCount] = useState(
+    paths.length > MAX_INITIAL_TILE_COUNT ? paths.length - (MAX_INITIAL_TILE_COUNT - 1) : 0,
+  );
   const photos = [...paths, ...localPhotos];
   if (photos.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {photos.map((photo, index) => (
+      {hiddenCount > 0 && (
+        <Touchable
+          aria-label={`${t('common.showMore')} +${hiddenCount}`}
+          onPress={() => setHiddenCount(0)}
+          className={TILE_CLASSES}
+        >
+          <AppText variant="heading" tone="accent">
+            {formatCode(`+${hiddenCount}`)}
+          </AppText>
+        </Touchable>
+      )}
+      {[...photos.entries()].slice(hiddenCount).map(([index, photo]) => (
         <View key={typeof photo === 'string' ? photo : photo.id}>
           <PhotoThumbnail
             photo={photo}

@@ -67,7 +67,7 @@ export function PhotoPicker({
 
   return (
     <View role="group" aria-label={label ?? t('photos.title')} className="gap-3">
-      <PhotoGrid paths={[]} localPhotos={photos} onRemove={onRemove && remove.run} />
+      <PhotoGrid localPhotos={photos} onRemove={onRemove && remove.run} />
       {freeCount > 0 ? (
         <View className="flex-row flex-wrap gap-2">
           {SOURCES.map(({ source, icon }) => (

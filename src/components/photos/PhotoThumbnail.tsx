@@ -4,6 +4,9 @@ import { usePhotoUri, type PhotoReference } from '@/src/hooks/usePhotoUri';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+export const TILE_CLASSES =
+  'h-[88px] w-[88px] items-center justify-center overflow-hidden rounded-lg border border-border bg-card';
+
 interface PhotoThumbnailProps {
   photo: PhotoReference;
   label: string;
@@ -13,11 +16,7 @@ interface PhotoThumbnailProps {
 export function PhotoThumbnail({ photo, label, onPress }: PhotoThumbnailProps): ReactNode {
   const { data: uri, error } = usePhotoUri(photo, 'thumbnail');
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      className="h-[88px] w-[88px] items-center justify-center overflow-hidden rounded-lg border border-border bg-card"
-    >
+    <Touchable aria-label={label} onPress={onPress} className={TILE_CLASSES}>
       {uri ? (
         <Image aria-hidden source={{ uri }} className="h-full w-full" />
       ) : (
