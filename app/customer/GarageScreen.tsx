@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_VEHICLES } from '@/domain/common/limits';
 import { Alert } from '@/src/components/ui/Alert';
-import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ListScreen } from '@/src/components/ui/ListScreen';
+import { AddCarButton } from '@/src/components/vehicles/AddCarButton';
 import { VehicleCard } from '@/src/components/vehicles/VehicleCard';
 import { useVehicles } from '@/src/hooks/useVehicles';
 
@@ -37,15 +37,7 @@ export function GarageScreen(): ReactNode {
         />
       }
       footer={
-        isFull ? (
-          <Alert message={t('garage.full', { limit: MAX_VEHICLES })} />
-        ) : (
-          <Button
-            label={t('garage.add')}
-            icon="plus"
-            onPress={() => navigation.navigate('Vehicle', {})}
-          />
-        )
+        isFull ? <Alert message={t('garage.full', { limit: MAX_VEHICLES })} /> : <AddCarButton />
       }
     />
   );

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVehiclesPath, getVehicleTitle, type Vehicle } from '@/domain/vehicles/vehicle';
 import { getVehicleFormValues, vehicleFormSchema } from '@/domain/vehicles/vehicle-form';
-import { callServer } from '@/src/api/call-server';
 import { addVehicle, updateVehicle } from '@/src/api/vehicles';
 import { useProfile } from '@/src/auth/useSession';
 import { ServiceHistory } from '@/src/components/receipts/ServiceHistory';
@@ -12,9 +11,9 @@ import { Alert, ErrorAlert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { PlateFields } from '@/src/components/vehicles/PlateFields';
+import { usePlateLookup } from '@/src/components/vehicles/usePlateLookup';
 import { VehicleActions } from '@/src/components/vehicles/VehicleActions';
 import { VehicleFields } from '@/src/components/vehicles/VehicleFields';
-import { useAction } from '@/src/hooks/useAction';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useLiveDocument } from '@/src/hooks/useLive';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
@@ -25,29 +24,14 @@ function VehicleEditor({ vehicle }: { vehicle?: Vehicle }): ReactNode {
   const profile = useProfile();
   const goBack = useGoBack();
   const [newVehicleId] = useState(createId);
-  const [lookupResult, setLookupResult] = useState<'found' | 'notFound' | 'skipped' | null>(
-    vehicle ? 'skipped' : null,
-  );
+  const [isLookupSkipped, setIsLookupSkipped] = useState(vehicle !== undefined);
   const form = useZodForm(vehicleFormSchema, getVehicleFormValues(vehicle ?? {}));
-
-  const lookUp = useAction(async () => {
-    const { plate, plateRegion } = form.getValues();
-    if (!plate.trim()) return form.setError('plate', { message: 'validation.plateInvalid' });
-    if (!plateRegion.trim())
-      return form.setError('plateRegion', { message: 'validation.regionInvalid' });
-    if (!(await form.trigger(['plate', 'plateRegion']))) return;
-    const { vehicle: found } = await callServer('lookUpPlate', { plate, plateRegion });
-    if (found)
-      form.reset(getVehicleFormValues({ ...found, plate, plateRegion }), {
-        keepDefaultValues: true,
-      });
-    setLookupResult(found ? 'found' : 'notFound');
-  });
+  const { lookUp, lookupResult } = usePlateLookup(form);
   const save = useFormAction(form, async (details) => {
     await (vehicle ? updateVehicle(vehicle, details) : addVehicle(profile, newVehicleId, details));
     goBack();
   });
-  const areFieldsShown = lookupResult !== null || Boolean(lookUp.error);
+  const areFieldsShown = isLookupSkipped || lookupResult !== null || Boolean(lookUp.error);
 
   return (
     <Screen
@@ -76,7 +60,7 @@ function VehicleEditor({ vehicle }: { vehicle?: Vehicle }): ReactNode {
         <Button
           label={t('garage.enterSize')}
           variant="text"
-          onPress={() => setLookupResult('skipped')}
+          onPress={() => setIsLookupSkipped(true)}
         />
       )}
       {vehicle && <VehicleActions vehicle={vehicle} onDeleted={goBack} />}

@@ -9,9 +9,6 @@ import type { Loadable } from '@/src/hooks/loadable';
 import type { DraftEditor } from '@/src/hooks/useRequestDraft';
 import { Bubble } from '../chat/Bubble';
 import { PhotoGrid } from '../photos/PhotoGrid';
-import { FindingsList } from '../requests/FindingsList';
-import { Alert } from '../ui/Alert';
-import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Loaded } from '../ui/Loaded';
 import { ScreenFrame } from '../ui/ScreenFrame';
@@ -20,43 +17,7 @@ import { AssistantComposer } from './AssistantComposer';
 import { AssistantPrompt } from './AssistantPrompt';
 import { ConversationHistory } from './ConversationHistory';
 import { RestartButton } from './RestartButton';
-
-interface TurnViewProps {
-  turn: AssistantTurn;
-  onReply: (entry: ConversationEntry) => void;
-  onReview: () => void;
-}
-
-function TurnView({ turn: { summary, nextStep }, onReply, onReview }: TurnViewProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      {summary.urgent && <Alert tone="danger" message={t('assistant.unsafe')} />}
-      <AssistantPrompt step={nextStep} onReply={onReply} />
-      {nextStep.type === 'confirm' ? (
-        <>
-          <FindingsList
-            findings={{ ...summary, answers: {} }}
-            leadingRows={[
-              {
-                label: t('providers.terms.category'),
-                value: t(`shared.category.${summary.category}`),
-              },
-            ]}
-          />
-          <Button label={t('assistant.review')} icon="arrow-right" onPress={onReview} />
-        </>
-      ) : (
-        <Button
-          label={t('assistant.skipToReview')}
-          variant="text"
-          size="small"
-          onPress={onReview}
-        />
-      )}
-    </>
-  );
-}
+import { TurnView } from './TurnView';
 
 export function AssistantChat({
   editor,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +5,11 @@ import { switchTireSizes } from '@/domain/requests/requested-tires';
 import type { Vehicle } from '@/domain/vehicles/vehicle';
 import type { RequestForm } from '@/src/hooks/useRequestForm';
 import { useFormat } from '@/src/i18n/useFormat';
-import { useVehicleOptions } from '../bookings/useVehicleOptions';
-import { Button } from '../ui/Button';
 import { RadioChips } from '../ui/Chips';
 import { Section } from '../ui/Section';
+import { AddCarButton } from '../vehicles/AddCarButton';
 import { MakeModelFields } from '../vehicles/MakeModelFields';
+import { useVehicleOptions } from '../vehicles/useVehicleOptions';
 
 interface RequestVehicleFieldsProps {
   form: RequestForm;
@@ -26,7 +25,6 @@ export function RequestVehicleFields({
   searchedVehicleTitle,
 }: RequestVehicleFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { control } = form;
   const { field } = useController({ control, name: 'vehicleId' });
   const { formatCode } = useFormat();
@@ -72,13 +70,7 @@ export function RequestVehicleFields({
         />
       )}
       {!hasKnownCar && (
-        <Button
-          label={t('assistant.summary.addByPlate')}
-          icon="plus"
-          variant="text"
-          size="small"
-          onPress={() => navigation.navigate('Vehicle', {})}
-        />
+        <AddCarButton label={t('assistant.summary.addByPlate')} variant="text" size="small" />
       )}
     </Section>
   );

@@ -8,7 +8,7 @@ import { useLiveDocument } from '@/src/hooks/useLive';
 import type { RequestForm } from '@/src/hooks/useRequestForm';
 import { useShortlistedShops } from '@/src/hooks/useShortlist';
 import { PlaceChips } from '../bookings/PlaceChips';
-import { FormRadioChips, FormTextField } from '../ui/FormFields';
+import { FormRadioChips, FormZipField } from '../ui/FormFields';
 import { Section } from '../ui/Section';
 
 /** Offers the shortlist, and the shop that the request was started for. */
@@ -56,13 +56,7 @@ export function RoutingFields({ form }: { form: RequestForm }): ReactNode {
   return (
     <Section title={t('requests.details.place')}>
       <PlaceChips label={t('assistant.summary.place')} value={field.value} onChange={changePlace} />
-      <FormTextField
-        control={form.control}
-        name="zip"
-        label={t('common.zip')}
-        inputMode="numeric"
-        autoComplete="postal-code"
-      />
+      <FormZipField control={form.control} name="zip" />
       <TargetShopField form={form} />
     </Section>
   );

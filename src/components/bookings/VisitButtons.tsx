@@ -5,8 +5,7 @@ import { callServer } from '@/src/api/call-server';
 import { useAction } from '@/src/hooks/useAction';
 import { openDirections } from '@/src/services/directions';
 import { saveFile } from '@/src/services/save-file';
-import { ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
 
 /** What a customer needs ahead of a visit: a calendar entry, and the way to the shop. */
 export function VisitButtons({ job, title }: { job: Job; title: string }): ReactNode {
@@ -20,21 +19,19 @@ export function VisitButtons({ job, title }: { job: Job; title: string }): React
   return (
     <>
       {job.installPlace === 'shop' && (
-        <Button
+        <ActionButton
           label={t('booking.directions')}
           icon="navigation"
           variant="secondary"
-          onPress={navigate.run}
+          action={navigate}
         />
       )}
-      <Button
+      <ActionButton
         label={t('booking.addToCalendar')}
         icon="calendar"
         variant="secondary"
-        isPending={addToCalendar.isPending}
-        onPress={addToCalendar.run}
+        action={addToCalendar}
       />
-      <ErrorAlert error={navigate.error ?? addToCalendar.error} />
     </>
   );
 }

@@ -3,7 +3,8 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PriceFormValues } from '@/domain/price-list/price-form';
 import { TIRE_SEASONS } from '@/domain/price-list/price-list-row';
-import { FieldRow, FormRadioChips, FormSwitch, FormTextField } from '../ui/FormFields';
+import { FieldRow } from '../ui/FieldRow';
+import { FormRadioChips, FormSwitch, FormTextField } from '../ui/FormFields';
 
 interface PriceFieldsProps<Output> {
   control: Control<PriceFormValues, unknown, Output>;

@@ -8,9 +8,8 @@ import { useAction } from '@/src/hooks/useAction';
 import { reportError } from '@/src/services/crash-reports';
 import { deleteLocalData } from '@/src/services/delete-local-data';
 import { saveFile } from '@/src/services/save-file';
-import { ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { ConfirmButton } from '../ui/Confirm';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -41,17 +40,15 @@ export function PrivacyActions(): ReactNode {
         detail={t('chat.moderation.listDetail')}
         onPress={() => navigation.navigate('Blocked')}
       />
-      <Button
+      <ActionButton
         label={t('privacy.export')}
         icon="download"
         variant="secondary"
-        isPending={exportAction.isPending}
-        onPress={exportAction.run}
+        action={exportAction}
       />
       <AppText variant="detail" tone="muted">
         {t('privacy.exportDetail')}
       </AppText>
-      <ErrorAlert error={exportAction.error} />
       <ConfirmButton
         label={t('privacy.delete')}
         icon="trash-2"

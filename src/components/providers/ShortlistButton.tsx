@@ -5,8 +5,7 @@ import { addToShortlist, removeFromShortlist } from '@/src/api/providers';
 import { useProfile } from '@/src/auth/useSession';
 import { useAction } from '@/src/hooks/useAction';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import { ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
 import { showToast } from '../ui/Toast';
 
 /** Adds a shop to the user's shortlist, or removes it. */
@@ -19,15 +18,11 @@ export function ShortlistButton({ shopId }: { shopId: string }): ReactNode {
     showToast(t(isShortlisted ? 'providers.shortlist.removed' : 'providers.shortlist.added'));
   });
   return (
-    <>
-      <Button
-        label={t(isShortlisted ? 'providers.shortlist.remove' : 'providers.shortlist.add')}
-        icon={isShortlisted ? 'minus-circle' : 'heart'}
-        variant="secondary"
-        isPending={toggle.isPending}
-        onPress={toggle.run}
-      />
-      <ErrorAlert error={toggle.error} />
-    </>
+    <ActionButton
+      label={t(isShortlisted ? 'providers.shortlist.remove' : 'providers.shortlist.add')}
+      icon={isShortlisted ? 'minus-circle' : 'heart'}
+      variant="secondary"
+      action={toggle}
+    />
   );
 }

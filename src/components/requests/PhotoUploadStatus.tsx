@@ -5,7 +5,7 @@ import { uploadRequestPhotos } from '@/src/api/requests';
 import { useProfile } from '@/src/auth/useSession';
 import { readPendingPhotos } from '@/src/services/request-drafts';
 import { Alert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { RetryButton } from '../ui/RetryButton';
 
 /** Uploads the request's photos that are still on this device, and reports how that goes. */
 export function PhotoUploadStatus({ requestId }: { requestId: string }): ReactNode {
@@ -27,13 +27,7 @@ export function PhotoUploadStatus({ requestId }: { requestId: string }): ReactNo
   if (upload.isError) {
     return (
       <Alert tone="danger" message={t('requests.photosNotSent')}>
-        <Button
-          label={t('common.retry')}
-          icon="refresh-cw"
-          variant="secondary"
-          size="small"
-          onPress={() => upload.refetch()}
-        />
+        <RetryButton onPress={() => upload.refetch()} />
       </Alert>
     );
   }

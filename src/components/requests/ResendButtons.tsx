@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Request } from '@/domain/requests/request';
 import { callServer } from '@/src/api/call-server';
 import { useAction } from '@/src/hooks/useAction';
-import { ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
 
 /** Sends an expired request again, or opens one that went to a single shop to all of them. */
 export function ResendButtons({
@@ -22,22 +21,13 @@ export function ResendButtons({
   );
   return (
     <>
-      <ErrorAlert error={sendToAll.error ?? resend.error} />
-      {isExpired && (
-        <Button
-          label={t('requests.resend')}
-          icon="send"
-          isPending={resend.isPending}
-          onPress={resend.run}
-        />
-      )}
+      {isExpired && <ActionButton label={t('requests.resend')} icon="send" action={resend} />}
       {request.targetShopId !== null && (
-        <Button
+        <ActionButton
           label={t('requests.sendToAll')}
           icon="users"
           variant="secondary"
-          isPending={sendToAll.isPending}
-          onPress={sendToAll.run}
+          action={sendToAll}
         />
       )}
     </>

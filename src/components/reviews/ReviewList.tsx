@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { queryReviews } from '@/domain/reviews/queries';
 import { useBlocks } from '@/src/hooks/useBlocks';
 import { useLiveQuery } from '@/src/hooks/useLive';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';
+import { ShowMoreButton } from '../ui/ShowMoreButton';
 import { ReviewCard } from './ReviewCard';
 
 const PAGE_SIZE = 5;
@@ -32,9 +32,7 @@ export function ReviewList({ shopId }: { shopId: string }): ReactNode {
           )
         }
       </Loaded>
-      {source.loadMore && (
-        <Button label={t('reviews.showMore')} variant="secondary" onPress={source.loadMore} />
-      )}
+      <ShowMoreButton onPress={source.loadMore} />
     </Section>
   );
 }

@@ -3,12 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SEARCH_METHODS } from '@/domain/tires/search-form';
 import type { Vehicle } from '@/domain/vehicles/vehicle';
-import { useVehicleOptions } from '../bookings/useVehicleOptions';
 import { Alert } from '../ui/Alert';
 import { RadioChips } from '../ui/Chips';
 import { FormRadioChips } from '../ui/FormFields';
 import { AxleSizeFields } from '../vehicles/AxleSizeFields';
 import { PlateFields } from '../vehicles/PlateFields';
+import { useVehicleOptions } from '../vehicles/useVehicleOptions';
 import { VehicleCard } from '../vehicles/VehicleCard';
 import type { TireSearchForm } from './useTireSearchForm';
 

@@ -7,7 +7,7 @@ import { AXLE_CHOICES } from '@/domain/tires/search-form';
 import { MAX_TIRE_QUANTITY } from '@/domain/tires/tire-set';
 import { useProfile } from '@/src/auth/useSession';
 import { PlaceChips } from '../bookings/PlaceChips';
-import { FormRadioChips, FormStepper, FormTextField } from '../ui/FormFields';
+import { FormRadioChips, FormStepper, FormZipField } from '../ui/FormFields';
 import type { TireSearchForm } from './useTireSearchForm';
 
 /** The part of the search form that says how many tires, and where. */
@@ -48,14 +48,7 @@ export function SearchOrderFields({ form, isStaggered, search }: TireSearchForm)
         />
       )}
       <PlaceChips label={t('tires.search.place')} value={installPlace} onChange={changePlace} />
-      <FormTextField
-        control={control}
-        name="zip"
-        label={t('common.zip')}
-        inputMode="numeric"
-        autoComplete="postal-code"
-        onSubmitEditing={() => search.run()}
-      />
+      <FormZipField control={control} name="zip" onSubmitEditing={() => search.run()} />
     </>
   );
 }

@@ -1,13 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasErrorCode } from '@/domain/common/domain-error';
 import { TINT_CLASSES, type Tone } from '@/src/constants/theme';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { describeError } from '@/src/i18n/error-messages';
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { RetryButton } from './RetryButton';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'info',
@@ -59,20 +58,11 @@ export function ErrorAlert({
   error: unknown;
   onRetry?: () => unknown;
 }): ReactNode {
-  const { t } = useTranslation();
   if (!error) return null;
   const isPermanent = PERMANENT_ERROR_CODES.some((code) => hasErrorCode(error, code));
   return (
     <Alert tone="danger" message={describeError(error)}>
-      {onRetry && !isPermanent && (
-        <Button
-          label={t('common.retry')}
-          icon="refresh-cw"
-          variant="secondary"
-          size="small"
-          onPress={onRetry}
-        />
-      )}
+      {onRetry && !isPermanent && <RetryButton onPress={onRetry} />}
     </Alert>
   );
 }

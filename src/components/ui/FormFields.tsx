@@ -1,7 +1,6 @@
-import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
-import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
+import { useTranslation } from 'react-i18next';
 import { translateFieldError } from '@/src/i18n/validation-messages';
 import { CheckboxChips, RadioChips, type ChipGroupProps } from './Chips';
 import { Stepper, type StepperProps } from './Stepper';
@@ -30,6 +29,20 @@ export function FormTextField<Values extends FieldValues, Output>({
       onChangeText={onChange}
       onBlur={onBlur}
       error={translateFieldError(fieldState.error?.message)}
+      {...props}
+    />
+  );
+}
+
+export function FormZipField<Values extends FieldValues, Output>(
+  props: BoundProps<Omit<TextFieldProps, 'label'>, Values, Output>,
+): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      label={t('common.zip')}
+      inputMode="numeric"
+      autoComplete="postal-code"
       {...props}
     />
   );
@@ -83,15 +96,4 @@ export function FormStepper<Values extends FieldValues, Output>({
 }: BoundProps<StepperProps, Values, Output>): ReactNode {
   const { field } = useController({ control, name });
   return <Stepper value={field.value} onChange={field.onChange} {...props} />;
-}
-
-/** Places fields side by side, or one to a row with large text. Give each `className="flex-1"`. */
-export function FieldRow({ children }: PropsWithChildren): ReactNode {
-  const isTextLarge = useIsTextLarge();
-  const rows = isTextLarge ? Children.toArray(children) : [children];
-  return rows.map((row, index) => (
-    <View key={index} className="flex-row gap-3">
-      {row}
-    </View>
-  ));
 }

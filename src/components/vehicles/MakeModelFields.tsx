@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldRow, FormTextField } from '../ui/FormFields';
+import { FieldRow } from '../ui/FieldRow';
+import { FormTextField } from '../ui/FormFields';
 
 interface MakeModelFieldsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

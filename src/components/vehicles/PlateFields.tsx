@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldRow, FormTextField } from '../ui/FormFields';
+import { FieldRow } from '../ui/FieldRow';
+import { FormTextField } from '../ui/FormFields';
 
 interface PlateFieldsProps<Values extends { plate: string; plateRegion: string }, Output> {
   control: Control<Values, unknown, Output>;

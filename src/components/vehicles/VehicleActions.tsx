@@ -5,8 +5,8 @@ import { updateProfile } from '@/src/api/account';
 import { deleteVehicle } from '@/src/api/vehicles';
 import { useProfile } from '@/src/auth/useSession';
 import { useAction } from '@/src/hooks/useAction';
-import { Alert, ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
+import { Alert } from '../ui/Alert';
 import { ConfirmButton } from '../ui/Confirm';
 import { showToast } from '../ui/Toast';
 
@@ -26,13 +26,12 @@ export function VehicleActions({
 
   return (
     <>
-      <ErrorAlert error={makeDefault.error} />
       {profile.defaultVehicleId !== vehicle.id && (
-        <Button
+        <ActionButton
           label={t('garage.makeDefault')}
           icon="check-circle"
           variant="secondary"
-          onPress={makeDefault.run}
+          action={makeDefault}
         />
       )}
       {vehicle.activeJobIds.length > 0 ? (

@@ -8,8 +8,8 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { RadioChips } from '../../ui/Chips';
 import { FormRadioChips, FormTextField } from '../../ui/FormFields';
 import { Section } from '../../ui/Section';
-import { useVehicleOptions } from '../useVehicleOptions';
-import { AddCarButton } from './AddCarButton';
+import { AddCarButton } from '../../vehicles/AddCarButton';
+import { useVehicleOptions } from '../../vehicles/useVehicleOptions';
 import type { CheckoutForm } from './useCheckoutForm';
 
 function CarChoice({

@@ -4,7 +4,7 @@ import type { Action } from '@/src/hooks/useAction';
 import { useFormat } from '@/src/i18n/useFormat';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { AddCarButton } from './AddCarButton';
+import { AddCarButton } from '../../vehicles/AddCarButton';
 import { CheckoutRefusal } from './CheckoutRefusal';
 import type { CheckoutForm } from './useCheckoutForm';
 

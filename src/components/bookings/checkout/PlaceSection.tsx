@@ -10,7 +10,8 @@ import { useAction } from '@/src/hooks/useAction';
 import { getCurrentPosition } from '@/src/services/location/locate';
 import { OpenSettingsButton } from '../../OpenSettingsButton';
 import { ErrorAlert } from '../../ui/Alert';
-import { FieldRow, FormTextField } from '../../ui/FormFields';
+import { FieldRow } from '../../ui/FieldRow';
+import { FormTextField, FormZipField } from '../../ui/FormFields';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { CheckboxRow } from '../../ui/ToggleRows';
@@ -34,14 +35,7 @@ function AddressFields({ form: { control } }: Pick<CheckoutForm, 'form'>): React
           autoCapitalize="words"
           className="flex-[2]"
         />
-        <FormTextField
-          control={control}
-          name="zip"
-          label={t('common.zip')}
-          inputMode="numeric"
-          autoComplete="postal-code"
-          className="flex-1"
-        />
+        <FormZipField control={control} name="zip" className="flex-1" />
       </FieldRow>
       <CheckboxRow
         label={t('booking.checkout.usePosition')}

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/i18n/useFormat';
-import { SlotChoices } from '../../scheduling/SlotPicker';
+import { SlotChoices } from '../../scheduling/SlotChoices';
 import { Alert } from '../../ui/Alert';
 import { Button } from '../../ui/Button';
 import { ChoiceCard } from '../../ui/ChoiceCard';
