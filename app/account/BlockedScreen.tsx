@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnblockButton } from '@/src/components/moderation/UnblockButton';
+import { useBlocks } from '@/src/components/moderation/useBlocks';
 import { AppText } from '@/src/components/ui/AppText';
 import { Card } from '@/src/components/ui/Card';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ListScreen } from '@/src/components/ui/ListScreen';
 import { Pill } from '@/src/components/ui/Pill';
-import { useBlocks } from '@/src/hooks/useBlocks';
 
 export function BlockedScreen(): ReactNode {
   const { t } = useTranslation();

@@ -6,10 +6,10 @@ import { UNREACHABLE_CODE } from '@/src/api/errors';
 import { ChatFooter } from '@/src/components/chat/ChatFooter';
 import { ChatActions, ChatHeading } from '@/src/components/chat/ChatHeader';
 import { Conversation } from '@/src/components/chat/Conversation';
+import { useSeenThread, useThread } from '@/src/components/chat/useThread';
+import { useSeenTarget } from '@/src/components/notices/useSeenNotices';
 import { Banner } from '@/src/components/ui/Banner';
 import { ScreenFrame } from '@/src/components/ui/ScreenFrame';
-import { useSeenTarget } from '@/src/hooks/useNotices';
-import { useSeenThread, useThread } from '@/src/hooks/useThread';
 
 type ChatParams = { threadId: string };
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { markNoticesRead } from '@/src/api/notices';
 import { useProfile } from '@/src/auth/useSession';
 import { NoticeRow } from '@/src/components/notices/NoticeRow';
+import { useNotices, useUnreadNotices } from '@/src/components/notices/useNotices';
 import { ErrorAlert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ListScreen } from '@/src/components/ui/ListScreen';
 import { useAction } from '@/src/hooks/useAction';
-import { useNotices, useUnreadNotices } from '@/src/hooks/useNotices';
 
 export function NoticesScreen(): ReactNode {
   const { t } = useTranslation();

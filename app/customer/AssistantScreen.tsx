@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { getDraftKind, type DraftParams } from '@/domain/requests/draft';
 import { AssistantChat } from '@/src/components/assistant/AssistantChat';
 import { RequestSummaryForm } from '@/src/components/assistant/RequestSummaryForm';
+import { useAssistantTurn } from '@/src/components/assistant/useAssistantTurn';
+import { useRequestDraft, type DraftEditor } from '@/src/components/assistant/useRequestDraft';
+import { useSavedZip } from '@/src/components/tires/useSavedZip';
 import { LoadedScreen } from '@/src/components/ui/Screen';
 import { ScreenFrame } from '@/src/components/ui/ScreenFrame';
-import { useAssistantTurn } from '@/src/hooks/useAssistantTurn';
-import { useRequestDraft, type DraftEditor } from '@/src/hooks/useRequestDraft';
-import { useSavedZip } from '@/src/hooks/useSavedZip';
-import { useVehicles } from '@/src/hooks/useVehicles';
+import { useVehicles } from '@/src/components/vehicles/useVehicles';
 
 function AssistantSteps({
   editor,

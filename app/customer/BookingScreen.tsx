@@ -11,12 +11,12 @@ import { ChatButton } from '@/src/components/chat/ChatButton';
 import { FitterApproach } from '@/src/components/dispatch/FitterApproach';
 import { JobReport } from '@/src/components/jobs/JobReport';
 import { PriceBreakdown } from '@/src/components/jobs/PriceBreakdown';
+import { useSeenTarget } from '@/src/components/notices/useSeenNotices';
 import { CustomerPaymentPanel } from '@/src/components/payments/CustomerPaymentPanel';
 import { ReviewPrompt } from '@/src/components/reviews/ReviewPrompt';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import { useSeenTarget } from '@/src/hooks/useNotices';
 import { useFormat } from '@/src/i18n/useFormat';
 
 function Booking({ job }: { job: Job }): ReactNode {

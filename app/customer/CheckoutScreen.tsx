@@ -26,9 +26,9 @@ import { Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { Skeleton } from '@/src/components/ui/Skeleton';
 import { showToast } from '@/src/components/ui/Toast';
+import { useVehicles } from '@/src/components/vehicles/useVehicles';
 import { useCallQuery } from '@/src/hooks/useCallQuery';
 import { useReducedMotion } from '@/src/hooks/useReducedMotion';
-import { useVehicles } from '@/src/hooks/useVehicles';
 import { useFormat } from '@/src/i18n/useFormat';
 import { useIsCustomerHome } from '../navigation/access';
 

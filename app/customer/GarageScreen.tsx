@@ -6,8 +6,8 @@ import { Alert } from '@/src/components/ui/Alert';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ListScreen } from '@/src/components/ui/ListScreen';
 import { AddCarButton } from '@/src/components/vehicles/AddCarButton';
+import { useVehicles } from '@/src/components/vehicles/useVehicles';
 import { VehicleCard } from '@/src/components/vehicles/VehicleCard';
-import { useVehicles } from '@/src/hooks/useVehicles';
 
 export function GarageScreen(): ReactNode {
   const { t } = useTranslation();

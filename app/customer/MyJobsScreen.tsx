@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MyJobsEntry } from '@/domain/bookings/my-jobs';
+import { useMyJobs } from '@/src/components/bookings/useMyJobs';
 import { JobCard } from '@/src/components/jobs/JobCard';
 import { RequestCard } from '@/src/components/requests/RequestCard';
 import { Button } from '@/src/components/ui/Button';
@@ -9,7 +10,6 @@ import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ListScreen } from '@/src/components/ui/ListScreen';
 import { Section } from '@/src/components/ui/Section';
 import { SplitView, useDetailSelection } from '@/src/components/ui/SplitView';
-import { useMyJobs } from '@/src/hooks/useMyJobs';
 import { BookingView } from './BookingScreen';
 import { RequestView } from './RequestScreen';
 

@@ -12,12 +12,12 @@ import { ProviderPills } from '@/src/components/providers/ProviderPills';
 import { ProviderServices } from '@/src/components/providers/ProviderServices';
 import { SendJobButton } from '@/src/components/providers/SendJobButton';
 import { ShortlistButton } from '@/src/components/providers/ShortlistButton';
+import { useProviderMode } from '@/src/components/providers/useProviderMode';
 import { ReviewList } from '@/src/components/reviews/ReviewList';
+import { useSavedZip } from '@/src/components/tires/useSavedZip';
 import { Pill } from '@/src/components/ui/Pill';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
-import { useSavedZip } from '@/src/hooks/useSavedZip';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import { useProviderMode } from '@/src/hooks/useProviderMode';
 
 type ProviderParams = {
   shopId: string;

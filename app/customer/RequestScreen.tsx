@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@/domain/common/time';
 import { REQUESTS_PATH, type Request } from '@/domain/requests/request';
 import { getRequestStatus, isRequestLive } from '@/domain/requests/request-state';
 import { callServer } from '@/src/api/call-server';
+import { useSeenRequest } from '@/src/components/notices/useSeenNotices';
 import { PhotoUploadStatus } from '@/src/components/requests/PhotoUploadStatus';
 import { QuoteList } from '@/src/components/requests/QuoteList';
 import { RecipientList } from '@/src/components/requests/RecipientList';
@@ -18,7 +19,6 @@ import { Pill } from '@/src/components/ui/Pill';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import { useSeenRequest } from '@/src/hooks/useNotices';
 import { useNow } from '@/src/hooks/useNow';
 
 function RequestContent({ request }: { request: Request }): ReactNode {

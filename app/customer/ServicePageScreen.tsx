@@ -10,12 +10,12 @@ import { ProviderModeAlert } from '@/src/components/providers/ProviderModeAlert'
 import { ProviderOverview } from '@/src/components/providers/ProviderOverview';
 import { ServicePrice } from '@/src/components/providers/ServicePrice';
 import { ServiceTermPills } from '@/src/components/providers/ServiceTermPills';
+import { useProviderMode } from '@/src/components/providers/useProviderMode';
 import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import { useProviderMode } from '@/src/hooks/useProviderMode';
 
 interface ServiceDetailProps {
   shop: Shop;

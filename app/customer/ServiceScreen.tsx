@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { NoProviders } from '@/src/components/providers/NoProviders';
 import { ProviderOverview } from '@/src/components/providers/ProviderOverview';
 import { ProviderSearchControls } from '@/src/components/providers/ProviderSearchControls';
+import { useProviderSearch } from '@/src/components/providers/useProviderSearch';
 import { Card } from '@/src/components/ui/Card';
 import { ChoiceCard } from '@/src/components/ui/ChoiceCard';
 import { ListScreen } from '@/src/components/ui/ListScreen';
 import { SplitView, useDetailSelection } from '@/src/components/ui/SplitView';
-import { useProviderSearch } from '@/src/hooks/useProviderSearch';
 import { ProviderView } from './ProviderScreen';
 
 export function ServiceScreen(): ReactNode {

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShortlistCard } from '@/src/components/providers/ShortlistCard';
+import { useShortlistedShops } from '@/src/components/providers/useShortlistedShops';
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ListScreen } from '@/src/components/ui/ListScreen';
 import { SplitView, useDetailSelection } from '@/src/components/ui/SplitView';
-import { useShortlistedShops } from '@/src/hooks/useShortlist';
 import { ProviderView } from './ProviderScreen';
 
 export function ShortlistScreen(): ReactNode {

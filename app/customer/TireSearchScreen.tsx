@@ -6,12 +6,12 @@ import type { Vehicle } from '@/domain/vehicles/vehicle';
 import { SearchCarFields } from '@/src/components/tires/SearchCarFields';
 import { SearchFooter } from '@/src/components/tires/SearchFooter';
 import { SearchOrderFields } from '@/src/components/tires/SearchOrderFields';
+import { useLastSearchPlace, type SearchPlace } from '@/src/components/tires/useLastSearchPlace';
 import { useTireSearchForm } from '@/src/components/tires/useTireSearchForm';
 import { Loaded } from '@/src/components/ui/Loaded';
 import { Screen } from '@/src/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/src/components/ui/ScreenHeader';
-import { useLastSearchPlace, type SearchPlace } from '@/src/hooks/useLastSearchPlace';
-import { useVehicles } from '@/src/hooks/useVehicles';
+import { useVehicles } from '@/src/components/vehicles/useVehicles';
 
 interface SearchFormProps {
   header: ScreenHeaderProps;

@@ -10,6 +10,7 @@ import { QuoteActions } from '@/src/components/leads/QuoteActions';
 import { QuoteFields } from '@/src/components/leads/QuoteFields';
 import { SentQuoteSummary } from '@/src/components/leads/SentQuoteSummary';
 import { useQuoteEditor } from '@/src/components/leads/useQuoteEditor';
+import { useSeenRequest } from '@/src/components/notices/useSeenNotices';
 import { RequestDetails } from '@/src/components/requests/RequestDetails';
 import { Alert } from '@/src/components/ui/Alert';
 import { Button } from '@/src/components/ui/Button';
@@ -19,7 +20,6 @@ import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { Section } from '@/src/components/ui/Section';
 import { showToast } from '@/src/components/ui/Toast';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import { useSeenRequest } from '@/src/hooks/useNotices';
 
 function LeadContent({ lead }: { lead: Lead }): ReactNode {
   const { t } = useTranslation();

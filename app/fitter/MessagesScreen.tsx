@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThreadRow } from '@/src/components/chat/ThreadRow';
+import { useThreads } from '@/src/components/chat/useThreads';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ListScreen } from '@/src/components/ui/ListScreen';
 import { SplitView, useDetailSelection } from '@/src/components/ui/SplitView';
-import { useThreads } from '@/src/hooks/useThreads';
 import { ChatView } from '../account/ChatScreen';
 
 /** A shop's Messages tab. A customer opens the same screen from the top bar. */

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useUnreadMessageCount } from '@/src/components/chat/useThreads';
+import { useUnreadNotices } from '@/src/components/notices/useNotices';
 import { IconButton } from '@/src/components/ui/IconButton';
-import { useUnreadNotices } from '@/src/hooks/useNotices';
-import { useUnreadMessageCount } from '@/src/hooks/useThreads';
 import { useIsCustomerHome } from './access';
 
 /** The controls beside the logo on every tab screen. A shop has a tab for its messages instead. */

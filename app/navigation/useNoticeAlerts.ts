@@ -2,7 +2,8 @@ import { NavigationContainerRefContext, useLinkTo } from '@react-navigation/nati
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import type { Notice } from '@/domain/notices/notice';
 import { useProfile } from '@/src/auth/useSession';
-import { useDescribeNotice, useSeenNotices } from '@/src/hooks/useNotices';
+import { useDescribeNotice } from '@/src/components/notices/useDescribeNotice';
+import { useSeenNotices } from '@/src/components/notices/useSeenNotices';
 import { getAdapters } from '@/src/services/adapters';
 import { isNoticeShownBy, type OpenRoute } from './notice-routes';
 

@@ -1,5 +1,5 @@
-import { useUnreadNotices } from '@/src/hooks/useNotices';
-import { useUnreadMessageCount } from '@/src/hooks/useThreads';
+import { useUnreadMessageCount } from '@/src/components/chat/useThreads';
+import { useUnreadNotices } from '@/src/components/notices/useNotices';
 import { TAB_BY_NOTICE_KIND } from './notice-routes';
 import type { TabName } from './TabBar';
 

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { queryReviews } from '@/domain/reviews/queries';
 import type { Review } from '@/domain/reviews/review';
 import { useShopId } from '@/src/auth/useSession';
+import { useBlocks } from '@/src/components/moderation/useBlocks';
+import { useSeenTarget } from '@/src/components/notices/useSeenNotices';
 import { ReplySheet } from '@/src/components/reviews/ReplySheet';
 import { ReviewCard } from '@/src/components/reviews/ReviewCard';
 import { NoReviews } from '@/src/components/reviews/ReviewList';
@@ -10,9 +12,7 @@ import { ShopPills } from '@/src/components/shops/ShopPills';
 import { Button } from '@/src/components/ui/Button';
 import { ListScreen } from '@/src/components/ui/ListScreen';
 import { PillRow } from '@/src/components/ui/Pill';
-import { useBlocks } from '@/src/hooks/useBlocks';
 import { useLiveQuery } from '@/src/hooks/useLive';
-import { useSeenTarget } from '@/src/hooks/useNotices';
 import { useShop } from '@/src/hooks/useShop';
 
 const PAGE_SIZE = 30;

@@ -6,7 +6,6 @@ import type { ConversationEntry } from '@/domain/requests/conversation';
 import { hasConversation, undoLastEntry } from '@/domain/requests/draft';
 import { COLUMN_CLASSES } from '@/src/constants/theme';
 import type { Loadable } from '@/src/hooks/loadable';
-import type { DraftEditor } from '@/src/hooks/useRequestDraft';
 import { Bubble } from '../chat/Bubble';
 import { PhotoGrid } from '../photos/PhotoGrid';
 import { IconButton } from '../ui/IconButton';
@@ -18,6 +17,7 @@ import { AssistantPrompt } from './AssistantPrompt';
 import { ConversationHistory } from './ConversationHistory';
 import { RestartButton } from './RestartButton';
 import { TurnView } from './TurnView';
+import type { DraftEditor } from './useRequestDraft';
 
 export function AssistantChat({
   editor,

@@ -2,16 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getMessageLimit } from '@/domain/requests/conversation';
-import type { DraftEditor } from '@/src/hooks/useRequestDraft';
-import { useSpeech } from '@/src/hooks/useSpeech';
 import { MessageField } from '../chat/MessageField';
 import { MicrophoneButton } from '../speech/MicrophoneButton';
 import { SpeechStatus } from '../speech/SpeechStatus';
+import { useSpeech } from '../speech/useSpeech';
 import { Alert } from '../ui/Alert';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 import { DraftPhotoPicker } from './DraftPhotoPicker';
+import type { DraftEditor } from './useRequestDraft';
 
 interface AssistantComposerProps {
   editor: DraftEditor;

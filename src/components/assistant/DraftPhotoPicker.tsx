@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { MAX_REQUEST_PHOTOS } from '@/domain/common/limits';
-import type { DraftEditor } from '@/src/hooks/useRequestDraft';
 import { PhotoPicker } from '../photos/PhotoPicker';
+import type { DraftEditor } from './useRequestDraft';
 
 export function DraftPhotoPicker({ editor }: { editor: DraftEditor }): ReactNode {
   const { draft, updateDraft } = editor;

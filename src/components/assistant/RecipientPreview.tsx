@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { requestRoutingSchema } from '@/domain/requests/request-form';
 import { useCallQuery } from '@/src/hooks/useCallQuery';
-import type { RequestForm } from '@/src/hooks/useRequestForm';
 import { describeError } from '@/src/i18n/error-messages';
 import { Alert } from '../ui/Alert';
 import { AppText } from '../ui/AppText';
+import type { RequestForm } from './useRequestForm';
 
 /** Says where the request would go and how many shops it would reach, or why none, before it is sent. */
 export function RecipientPreview({ control }: { control: RequestForm['control'] }): ReactNode {

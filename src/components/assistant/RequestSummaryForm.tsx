@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { DraftSources } from '@/domain/requests/draft-values';
-import type { DraftEditor } from '@/src/hooks/useRequestDraft';
-import { useRequestForm } from '@/src/hooks/useRequestForm';
 import { Alert, ErrorAlert } from '../ui/Alert';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormFields';
@@ -18,6 +16,8 @@ import { RequestVehicleFields } from './RequestVehicleFields';
 import { RestartButton } from './RestartButton';
 import { RoutingFields } from './RoutingFields';
 import { SymptomFields } from './SymptomFields';
+import type { DraftEditor } from './useRequestDraft';
+import { useRequestForm } from './useRequestForm';
 
 interface RequestSummaryFormProps {
   editor: DraftEditor;

@@ -3,13 +3,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { switchTireSizes } from '@/domain/requests/requested-tires';
 import type { Vehicle } from '@/domain/vehicles/vehicle';
-import type { RequestForm } from '@/src/hooks/useRequestForm';
 import { useFormat } from '@/src/i18n/useFormat';
 import { RadioChips } from '../ui/Chips';
 import { Section } from '../ui/Section';
 import { AddCarButton } from '../vehicles/AddCarButton';
 import { MakeModelFields } from '../vehicles/MakeModelFields';
 import { useVehicleOptions } from '../vehicles/useVehicleOptions';
+import type { RequestForm } from './useRequestForm';
 
 interface RequestVehicleFieldsProps {
   form: RequestForm;

@@ -3,9 +3,9 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { countTires, createRequestedTires } from '@/domain/requests/requested-tires';
 import { MAX_TIRE_QUANTITY } from '@/domain/tires/tire-set';
-import type { RequestForm } from '@/src/hooks/useRequestForm';
 import { FormStepper, FormTextField } from '../ui/FormFields';
 import { SwitchRow } from '../ui/ToggleRows';
+import type { RequestForm } from './useRequestForm';
 
 /** Size and quantity. The size is one text field, because a request also takes sizes that search cannot. */
 export function RequestedTireFields({ form }: { form: RequestForm }): ReactNode {

@@ -5,11 +5,11 @@ import { getZipForPlace } from '@/domain/account/place-zip';
 import { SHOPS_PATH, type InstallPlace } from '@/domain/shops/shop';
 import { useProfile } from '@/src/auth/useSession';
 import { useLiveDocument } from '@/src/hooks/useLive';
-import type { RequestForm } from '@/src/hooks/useRequestForm';
-import { useShortlistedShops } from '@/src/hooks/useShortlist';
 import { PlaceChips } from '../bookings/PlaceChips';
+import { useShortlistedShops } from '../providers/useShortlistedShops';
 import { FormRadioChips, FormZipField } from '../ui/FormFields';
 import { Section } from '../ui/Section';
+import type { RequestForm } from './useRequestForm';
 
 /** Offers the shortlist, and the shop that the request was started for. */
 function TargetShopField({ form }: { form: RequestForm }): ReactNode {

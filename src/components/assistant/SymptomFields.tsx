@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { POSITION_IDS, SYMPTOM_IDS } from '@/domain/assistant/summary';
-import type { RequestForm } from '@/src/hooks/useRequestForm';
 import { FindingsList } from '../requests/FindingsList';
 import { Button } from '../ui/Button';
 import { FormCheckboxChips } from '../ui/FormFields';
 import { Sheet } from '../ui/Sheet';
+import type { RequestForm } from './useRequestForm';
 
 interface SymptomFieldsProps {
   control: RequestForm['control'];

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUnreadMessageCount } from '@/src/hooks/useThreads';
 import { Button, type ButtonProps } from '../ui/Button';
 import { CountBadge } from '../ui/CountBadge';
+import { useUnreadMessageCount } from './useThreads';
 
 interface ChatButtonProps extends Partial<
   Pick<ButtonProps, 'label' | 'size' | 'accessibilityLabel' | 'className'>

@@ -4,8 +4,8 @@ import { getChatSide, getOtherSide, type Thread } from '@/domain/chat/thread';
 import { findBlock, type Block } from '@/domain/moderation/block';
 import { getThreadParty } from '@/domain/moderation/party';
 import { useProfile } from '@/src/auth/useSession';
-import { useBlocks } from '@/src/hooks/useBlocks';
 import { UnblockButton } from '../moderation/UnblockButton';
+import { useBlocks } from '../moderation/useBlocks';
 import { Alert } from '../ui/Alert';
 import { Composer } from './Composer';
 

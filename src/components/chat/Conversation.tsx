@@ -5,7 +5,6 @@ import type { Thread } from '@/domain/chat/thread';
 import { useProfile } from '@/src/auth/useSession';
 import { COLUMN_CLASSES } from '@/src/constants/theme';
 import type { Loadable } from '@/src/hooks/loadable';
-import { useMessages } from '@/src/hooks/useMessages';
 import { useWaitingMessages } from '@/src/offline/useOutbox';
 import { useNetwork } from '@/src/services/network';
 import { Alert, ErrorAlert } from '../ui/Alert';
@@ -13,6 +12,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
 import { createMessageRows } from './message-rows';
 import { MessageList } from './MessageList';
+import { useMessages } from './useMessages';
 
 function LoadFailure({ source }: { source: Loadable<unknown> }): ReactNode {
   const { t } = useTranslation();

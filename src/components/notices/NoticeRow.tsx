@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TARGET_BY_NOTICE_KIND, type Notice, type NoticeTarget } from '@/domain/notices/notice';
-import { useDescribeNotice } from '@/src/hooks/useNotices';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconCircle, type IconName } from '../ui/Icon';
 import { RecentTime } from './RecentTime';
+import { useDescribeNotice } from './useDescribeNotice';
 
 const TARGET_ICONS: Record<NoticeTarget, IconName> = {
   lead: 'inbox',

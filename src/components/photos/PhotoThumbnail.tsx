@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Image } from 'react-native';
-import { usePhotoUri, type PhotoReference } from '@/src/hooks/usePhotoUri';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { usePhotoUri, type PhotoReference } from './usePhotoUri';
 
 export const TILE_CLASSES =
   'h-[88px] w-[88px] items-center justify-center overflow-hidden rounded-lg border border-border bg-card';

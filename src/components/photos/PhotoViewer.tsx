@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, useWindowDimensions, View } from 'react-native';
 import { colors } from '@/src/constants/theme';
-import { usePhotoUri, type PhotoReference } from '@/src/hooks/usePhotoUri';
 import { ErrorAlert } from '../ui/Alert';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
+import { usePhotoUri, type PhotoReference } from './usePhotoUri';
 
 const WINDOW_HEIGHT_FRACTION = 0.6;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ProviderSearch } from '@/src/hooks/useProviderSearch';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import type { ProviderSearch } from './useProviderSearch';
 
 export function NoProviders({ search }: { search: ProviderSearch }): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ProviderMode } from '@/src/hooks/useProviderMode';
 import { Alert } from '../ui/Alert';
+import type { ProviderMode } from './useProviderMode';
 
 /** Says why a shop's page offers no booking. */
 export function ProviderModeAlert({ mode }: { mode: ProviderMode }): ReactNode {

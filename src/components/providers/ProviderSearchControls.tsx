@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PROVIDER_REFINEMENTS } from '@/domain/providers/provider';
-import type { ProviderSearch } from '@/src/hooks/useProviderSearch';
 import { CheckboxChips } from '../ui/Chips';
 import { Section } from '../ui/Section';
 import { ProviderZipField } from './ProviderZipField';
+import type { ProviderSearch } from './useProviderSearch';
 
 export function ProviderSearchControls({ search }: { search: ProviderSearch }): ReactNode {
   const { t } = useTranslation();

@@ -5,12 +5,12 @@ import { DomainError } from '@/domain/common/domain-error';
 import { zipSchema } from '@/domain/geo/zip';
 import { callServer } from '@/src/api/call-server';
 import { useAction } from '@/src/hooks/useAction';
-import type { ProviderSearch } from '@/src/hooks/useProviderSearch';
 import { getCurrentPosition } from '@/src/services/location/locate';
 import { ErrorAlert } from '../ui/Alert';
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
+import type { ProviderSearch } from './useProviderSearch';
 
 export function ProviderZipField({ search }: { search: ProviderSearch }): ReactNode {
   const { t } = useTranslation();

@@ -4,13 +4,13 @@ import { summarizeProvider } from '@/domain/providers/provider';
 import type { Shop } from '@/domain/shops/shop';
 import { removeFromShortlist } from '@/src/api/providers';
 import { useProfile } from '@/src/auth/useSession';
-import { useProviderMode } from '@/src/hooks/useProviderMode';
 import { Card } from '../ui/Card';
 import { ConfirmButton } from '../ui/Confirm';
 import { Touchable } from '../ui/Touchable';
 import { ProviderModeAlert } from './ProviderModeAlert';
 import { ProviderOverview } from './ProviderOverview';
 import { SendJobButton } from './SendJobButton';
+import { useProviderMode } from './useProviderMode';
 
 interface ShortlistCardProps {
   shop: Shop;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryReviews } from '@/domain/reviews/queries';
-import { useBlocks } from '@/src/hooks/useBlocks';
 import { useLiveQuery } from '@/src/hooks/useLive';
+import { useBlocks } from '../moderation/useBlocks';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
 import { Section } from '../ui/Section';

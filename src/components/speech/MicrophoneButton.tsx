@@ -1,10 +1,10 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import type { Speech } from '@/src/hooks/useSpeech';
 import { playTapFeedback } from '@/src/services/haptics';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import type { Speech } from './useSpeech';
 
 const HOLD_DELAY_MS = 250;
 /** How far a thumb may drift off the button before the hold ends. */

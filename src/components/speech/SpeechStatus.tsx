@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Speech } from '@/src/hooks/useSpeech';
 import { OpenSettingsButton } from '../OpenSettingsButton';
 import { Alert } from '../ui/Alert';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import type { Speech } from './useSpeech';
 
 /** Shows the words as they are heard, or why none were. */
 export function SpeechStatus({ speech }: { speech: Speech }): ReactNode {

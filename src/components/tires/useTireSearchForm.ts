@@ -11,8 +11,8 @@ import { getPlateKey, plateLookupSchema } from '@/domain/vehicles/plate';
 import { getVehicleTitle, type Vehicle, type VehicleDetails } from '@/domain/vehicles/vehicle';
 import { callServer } from '@/src/api/call-server';
 import type { Action } from '@/src/hooks/useAction';
-import type { SearchPlace } from '@/src/hooks/useLastSearchPlace';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+import type { SearchPlace } from './useLastSearchPlace';
 
 const DEFAULT_QUANTITY = 4;
 

@@ -6,11 +6,11 @@ import {
   type RequestFormValues,
   type RequestInput,
 } from '@/domain/requests/request-form';
-import { submitRequest } from '../api/requests';
-import { useProfile } from '../auth/useSession';
-import type { Action } from './useAction';
+import { submitRequest } from '@/src/api/requests';
+import { useProfile } from '@/src/auth/useSession';
+import type { Action } from '@/src/hooks/useAction';
+import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 import type { DraftEditor } from './useRequestDraft';
-import { useFormAction, useZodForm } from './useZodForm';
 
 export type RequestForm = UseFormReturn<RequestFormValues, unknown, RequestInput>;
 

@@ -1,9 +1,9 @@
 import type { AssistantTurn } from '@/domain/assistant/summary';
 import { MINUTE_MS } from '@/domain/common/time';
 import { digestConversation, type ConversationEntry } from '@/domain/requests/conversation';
-import { useLanguage } from '../i18n/language';
-import type { Loadable } from './loadable';
-import { useCallQuery } from './useCallQuery';
+import type { Loadable } from '@/src/hooks/loadable';
+import { useCallQuery } from '@/src/hooks/useCallQuery';
+import { useLanguage } from '@/src/i18n/language';
 
 /** A turn depends only on its input, so Undo can reuse the one before. */
 const TURN_CACHE_MS = 5 * MINUTE_MS;

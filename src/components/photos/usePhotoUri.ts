@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { LocalPhoto, PhotoSize } from '@/domain/photos/photo';
-import { fetchPhoto } from '../api/photos';
-import { readPhoto } from '../services/photos/memory-photos';
-import type { Loadable } from './loadable';
+import { fetchPhoto } from '@/src/api/photos';
+import type { Loadable } from '@/src/hooks/loadable';
+import { readPhoto } from '@/src/services/photos/memory-photos';
 
 /** An uploaded photo's document path, or a photo that is still on this device. */
 export type PhotoReference = string | LocalPhoto;

@@ -5,11 +5,11 @@ import {
   type DraftParams,
   type RequestDraft,
 } from '@/domain/requests/draft';
-import { useProfile } from '../auth/useSession';
-import { reportError } from '../services/crash-reports';
-import { createId } from '../services/create-id';
-import { deleteLocalPhoto } from '../services/photos/photo-store';
-import { readDraft, writeDraft, writePendingPhotos } from '../services/request-drafts';
+import { useProfile } from '@/src/auth/useSession';
+import { reportError } from '@/src/services/crash-reports';
+import { createId } from '@/src/services/create-id';
+import { deleteLocalPhoto } from '@/src/services/photos/photo-store';
+import { readDraft, writeDraft, writePendingPhotos } from '@/src/services/request-drafts';
 
 export interface DraftEditor {
   draft: RequestDraft;

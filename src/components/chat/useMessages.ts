@@ -2,8 +2,8 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { MESSAGES_PAGE_SIZE, queryMessagesAfter, queryMessagesBefore } from '@/domain/chat/queries';
 import type { ChatMessage, Thread } from '@/domain/chat/thread';
-import { fetchQuery } from '../api/documents';
-import { useLiveQuery, type LiveList } from './useLive';
+import { fetchQuery } from '@/src/api/documents';
+import { useLiveQuery, type LiveList } from '@/src/hooks/useLive';
 
 /** Returns how many messages precede the page that was the last when `thread` first loaded. */
 function useOlderMessageCount(thread: Thread | undefined): number | null {

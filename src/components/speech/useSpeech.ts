@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { MINUTE_MS } from '@/domain/common/time';
-import { useLanguage } from '../i18n/language';
-import { getAdapters } from '../services/adapters';
-import { reportError } from '../services/crash-reports';
-import type { SpeechProblem, SpeechResult } from '../services/speech/speech-recognizer';
+import { useLanguage } from '@/src/i18n/language';
+import { getAdapters } from '@/src/services/adapters';
+import { reportError } from '@/src/services/crash-reports';
+import type { SpeechProblem, SpeechResult } from '@/src/services/speech/speech-recognizer';
 
 /** The timeout for a recording that a tap started and nothing stopped. */
 const MAX_RECORDING_MS = 2 * MINUTE_MS;

@@ -6,9 +6,9 @@ import {
   type NearbyProvider,
   type ProviderRefinement,
 } from '@/domain/providers/provider';
-import type { Loadable } from './loadable';
-import { useCallQuery } from './useCallQuery';
-import { useSavedZip } from './useSavedZip';
+import type { Loadable } from '@/src/hooks/loadable';
+import { useCallQuery } from '@/src/hooks/useCallQuery';
+import { useSavedZip } from '../tires/useSavedZip';
 
 export interface ProviderSearch {
   zipText: string;

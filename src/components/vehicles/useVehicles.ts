@@ -1,8 +1,8 @@
 import { queryVehicles } from '@/domain/vehicles/queries';
 import type { Vehicle } from '@/domain/vehicles/vehicle';
-import { useProfile } from '../auth/useSession';
-import type { Loadable } from './loadable';
-import { useLiveQuery } from './useLive';
+import { useProfile } from '@/src/auth/useSession';
+import type { Loadable } from '@/src/hooks/loadable';
+import { useLiveQuery } from '@/src/hooks/useLive';
 
 /** Listens to the user's cars. The first is the default one. */
 export function useVehicles(): Loadable<Vehicle[]> {

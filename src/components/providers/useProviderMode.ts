@@ -1,7 +1,7 @@
 import { isShopListed, type Shop } from '@/domain/shops/shop';
-import { useProfile } from '../auth/useSession';
-import { usePreferences } from '../services/preferences';
-import { useCapabilities } from './useCapabilities';
+import { useProfile } from '@/src/auth/useSession';
+import { useCapabilities } from '@/src/hooks/useCapabilities';
+import { usePreferences } from '@/src/services/preferences';
 
 /** `preview` is an admin viewing their own shop; `unlisted` is a shop that takes no bookings. */
 export type ProviderMode = 'bookable' | 'preview' | 'unlisted';

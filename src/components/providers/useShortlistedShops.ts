@@ -1,9 +1,9 @@
 import { useQueries } from '@tanstack/react-query';
 import { queryShortlist } from '@/domain/providers/queries';
 import { SHOPS_PATH, type Shop } from '@/domain/shops/shop';
-import { fetchDocument } from '../api/documents';
-import { useProfile } from '../auth/useSession';
-import { useLiveQuery, type LiveList } from './useLive';
+import { fetchDocument } from '@/src/api/documents';
+import { useProfile } from '@/src/auth/useSession';
+import { useLiveQuery, type LiveList } from '@/src/hooks/useLive';
 
 /** Loads the user's shortlisted shops, sorted by name. A shop that was deleted is left out. */
 export function useShortlistedShops(): LiveList<Shop> {

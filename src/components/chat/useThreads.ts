@@ -5,9 +5,9 @@ import {
   queryShopUnreadThreads,
 } from '@/domain/chat/queries';
 import { getUnreadCount, type ChatSide, type Thread } from '@/domain/chat/thread';
-import { useProfile } from '../auth/useSession';
-import { usePreferences } from '../services/preferences';
-import { useLiveQuery, type LiveList } from './useLive';
+import { useProfile } from '@/src/auth/useSession';
+import { useLiveQuery, type LiveList } from '@/src/hooks/useLive';
+import { usePreferences } from '@/src/services/preferences';
 
 /** Returns the user's shop ID on the Fitter side of the app, and null on the Customer side. */
 function useActiveShopId(): string | null {

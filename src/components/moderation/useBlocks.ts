@@ -1,8 +1,8 @@
 import type { Block } from '@/domain/moderation/block';
 import { queryShopBlocks, queryUserBlocks } from '@/domain/moderation/queries';
-import { useProfile } from '../auth/useSession';
-import { combineLoadStatus, type Loadable } from './loadable';
-import { useLiveQuery } from './useLive';
+import { useProfile } from '@/src/auth/useSession';
+import { combineLoadStatus, type Loadable } from '@/src/hooks/loadable';
+import { useLiveQuery } from '@/src/hooks/useLive';
 
 /** Listens to the blocks made by the user and by their shop. */
 export function useBlocks(): Loadable<Block[]> {

@@ -10,9 +10,9 @@ import {
   queryUpcomingBookings,
 } from '@/domain/bookings/queries';
 import { queryOpenRequests } from '@/domain/requests/queries';
-import { useProfile } from '../auth/useSession';
-import { combineLoadStatus } from './loadable';
-import { useLiveQuery, type LiveList } from './useLive';
+import { useProfile } from '@/src/auth/useSession';
+import { combineLoadStatus } from '@/src/hooks/loadable';
+import { useLiveQuery, type LiveList } from '@/src/hooks/useLive';
 
 /** Listens to the user's upcoming bookings, then their open requests, then their history. */
 export function useMyJobs(): LiveList<MyJobsEntry> {

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import type { SearchParams } from '@/domain/tires/search-params';
+import { queryClient } from '@/src/api/query-client';
+import { useProfile } from '@/src/auth/useSession';
+import { reportError } from '@/src/services/crash-reports';
 import { readStoredJson, writeStoredJson } from '@/src/services/json-storage';
-import { queryClient } from '../api/query-client';
-import { useProfile } from '../auth/useSession';
-import { reportError } from '../services/crash-reports';
 
 export type SearchPlace = Pick<SearchParams, 'zip' | 'installPlace'>;
 

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { getChatSide, getUnreadCount, THREADS_PATH, type Thread } from '@/domain/chat/thread';
-import { callServer } from '../api/call-server';
-import { useProfile } from '../auth/useSession';
-import { useNetwork } from '../services/network';
-import type { Loadable } from './loadable';
-import { useCallQuery } from './useCallQuery';
-import { useIsAppActive } from './useIsAppActive';
-import { useLiveDocument } from './useLive';
+import { callServer } from '@/src/api/call-server';
+import { useProfile } from '@/src/auth/useSession';
+import type { Loadable } from '@/src/hooks/loadable';
+import { useCallQuery } from '@/src/hooks/useCallQuery';
+import { useIsAppActive } from '@/src/hooks/useIsAppActive';
+import { useLiveDocument } from '@/src/hooks/useLive';
+import { useNetwork } from '@/src/services/network';
 
 /** Listens to a thread, and has the server create it on first use. */
 export function useThread(threadId: string): Loadable<Thread> {
