@@ -5,8 +5,7 @@ import { markNoticesRead } from '@/src/api/notices';
 import { useProfile } from '@/src/auth/useSession';
 import { NoticeRow } from '@/src/components/notices/NoticeRow';
 import { useNotices, useUnreadNotices } from '@/src/components/notices/useNotices';
-import { ErrorAlert } from '@/src/components/ui/Alert';
-import { Button } from '@/src/components/ui/Button';
+import { ActionButton } from '@/src/components/ui/ActionButton';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ListScreen } from '@/src/components/ui/ListScreen';
 import { useAction } from '@/src/hooks/useAction';
@@ -22,7 +21,6 @@ export function NoticesScreen(): ReactNode {
     <ListScreen
       title={t('notices.title')}
       detail={t('notices.detail')}
-      header={<ErrorAlert error={markAllRead.error} />}
       source={useNotices()}
       getKey={(notice) => notice.id}
       renderItem={(notice) => <NoticeRow notice={notice} onOpen={openLink} />}
@@ -31,11 +29,11 @@ export function NoticesScreen(): ReactNode {
       }
       footer={
         unreadNotices.length > 0 && (
-          <Button
+          <ActionButton
             label={t('notices.markAllRead')}
             icon="check"
             variant="secondary"
-            onPress={markAllRead.run}
+            action={markAllRead}
           />
         )
       }

@@ -67,6 +67,7 @@ export function MyJobsScreen(): ReactNode {
   return (
     <SplitView
       placeholder={t('booking.myJobs.placeholder')}
+      isListEmpty={!entries.data?.length}
       detail={selection && <EntryDetail kind={selection.kind} id={selection.id} />}
     >
       <ListScreen

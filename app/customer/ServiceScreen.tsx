@@ -25,6 +25,7 @@ export function ServiceScreen(): ReactNode {
   return (
     <SplitView
       placeholder={t('providers.chooseShop')}
+      isListEmpty={!providers.data?.length}
       detail={selectedProvider && <ProviderView shopId={selectedProvider.id} zip={zip} />}
     >
       <ListScreen

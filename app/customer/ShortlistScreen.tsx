@@ -22,6 +22,7 @@ export function ShortlistScreen(): ReactNode {
   return (
     <SplitView
       placeholder={t('providers.chooseShop')}
+      isListEmpty={!shops.data?.length}
       detail={selectedShop && <ProviderView shopId={selectedShop.id} />}
     >
       <ListScreen

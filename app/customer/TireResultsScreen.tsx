@@ -48,6 +48,7 @@ export function TireResultsScreen({
   return (
     <SplitView
       placeholder={t('tires.results.placeholder')}
+      isListEmpty={!matches?.length}
       detail={selectedOffer && <OfferView key={selectedId} offer={selectedOffer} search={search} />}
     >
       <ListScreen

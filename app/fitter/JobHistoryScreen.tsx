@@ -21,6 +21,7 @@ export function JobHistoryScreen(): ReactNode {
   return (
     <SplitView
       placeholder={t('fitter.today.chooseJob')}
+      isListEmpty={!jobs.data?.length}
       detail={selectedId && <JobView jobId={selectedId} />}
     >
       <ListScreen

@@ -28,6 +28,7 @@ export function LeadsScreen(): ReactNode {
   return (
     <SplitView
       placeholder={t('leads.placeholder')}
+      isListEmpty={!leads.data?.length}
       detail={selectedId && <LeadView key={selectedId} requestId={selectedId} />}
     >
       <ListScreen

@@ -21,6 +21,7 @@ export function MessagesScreen(): ReactNode {
   return (
     <SplitView
       placeholder={t('chat.pickThread')}
+      isListEmpty={!threads.data?.length}
       detail={selectedId && <ChatView key={selectedId} threadId={selectedId} />}
     >
       <ListScreen

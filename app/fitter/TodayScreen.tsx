@@ -29,6 +29,7 @@ export function TodayScreen(): ReactNode {
   return (
     <SplitView
       placeholder={t('fitter.today.chooseJob')}
+      isListEmpty={!jobs?.length}
       detail={selectedId && <JobView jobId={selectedId} onOpenJob={openDetail} />}
     >
       <ListScreen

@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { screen, within } from '@testing-library/react-native';
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
@@ -8,6 +8,7 @@ import { LANGUAGES } from '@/domain/common/languages';
 import { i18n } from '@/src/i18n/i18n';
 import { expectText, openApp, pressControl, t, typeText } from './support/open-app';
 import { admin, customer, unnamedCustomer } from './support/records/accounts';
+import { collections } from './support/records/collections';
 import { CASES_BY_ROUTE } from './support/screen-cases';
 import { CASE_BY_SHEET_FILE } from './support/sheet-cases';
 
@@ -47,6 +48,14 @@ describe('routes', () => {
   ])('%s has a detail pane on a tablet', async (path, user, expectedText) => {
     await openApp({ user, path, size: TABLET_SIZE });
     expectText(expectedText);
+  });
+
+  test('a tablet does not ask to choose a row of an empty list', async () => {
+    const shortlist = jest.replaceProperty(collections, 'profiles/customer/shortlist', []);
+    await openApp({ user: customer, path: '/shortlist', size: TABLET_SIZE });
+    shortlist.restore();
+    expectText(t('providers.shortlist.empty'));
+    expect(screen.queryAllByText(t('providers.chooseShop')).length).toBe(0);
   });
 });
 

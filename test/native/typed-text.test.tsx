@@ -16,6 +16,14 @@ test.each([
   expectText(t('common.discard.title'));
 });
 
+test('the card sheet asks before it discards a card', async () => {
+  await openApp({ user: customer, path: '/bookings/booked' });
+  await pressControl(t('payments.card.add'));
+  await typeText('Card number', '4242424242424242');
+  await pressControl(t('common.close'));
+  expectText(t('common.discard.title'));
+});
+
 test('a half-written review is kept while a tablet shows another booking', async () => {
   const completedRowName = t('common.jobStatus.completed');
   jest.replaceProperty(collections, 'shops/shop/reviews', []);

@@ -29,16 +29,24 @@ interface SplitViewProps extends PropsWithChildren {
   detail: ReactNode;
   /** Shown while there is no `detail`. */
   placeholder: string;
+  /** Hides `placeholder`, which asks the user to choose a row. */
+  isListEmpty?: boolean;
 }
 
-function DetailPane({ detail, placeholder }: SplitViewProps & { isHidden: boolean }): ReactNode {
+function DetailPane({
+  detail,
+  placeholder,
+  isListEmpty,
+}: SplitViewProps & { isHidden: boolean }): ReactNode {
   if (detail) return <DetailPaneContext value>{detail}</DetailPaneContext>;
   return (
     <View className="flex-1 items-center justify-center gap-4 p-8">
       <LogoMark size={56} />
-      <AppText tone="muted" className="text-center">
-        {placeholder}
-      </AppText>
+      {!isListEmpty && (
+        <AppText tone="muted" className="text-center">
+          {placeholder}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -47,7 +55,7 @@ function DetailPane({ detail, placeholder }: SplitViewProps & { isHidden: boolea
 const RetainedDetailPane = memo(DetailPane, (_previous, next) => next.isHidden);
 
 /** Shows its children, a list, alone on a phone and beside `detail` on a tablet. */
-export function SplitView({ detail, placeholder, children }: SplitViewProps): ReactNode {
+export function SplitView({ detail, children, ...paneProps }: SplitViewProps): ReactNode {
   const isWide = useIsWide();
   return (
     <View className="flex-1 flex-row bg-page">
@@ -56,11 +64,7 @@ export function SplitView({ detail, placeholder, children }: SplitViewProps): Re
         <Activity mode={isWide ? 'visible' : 'hidden'}>
           <View className="w-px bg-border" />
           <View className="flex-1">
-            <RetainedDetailPane
-              detail={isWide && detail}
-              placeholder={placeholder}
-              isHidden={!isWide}
-            />
+            <RetainedDetailPane detail={isWide && detail} isHidden={!isWide} {...paneProps} />
           </View>
         </Activity>
       </HiddenPaneContext>

@@ -46,7 +46,7 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        className={`w-full rounded-md border bg-card px-3.5 py-3 font-body text-[16px] text-text ${inputProps.multiline ? 'min-h-24' : 'min-h-[50px]'} ${error ? 'border-danger' : idleBorder}`}
+        className={`w-full rounded-md border bg-card px-3.5 py-3 font-body text-[16px] text-text ${inputProps.multiline ? 'max-h-60 min-h-24' : 'min-h-[50px]'} ${error ? 'border-danger' : idleBorder}`}
         {...getFieldErrorProps(error)}
         {...inputProps}
       />
