@@ -6,8 +6,6 @@ import { queryClient } from '@/src/api/query-client';
 import { useHasSession, watchSession } from '@/src/auth/session-store';
 import { ErrorBoundary } from '@/src/components/ErrorBoundary';
 import { SplashView } from '@/src/components/SplashView';
-import { useSignedInApp } from '@/src/hooks/useSignedInApp';
-import { useStartup } from '@/src/hooks/useStartup';
 import { DirectionView } from '@/src/i18n/DirectionView';
 import { listMissingSettings } from '@/src/services/app-config';
 import { getAppEntry } from '@/src/services/app-entry';
@@ -15,6 +13,8 @@ import { usePreferences } from '@/src/services/preferences';
 import { NotConfiguredScreen } from './entry/NotConfiguredScreen';
 import { SignInScreen } from './entry/SignInScreen';
 import { WelcomeScreen } from './entry/WelcomeScreen';
+import { useStartup } from './startup';
+import { useSignedInApp } from './useSignedInApp';
 
 function SessionGate({ children }: PropsWithChildren): ReactNode {
   useEffect(() => watchSession(), []);
@@ -36,7 +36,7 @@ function CurrentScreen(): ReactNode {
 }
 
 export function App(): ReactNode {
-  const isReady = useStartup();
+  const { isReady } = useStartup();
   return (
     <SafeAreaProvider>
       <StatusBar style="light" />

@@ -6,9 +6,11 @@ import { registerRootComponent } from 'expo';
 import { setAppEntry, type AppEntry } from '@/src/services/app-entry';
 import { startCrashReports } from '@/src/services/crash-reports';
 import { App } from './App';
+import { prepareFirstScreen } from './startup';
 
 export function registerApp(entry: AppEntry): void {
   setAppEntry(entry);
   startCrashReports(entry.config.sentryDsn);
+  void prepareFirstScreen();
   registerRootComponent(App);
 }

@@ -77,6 +77,16 @@ test('a session that ended while the app was closed leads to sign-in', async ({
   expect(await page.evaluate(() => localStorage.getItem('session.profile'))).toBeNull();
 });
 
+test('a sign-in whose profile cannot load has a way back', async ({ openApp, server }) => {
+  const user = await insertUser(server.context);
+  const page = await openApp(null);
+  await page.route('**/Listen/channel*', (route) => route.abort());
+  await signIn(page, server, { mode: 'Customer', address: user.email });
+  await expect(page.getByRole('textbox')).toBeHidden();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('button', { name: /^Customer/ })).toBeVisible();
+});
+
 test('an unreachable server is reported and the address is kept', async ({ openApp }) => {
   const page = await openApp(null);
   await page.route('**/api', (route) => route.abort());
