@@ -11,6 +11,9 @@ import { getAppEntry } from '../services/app-entry';
 import { watchReconnects } from '../services/network';
 import { getFirebase } from './firebase';
 
+let database: Firestore | null = null;
+let connectionRestart: Promise<void> = Promise.resolve();
+
 function createDatabase(): Firestore {
   // Firestore logs each lost connection as an error. Here that is a normal state, shown on screen.
   setLogLevel('silent');
@@ -20,12 +23,17 @@ function createDatabase(): Firestore {
     localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
   });
   // Restarting the connection skips Firestore's backoff, which can last many seconds.
-  watchReconnects(() => void disableNetwork(db).then(() => enableNetwork(db)));
+  watchReconnects(() => {
+    connectionRestart = disableNetwork(db).then(() => enableNetwork(db));
+  });
   return db;
 }
 
-let database: Firestore | null = null;
-
 export function getDatabase(): Firestore {
   return (database ??= createDatabase());
+}
+
+/** Firestore rejects a read from the server while its connection restarts. */
+export function waitForConnectionRestart(): Promise<void> {
+  return connectionRestart;
 }

@@ -21,7 +21,7 @@ import {
 } from 'firebase/firestore';
 import type { CollectionPath, QuerySpec } from '@/domain/common/collections';
 import { convertFirebaseError } from './errors';
-import { getDatabase } from './database';
+import { getDatabase, waitForConnectionRestart } from './database';
 import { sendRequest } from './send-request';
 
 export interface LiveObserver<T> {
@@ -88,11 +88,13 @@ export function watchQuery<T>(spec: QuerySpec<T>, observer: LiveObserver<T[]>): 
 }
 
 export async function fetchDocument<T>(path: CollectionPath<T>, id: string): Promise<T | null> {
+  await waitForConnectionRestart();
   const snapshot = await sendRequest(() => getDocFromServer(getReference(path, id)));
   return (snapshot.data() as T | undefined) ?? null;
 }
 
 export async function fetchQuery<T>(spec: QuerySpec<T>): Promise<T[]> {
+  await waitForConnectionRestart();
   const snapshot = await sendRequest(() => getDocsFromServer(buildQuery(spec)));
   return snapshot.docs.map((document) => document.data() as T);
 }

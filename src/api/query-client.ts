@@ -1,21 +1,25 @@
-import { QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 import type { CallName } from '@/domain/calls';
-import { watchReconnects } from '../services/network';
+import { useNetwork } from '../services/network';
 
-export const queryClient = new QueryClient({
-  // No result outlives its screen, so a stale price or slot is never shown.
-  defaultOptions: {
-    queries: { retry: false, networkMode: 'always', gcTime: 0, refetchOnWindowFocus: false },
-  },
+onlineManager.setEventListener((setOnline) => {
+  setOnline(useNetwork.getState().isOnline);
+  return useNetwork.subscribe(({ isOnline }) => setOnline(isOnline));
 });
 
-watchReconnects(
-  () =>
-    void queryClient.refetchQueries({
-      type: 'active',
-      predicate: (query) => query.state.status === 'error',
-    }),
-);
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      retry: false,
+      // Offline, a query fails with a message instead of waiting.
+      networkMode: 'always',
+      // No result outlives its screen, so a stale price or slot is never shown.
+      gcTime: 0,
+      refetchOnWindowFocus: false,
+      refetchOnReconnect: (query) => (query.state.status === 'error' ? 'always' : false),
+    },
+  },
+});
 
 /** Makes every mounted `useCallQuery` of this call fetch again. */
 export function refreshCall(name: CallName): Promise<void> {

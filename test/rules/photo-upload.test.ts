@@ -7,7 +7,7 @@ import { fetchPhoto, uploadPhoto } from '@/src/api/photos';
 import { DOCUMENTS, IDENTITIES } from './support/documents';
 
 // The app's own upload code runs here, against the real rules.
-vi.mock('@/src/api/database', () => ({ getDatabase: vi.fn() }));
+vi.mock('@/src/api/database', () => ({ getDatabase: vi.fn(), waitForConnectionRestart: vi.fn() }));
 vi.mock('@/src/services/network', () => ({ useNetwork: { getState: () => ({ isOnline: true }) } }));
 vi.mock('@/src/services/photos/photo-store', () => ({
   readLocalPhoto: async (photo, size) => `${photo.id} ${size}`,
