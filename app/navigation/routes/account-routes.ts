@@ -1,7 +1,13 @@
 import { AccountScreen } from '../../account/AccountScreen';
-import { VehicleScreen } from '../../customer/VehicleScreen';
+import { BlockedScreen } from '../../account/BlockedScreen';
+import { ChatScreen } from '../../account/ChatScreen';
+import { NoticesScreen } from '../../account/NoticesScreen';
+import { ReceiptScreen } from '../../account/ReceiptScreen';
 
 export const accountRoutes = {
   Account: { screen: AccountScreen, linking: 'account' },
-  Vehicle: { screen: VehicleScreen, linking: 'garage/car/:vehicleId?' },
+  Blocked: { screen: BlockedScreen, linking: 'account/blocked' },
+  Chat: { screen: ChatScreen, linking: 'chat/:threadId' },
+  Notices: { screen: NoticesScreen, linking: 'notifications' },
+  Receipt: { screen: ReceiptScreen, linking: 'receipts/:jobId' },
 };

@@ -1,5 +1,0 @@
-import { AssistantScreen } from '../../customer/AssistantScreen';
-
-export const assistantRoutes = {
-  Assistant: { screen: AssistantScreen, linking: 'assistant' },
-};
