@@ -1,7 +1,7 @@
 import '@/src/services/polyfills';
 import '../global.css';
 import '@/src/i18n/i18n';
-import '@/src/services/location/position-task';
+import '@/src/tracking/position-task';
 import { registerRootComponent } from 'expo';
 import { setAppEntry, type AppEntry } from '@/src/services/app-entry';
 import { startCrashReports } from '@/src/services/crash-reports';

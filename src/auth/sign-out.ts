@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { signOutOfFirebase } from '../api/auth';
 import { queryClient } from '../api/query-client';
-import { endShift } from '../services/location/shift';
+import { endShift } from '../tracking/shift';
 import { savePreferences } from '../services/preferences';
 import { saveProfile, useSessionStore } from './session-store';
 

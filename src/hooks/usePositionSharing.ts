@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { queryFitterActiveJobs } from '@/domain/jobs/queries';
 import { useProfile } from '../auth/useSession';
-import { resumeShift, setEnRouteJobIds, useShift } from '../services/location/shift';
+import { resumeShift, setEnRouteJobIds, useShift } from '../tracking/shift';
 import { useLiveQuery } from './useLive';
 
 /** Keeps position sharing in sync with the account, its shop and its jobs, on every screen. */

@@ -20,7 +20,7 @@ import { getInviteLink } from '@/domain/members/invite';
 import { TARGET_BY_NOTICE_KIND } from '@/domain/notices/notice';
 import { getNoticeLink } from '@/domain/notices/notice-link';
 import { OutlineMap } from '@/src/components/maps/OutlineMap';
-import { POSITION_TASK_NAME } from '@/src/services/location/position-task';
+import { POSITION_TASK_NAME } from '@/src/tracking/position-task';
 import {
   APP_URL,
   expectText,

@@ -1,9 +1,9 @@
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { isRunningInExpoGo } from 'expo';
 import NativeLocation from 'expo-location/build/ExpoLocation';
-import { getCurrentPosition, locateAddress } from '@/src/services/location/locate';
-import { POSITION_TASK_NAME } from '@/src/services/location/position-task';
-import { startTracking, stopTracking } from '@/src/services/location/tracker';
+import { getCurrentPosition, locateAddress } from '@/src/services/locate';
+import { POSITION_TASK_NAME } from '@/src/tracking/position-task';
+import { startTracking, stopTracking } from '@/src/tracking/tracker';
 
 jest.mock('expo-task-manager', () => ({
   defineTask: () => {},

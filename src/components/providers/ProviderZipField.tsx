@@ -5,7 +5,7 @@ import { DomainError } from '@/domain/common/domain-error';
 import { zipSchema } from '@/domain/geo/zip';
 import { callServer } from '@/src/api/call-server';
 import { useAction } from '@/src/hooks/useAction';
-import { getCurrentPosition } from '@/src/services/location/locate';
+import { getCurrentPosition } from '@/src/services/locate';
 import { ErrorAlert } from '../ui/Alert';
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/src/hooks/useAction';
-import { requestBackgroundTracking } from '@/src/services/location/shift';
+import { requestBackgroundTracking } from '@/src/tracking/shift';
 import { OpenSettingsButton } from '../OpenSettingsButton';
 import { Alert, ErrorAlert } from '../ui/Alert';
 import { Button } from '../ui/Button';

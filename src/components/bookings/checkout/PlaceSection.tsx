@@ -7,7 +7,7 @@ import { hasErrorCode } from '@/domain/common/domain-error';
 import type { InstallPlace } from '@/domain/shops/shop';
 import { useProfile } from '@/src/auth/useSession';
 import { useAction } from '@/src/hooks/useAction';
-import { getCurrentPosition } from '@/src/services/location/locate';
+import { getCurrentPosition } from '@/src/services/locate';
 import { OpenSettingsButton } from '../../OpenSettingsButton';
 import { ErrorAlert } from '../../ui/Alert';
 import { FieldRow } from '../../ui/FieldRow';

@@ -7,7 +7,7 @@ import { refreshCall } from '@/src/api/query-client';
 import type { Action } from '@/src/hooks/useAction';
 import { useFormAction } from '@/src/hooks/useZodForm';
 import { createId } from '@/src/services/create-id';
-import { locateAddress } from '@/src/services/location/locate';
+import { locateAddress } from '@/src/services/locate';
 import type { CheckoutForm } from './useCheckoutForm';
 
 type BookingInput = CallInput<'createBooking'>;

@@ -2,8 +2,8 @@ import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import { isTaskRegisteredAsync } from 'expo-task-manager';
 import { MIN_PUBLISH_INTERVAL_MS } from '@/domain/positions/position';
-import { colors } from '@/src/constants/theme';
-import { i18n } from '@/src/i18n/i18n';
+import { colors } from '../constants/theme';
+import { i18n } from '../i18n/i18n';
 import { convertToFix, POSITION_TASK_NAME } from './position-task';
 import type { TrackingObserver } from './tracking-observer';
 

@@ -31,12 +31,12 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
     removeItem: async (key) => void phone.storage.delete(key),
   },
 }));
-vi.mock('@/src/api/positions', () => ({
+vi.mock('../api/positions', () => ({
   publishPosition: (shift, fix) => phone.publishPosition(shift, fix),
   withdrawPosition: (shopId, fitterId) => phone.withdrawPosition(shopId, fitterId),
 }));
-vi.mock('@/src/i18n/i18n', () => ({ i18n: { t: (key) => key } }));
-vi.mock('../crash-reports', () => ({ reportError: vi.fn() }));
+vi.mock('../i18n/i18n', () => ({ i18n: { t: (key) => key } }));
+vi.mock('../services/crash-reports', () => ({ reportError: vi.fn() }));
 
 let app;
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Shift } from '@/domain/positions/shift';
-import { withdrawPosition } from '@/src/api/positions';
+import { withdrawPosition } from '../api/positions';
 
 function getStorageKey(fitterId: string): string {
   return `positionWithdrawal.${fitterId}`;

@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 import { DomainError } from '@/domain/common/domain-error';
 import { SECOND_MS } from '@/domain/common/time';
 import type { GeoPoint } from '@/domain/geo/distance';
-import { resolveWithin } from '../resolve-within';
+import { resolveWithin } from './resolve-within';
 
 const GEOCODER_TIMEOUT_MS = 3 * SECOND_MS;
 const POSITION_TIMEOUT_MS = 20 * SECOND_MS;
