@@ -21,3 +21,6 @@ export interface QuerySpec<T> {
   startAfter?: unknown[];
   limit: number;
 }
+
+/** The most values that Firestore allows in an `in` filter. */
+export const MAX_IN_FILTER_VALUES = 30;

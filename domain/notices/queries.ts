@@ -17,12 +17,12 @@ export function queryUnreadNotices(uid: string): QuerySpec<Notice> {
   return { ...queryNotices(uid), where: [['isRead', '==', false]], limit: MAX_UNREAD_NOTICES };
 }
 
-/** Finds every user's notice about one thread. */
-export function queryThreadNotices(threadId: string): QuerySpec<Notice> {
+/** Finds every user's notice about `threadIds`. */
+export function queryThreadNotices(threadIds: string[]): QuerySpec<Notice> {
   return {
     path: 'notices',
     isCollectionGroup: true,
-    where: [['targetId', '==', threadId]],
+    where: [['targetId', 'in', threadIds]],
     limit: MAX_THREAD_NOTICES,
   };
 }

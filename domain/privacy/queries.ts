@@ -1,7 +1,9 @@
 import { getMessagesPath, THREADS_PATH, type ChatMessage, type Thread } from '../chat/thread';
 import type { QuerySpec } from '../common/collections';
-import { getConflictNotesPath, type ConflictNote } from '../jobs/conflict-note';
+import type { ExtraQuote } from '../extra-work/extra-quote';
+import type { ConflictNote } from '../jobs/conflict-note';
 import { JOBS_PATH, type Job } from '../jobs/job';
+import { EDITS_COLLECTION_ID, type EditBatch } from '../jobs/job-edit';
 import { REPORTS_PATH, type Report } from '../moderation/report';
 import { getNoticesPath, type Notice } from '../notices/notice';
 import { getQuotesPath, type Quote } from '../requests/quote';
@@ -37,6 +39,29 @@ export function queryAllNotices(uid: string): QuerySpec<Notice> {
   return { path: getNoticesPath(uid), limit: PAGE_SIZE };
 }
 
-export function queryJobConflictNotes(shopId: string, jobId: string): QuerySpec<ConflictNote> {
-  return { path: getConflictNotesPath(shopId), where: [['jobId', '==', jobId]], limit: PAGE_SIZE };
+export function queryJobEditBatches(jobIds: string[]): QuerySpec<EditBatch> {
+  return {
+    path: EDITS_COLLECTION_ID,
+    isCollectionGroup: true,
+    where: [['jobId', 'in', jobIds]],
+    limit: PAGE_SIZE,
+  };
+}
+
+export function queryJobConflictNotes(jobIds: string[]): QuerySpec<ConflictNote> {
+  return {
+    path: 'conflictNotes',
+    isCollectionGroup: true,
+    where: [['jobId', 'in', jobIds]],
+    limit: PAGE_SIZE,
+  };
+}
+
+export function queryJobExtraQuotes(jobIds: string[]): QuerySpec<ExtraQuote> {
+  return {
+    path: 'extraQuotes',
+    isCollectionGroup: true,
+    where: [['jobId', 'in', jobIds]],
+    limit: PAGE_SIZE,
+  };
 }

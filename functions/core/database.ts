@@ -79,6 +79,16 @@ export async function* generatePages<T>(db: Firestore, spec: QuerySpec<T>): Asyn
   }
 }
 
+/** Deletes every result of `spec`, `spec.limit` at a time, without reading their fields. */
+export async function deleteQueryResults<T>(db: Firestore, spec: QuerySpec<T>): Promise<void> {
+  const { docs } = await buildQuery(db, { ...spec, select: [] }).get();
+  if (docs.length === 0) return;
+  const batch = db.batch();
+  for (const { ref } of docs) batch.delete(ref);
+  await batch.commit();
+  if (docs.length === spec.limit) await deleteQueryResults(db, spec);
+}
+
 export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
   return (error as { code?: unknown } | null)?.code === status;
 }

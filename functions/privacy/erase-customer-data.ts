@@ -1,4 +1,5 @@
-import { getMessagesPath, THREADS_PATH, type Thread } from '@/domain/chat/thread';
+import { THREADS_PATH, type Thread } from '@/domain/chat/thread';
+import { MAX_IN_FILTER_VALUES } from '@/domain/common/collections';
 import type { Job } from '@/domain/jobs/job';
 import { getBlocksPath } from '@/domain/moderation/block';
 import { queryBlocksInvolvingUser } from '@/domain/moderation/queries';
@@ -8,16 +9,22 @@ import {
   ANONYMOUS_REVIEW_FIELDS,
   closeThread,
 } from '@/domain/privacy/anonymize';
-import { queryAllRequests, queryAllThreads } from '@/domain/privacy/queries';
+import { queryAllMessages, queryAllRequests, queryAllThreads } from '@/domain/privacy/queries';
 import type { Request } from '@/domain/requests/request';
 import { getReviewsPath } from '@/domain/reviews/review';
 import type { UserContext } from '../core/context';
-import { buildQuery, getReference, runQuery } from '../core/database';
+import { deleteQueryResults, getReference, runQuery } from '../core/database';
 import { cancelRequest } from '../requests/cancel-request';
 import { findLeads, getLeadReference, getRequestReference } from '../requests/references';
-import { anonymizeJob } from './anonymize-job';
+import { anonymizeJobs } from './anonymize-jobs';
 import { deleteSubcollections } from './delete-subcollections';
 import { listAllRecords, listJobReviews } from './list-records';
+
+function splitForInFilter<T>(items: T[]): T[][] {
+  return Array.from({ length: Math.ceil(items.length / MAX_IN_FILTER_VALUES) }, (_, index) =>
+    items.slice(index * MAX_IN_FILTER_VALUES, (index + 1) * MAX_IN_FILTER_VALUES),
+  );
+}
 
 async function eraseRequest(
   context: UserContext,
@@ -36,11 +43,14 @@ async function eraseRequest(
 }
 
 /** Both sides' messages go, as either can hold the customer's number or address. */
-async function eraseThread({ db }: UserContext, thread: Thread): Promise<void> {
-  await getReference(db, THREADS_PATH, thread.id).set(closeThread(thread));
-  await db.recursiveDelete(db.collection(getMessagesPath(thread.id)));
-  const notices = await buildQuery(db, queryThreadNotices(thread.id)).get();
-  await Promise.all(notices.docs.map(({ ref }) => ref.delete()));
+async function eraseThreads({ db }: UserContext, threads: Thread[]): Promise<void> {
+  const batch = db.batch();
+  for (const thread of threads)
+    batch.set(getReference(db, THREADS_PATH, thread.id), closeThread(thread));
+  await batch.commit();
+  const threadIds = threads.map(({ id }) => id);
+  await Promise.all(threadIds.map((id) => deleteQueryResults(db, queryAllMessages(id))));
+  await deleteQueryResults(db, queryThreadNotices(threadIds));
 }
 
 async function anonymizeReviews({ db }: UserContext, jobs: Job[]): Promise<void> {
@@ -65,8 +75,9 @@ export async function eraseCustomerData(context: UserContext, jobs: Job[]): Prom
   const requests = await listAllRecords(db, queryAllRequests(uid));
   await Promise.all(requests.map((request) => eraseRequest(context, request)));
   const threads = await listAllRecords(db, queryAllThreads(uid));
-  await Promise.all(threads.map((thread) => eraseThread(context, thread)));
-  await Promise.all(jobs.map((job) => anonymizeJob(context, job)));
+  for (const group of splitForInFilter(threads)) await eraseThreads(context, group);
+  const jobIds = jobs.map(({ id }) => id);
+  for (const group of splitForInFilter(jobIds)) await anonymizeJobs(context, group);
   await anonymizeReviews(context, jobs);
   await eraseBlocks(context);
 }

@@ -1,3 +1,4 @@
+import { MAX_IN_FILTER_VALUES } from '@/domain/common/collections';
 import { createLead, maskRequestContent, type MaskedContent } from '@/domain/requests/lead-content';
 import type { Request } from '@/domain/requests/request';
 import { findCheapestQuote, getQuoteState } from '@/domain/requests/request-state';
@@ -9,8 +10,8 @@ import { runTransactionWithNotices } from '../notices/pending-notices';
 import { createLeadEvent, createQuoteEvent } from './notice-events';
 import { getLeadReference, getQuoteReference, getRequestReference } from './references';
 
-/** The most values that Firestore allows in the `in` filter that finds these shops' rules. */
-const SHOPS_PER_BATCH = 30;
+/** One `in` filter finds the rules of a whole batch. */
+const SHOPS_PER_BATCH = MAX_IN_FILTER_VALUES;
 
 async function readNextShops(
   { db }: ServerContext,

@@ -1,8 +1,10 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { insertFitter, insertJob, insertShop } from '@/dev/sample-data/insert-records';
+import { MAX_IN_FILTER_VALUES } from '@/domain/common/collections';
 import { DAY_MS } from '@/domain/common/time';
 import { getConflictNotesPath } from '@/domain/jobs/conflict-note';
 import { UNPAID_BLOCK_DAYS } from '@/domain/privacy/deletion-blocker';
+import { getJobThreadSubject } from '@/functions/chat/job-thread';
 import { settleJobPayment } from '@/functions/payments/settle-job-payment';
 import { bookRequest, insertJobChat, insertRequestChat, sendMessage } from '../support/chat';
 import { foldChanges, insertEditBatch } from '../support/edit-batches';
@@ -30,6 +32,22 @@ async function insertCustomerHistory() {
     text: 'Signed, Dana Reyes',
   });
   return { ...chat, job };
+}
+
+async function insertLongChat() {
+  const { customer, threadId } = await insertJobChat(server);
+  await server.call(customer, 'openThread', { threadId });
+  const { db } = server.context;
+  const sequences = Array.from({ length: 501 }, (_, index) => index + 1);
+  const batch = db.batch();
+  for (const sequence of sequences) {
+    batch.set(db.doc(`threads/${threadId}/messages/m${sequence}`), {
+      id: `m${sequence}`,
+      sequence,
+    });
+  }
+  await batch.commit();
+  return { customer, threadId, sequences };
 }
 
 /** Returns the path of each document, other than a sent message, whose data matches `pattern`. */
@@ -74,18 +92,7 @@ describe('export', () => {
   });
 
   test('holds every message of a chat longer than one page, in order', async () => {
-    const { customer, threadId } = await insertJobChat(server);
-    await server.call(customer, 'openThread', { threadId });
-    const { db } = server.context;
-    const sequences = Array.from({ length: 501 }, (_, index) => index + 1);
-    const batch = db.batch();
-    for (const sequence of sequences) {
-      batch.set(db.doc(`threads/${threadId}/messages/m${sequence}`), {
-        id: `m${sequence}`,
-        sequence,
-      });
-    }
-    await batch.commit();
+    const { customer, sequences } = await insertLongChat();
     const { chats } = JSON.parse((await server.call(customer, 'exportAccount')).json);
     expect(chats[0].messages.map(({ sequence }) => sequence)).toEqual(sequences);
   });
@@ -126,6 +133,35 @@ describe("a customer's deletion", () => {
     expect((await server.readDocument(`jobs/${job.id}`)).notes).toMatchObject([
       { text: 'Invoice to •••' },
     ]);
+  });
+
+  test('reaches every job and chat of a history longer than one batch', async () => {
+    const { shop, customer } = await insertJobChat(server, { status: 'cancelled' });
+    const { db } = server.context;
+    await Promise.all(
+      Array.from({ length: MAX_IN_FILTER_VALUES + 1 }, async () => {
+        const job = await insertJob(server.context, { shop, customer }, { status: 'cancelled' });
+        await db
+          .batch()
+          .set(db.doc(`threads/${job.id}`), getJobThreadSubject(job))
+          .set(db.doc(`threads/${job.id}/messages/message`), { sequence: 1, body: 'Reyes' })
+          .set(db.doc(`jobs/${job.id}/extraQuotes/quote`), {
+            id: 'quote',
+            jobId: job.id,
+            description: 'Reyes',
+          })
+          .commit();
+      }),
+    );
+    await server.call(customer, 'deleteAccount');
+    expect(await findMatchingPaths(/Reyes/)).toEqual([]);
+  });
+
+  test('erases every message of a chat longer than one page', async () => {
+    const { customer, threadId } = await insertLongChat();
+    await server.context.db.doc(`jobs/${threadId}`).update({ status: 'cancelled' });
+    await server.call(customer, 'deleteAccount');
+    expect(await server.readCollection(`threads/${threadId}/messages`)).toEqual([]);
   });
 
   test('leaves the shop its job, its receipt and its rating', async () => {
