@@ -8,7 +8,7 @@ import { findTireSizes } from '@/domain/tires/tire-size';
 import type { MemberContext } from '../core/context';
 import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
-import { requireZipArea } from '../shops/shop-location';
+import { requireZipArea } from '../geo/zip-table';
 import { applyRule } from './rule-quotes';
 
 /** Reads the sample as the assistant would read a customer's first message. */

@@ -5,7 +5,7 @@ import { DomainError } from '@/domain/common/domain-error';
 import { getStraightLineKm, type GeoPoint } from '@/domain/geo/distance';
 import type { Job } from '@/domain/jobs/job';
 import type { InstallPlace, Shop } from '@/domain/shops/shop';
-import { requireZipArea } from '../shops/shop-location';
+import { requireZipArea } from '../geo/zip-table';
 
 // Wider than a rural ZIP. A point farther from the centre is a geocoder's wrong guess.
 const MAX_POINT_OFFSET_KM = 50;

@@ -7,12 +7,13 @@ import {
 } from '@/domain/chat/thread';
 import { DomainError } from '@/domain/common/domain-error';
 import { JOBS_PATH } from '@/domain/jobs/job';
-import { getMembersPath, type Member } from '@/domain/members/member';
+import type { Member } from '@/domain/members/member';
 import { getLeadsPath } from '@/domain/requests/lead';
 import { REQUESTS_PATH } from '@/domain/requests/request';
 import { SHOPS_PATH } from '@/domain/shops/shop';
 import type { UserContext } from '../core/context';
 import { findDocument, getReference, requireDocument } from '../core/database';
+import { findMember } from '../members/find-member';
 import { getJobThreadSubject } from './job-thread';
 
 interface ThreadAccess {
@@ -52,7 +53,7 @@ export async function requireThreadAccess(
   const { db, uid } = context;
   const storedThread = await findDocument(getReference(db, THREADS_PATH, threadId), transaction);
   const thread = storedThread ?? (await readThreadSubject(context, threadId));
-  const member = await findDocument(getReference(db, getMembersPath(thread.shopId), uid));
+  const member = await findMember(db, thread.shopId, uid);
   const isParticipant = thread.customerId === uid || member !== null;
   // A job that came from a request has that request's thread, and none under its own ID.
   if (!isParticipant || thread.id !== threadId) throw new DomainError('common.errors.notFound');

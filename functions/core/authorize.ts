@@ -1,8 +1,7 @@
 import type { CallAccess } from '@/domain/common/call-definition';
 import { DomainError } from '@/domain/common/domain-error';
-import { getMembersPath } from '@/domain/members/member';
+import { findMember } from '../members/find-member';
 import type { MemberContext, PublicContext, ServerContext, UserContext } from './context';
-import { findDocument, getReference } from './database';
 
 export interface Caller {
   ipAddress: string;
@@ -22,7 +21,7 @@ export async function authorizeCaller(
 
   if (typeof shopId !== 'string') throw new DomainError('common.errors.forbidden');
   // A token outlives a removal or demotion by up to an hour, so the membership is read too.
-  const member = await findDocument(getReference(context.db, getMembersPath(shopId), uid));
+  const member = await findMember(context.db, shopId, uid);
   const isAdmin = role === 'admin' && member?.role === 'admin';
   if (!member || (access === 'admin' && !isAdmin)) throw new DomainError('common.errors.forbidden');
   return { ...context, ipAddress, uid, shopId, member };

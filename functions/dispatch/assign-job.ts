@@ -3,11 +3,11 @@ import { queryLinkedJobs } from '@/domain/bookings/queries';
 import { DomainError } from '@/domain/common/domain-error';
 import { getVisitId, JOBS_PATH, type Job } from '@/domain/jobs/job';
 import { isJobActive } from '@/domain/jobs/job-work';
-import { getMembersPath } from '@/domain/members/member';
 import type { MemberContext } from '../core/context';
-import { findDocument, getReference, requireDocument, runQuery } from '../core/database';
+import { getReference, requireDocument, runQuery } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { requireShopJob } from '../jobs/job-access';
+import { findMember } from '../members/find-member';
 import { runTransactionWithNotices } from '../notices/pending-notices';
 import { deleteJobPosition } from './job-position';
 
@@ -17,10 +17,7 @@ async function readFitterName(
   fitterId: string | null,
 ): Promise<string> {
   if (fitterId === null) return '';
-  const member = await findDocument(
-    getReference(db, getMembersPath(shopId), fitterId),
-    transaction,
-  );
+  const member = await findMember(db, shopId, fitterId, transaction);
   if (!member) throw new DomainError('dispatch.errors.notMember');
   return member.name;
 }

@@ -1,3 +1,4 @@
+import { DomainError } from '@/domain/common/domain-error';
 import { getStraightLineKm, type GeoPoint, type ZipArea } from '@/domain/geo/distance';
 
 import table from './zip-table.generated.json';
@@ -36,6 +37,12 @@ function isWithinBounds({ lat, lon }: GeoPoint, { north, south, east, west }: Ge
 /** Looks up a five-digit ZIP, as returned by `parseZip`. */
 export function findZipArea(zip: string): ZipArea | null {
   return getAreasByZip().get(zip) ?? null;
+}
+
+export function requireZipArea(zip: string): ZipArea {
+  const area = findZipArea(zip);
+  if (!area) throw new DomainError('office.errors.zipUnknown', { zip });
+  return area;
 }
 
 /** Lists the areas whose centre is within `radiusKm` in a straight line, nearest first. */

@@ -7,14 +7,13 @@ import type { EditAuthor } from '@/domain/jobs/job-change';
 import { getEditsPath, type EditBatch } from '@/domain/jobs/job-edit';
 import { queryUnfoldedBatches } from '@/domain/jobs/queries';
 import { needsTravel } from '@/domain/jobs/transitions';
-import { getMembersPath } from '@/domain/members/member';
-import { getRemovalsPath } from '@/domain/members/removal';
 import type { NoticeEvent } from '@/domain/notices/notice-event';
 import { prepareExtraWorkDeadline } from '../bookings/abandoned-extra-work';
 import { prepareJobClosure } from '../bookings/job-closure';
 import type { ServerContext } from '../core/context';
-import { findDocument, getReference, hasGrpcStatus, runQuery } from '../core/database';
+import { getReference, hasGrpcStatus, runQuery } from '../core/database';
 import { deleteJobPosition } from '../dispatch/job-position';
+import { findMember, findRemoval } from '../members/find-member';
 import { runTransactionWithNotices } from '../notices/pending-notices';
 
 const FOLDED_BATCH_RETENTION_MS = 7 * DAY_MS;
@@ -26,9 +25,9 @@ export interface FoldCommit {
 }
 
 async function findAuthor({ db }: ServerContext, shopId: string, id: string): Promise<EditAuthor> {
-  const member = await findDocument(getReference(db, getMembersPath(shopId), id));
+  const member = await findMember(db, shopId, id);
   if (member) return member;
-  const removal = await findDocument(getReference(db, getRemovalsPath(shopId), id));
+  const removal = await findRemoval(db, shopId, id);
   return { id, name: removal?.name ?? '', role: 'removed' };
 }
 

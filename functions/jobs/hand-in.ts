@@ -6,13 +6,13 @@ import { getConflictNoteId, getConflictNotesPath } from '@/domain/jobs/conflict-
 import { correctDeviceTime } from '@/domain/jobs/edit-time';
 import { JOBS_PATH, type Job } from '@/domain/jobs/job';
 import { getEditsPath } from '@/domain/jobs/job-edit';
-import { getMembersPath } from '@/domain/members/member';
-import { getRemovalsPath, type Removal } from '@/domain/members/removal';
+import type { Removal } from '@/domain/members/removal';
 import { getPhotosPath, getThumbnailsPath } from '@/domain/photos/photo';
 import type { UserContext } from '../core/context';
-import { findDocument, getReference, requireDocument } from '../core/database';
+import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { consumeRateLimit, type RateLimit } from '../core/rate-limit';
+import { findMember, findRemoval } from '../members/find-member';
 import { foldJobEdits } from './fold-job-edits';
 
 const HAND_IN_PERIOD_MS = DAY_MS;
@@ -26,8 +26,8 @@ async function authorizeHandIn(
   const { db, uid } = context;
   const job = await requireDocument(getReference(db, JOBS_PATH, jobId));
   const [member, removal] = await Promise.all([
-    findDocument(getReference(db, getMembersPath(job.shopId), uid)),
-    findDocument(getReference(db, getRemovalsPath(job.shopId), uid)),
+    findMember(db, job.shopId, uid),
+    findRemoval(db, job.shopId, uid),
   ]);
   if (member) return null;
   if (!removal || context.getNow() > removal.removedAt + HAND_IN_PERIOD_MS) {

@@ -1,9 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { DomainError } from '@/domain/common/domain-error';
 import { JOBS_PATH, type Job } from '@/domain/jobs/job';
-import { getMembersPath } from '@/domain/members/member';
 import type { MemberContext, UserContext } from '../core/context';
-import { findDocument, getReference, requireDocument } from '../core/database';
+import { getReference, requireDocument } from '../core/database';
+import { findMember } from '../members/find-member';
 
 export async function requireCustomerJob({ db, uid }: UserContext, jobId: string): Promise<Job> {
   const job = await requireDocument(getReference(db, JOBS_PATH, jobId));
@@ -27,7 +27,7 @@ export async function requireCustomerOrShopJob(
 ): Promise<Job> {
   const job = await requireDocument(getReference(db, JOBS_PATH, jobId));
   if (job.customerId === uid) return job;
-  const member = await findDocument(getReference(db, getMembersPath(job.shopId), uid));
+  const member = await findMember(db, job.shopId, uid);
   if (!member) throw new DomainError('common.errors.notFound');
   return job;
 }

@@ -1,10 +1,10 @@
 import { DomainError } from '@/domain/common/domain-error';
-import { getMembersPath } from '@/domain/members/member';
 import { getBlocksPath } from '@/domain/moderation/block';
 import { getPartyKey, type Party } from '@/domain/moderation/party';
 import type { UserContext } from '../core/context';
-import { findDocument, getReference } from '../core/database';
+import { getReference } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { findMember } from '../members/find-member';
 import { readContent } from './read-content';
 
 /** Any member can block a customer for the shop, since any member can be the one harassed. */
@@ -27,7 +27,7 @@ export async function blockAuthor(
 
 async function canActFor({ db, uid }: UserContext, party: Party): Promise<boolean> {
   if (party.type === 'user') return party.id === uid;
-  return (await findDocument(getReference(db, getMembersPath(party.id), uid))) !== null;
+  return (await findMember(db, party.id, uid)) !== null;
 }
 
 export async function removeBlock(

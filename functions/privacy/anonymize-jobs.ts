@@ -9,8 +9,8 @@ import {
 } from '@/domain/privacy/queries';
 import type { ServerContext } from '../core/context';
 import { deleteQueryResults, findDocuments, getReference } from '../core/database';
+import { requireZipArea } from '../geo/zip-table';
 import { foldJobEdits } from '../jobs/fold-job-edits';
-import { requireZipArea } from '../shops/shop-location';
 import { listAllRecords } from './list-records';
 
 /** Folds first, so that none of the fitter's work is lost. */

@@ -1,7 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { PROFILES_PATH } from '@/domain/account/profile';
 import type { Job } from '@/domain/jobs/job';
-import { getMembersPath } from '@/domain/members/member';
 import { queryUserBlocks } from '@/domain/moderation/queries';
 import { LEDGERS_PATH } from '@/domain/payments/ledger';
 import { convertToPosition, getShopPositionsPath } from '@/domain/positions/position';
@@ -26,6 +25,7 @@ import {
 } from '../core/database';
 import type { HandlerOutput } from '../core/handlers';
 import { consumeRateLimit, type RateLimit } from '../core/rate-limit';
+import { findMember } from '../members/find-member';
 import { listAllRecords, listJobReviews } from './list-records';
 
 const EXPORTS_PER_USER: RateLimit = { name: 'exportsPerUser', maxPerHour: 5 };
@@ -95,7 +95,7 @@ export async function exportAccount(context: UserContext): Promise<HandlerOutput
     notices: await listAllRecords(db, queryAllNotices(uid)),
     blocks: await runQuery(db, queryUserBlocks(uid)),
     reports: await exportReports(db, uid),
-    membership: shopId && (await findDocument(getReference(db, getMembersPath(shopId), uid))),
+    membership: shopId && (await findMember(db, shopId, uid)),
     position: position && convertToPosition(position),
   };
   return { json: JSON.stringify(data, null, 2) };

@@ -10,7 +10,7 @@ import type { UserContext } from '../core/context';
 import { findDocument, getReference, requireDocument } from '../core/database';
 import type { HandlerOutput } from '../core/handlers';
 import { consumeRateLimit, type RateLimit } from '../core/rate-limit';
-import { requireZipArea } from '../shops/shop-location';
+import { requireZipArea } from '../geo/zip-table';
 import { applyPlate } from '../vehicles/look-up-plate';
 import { fanOutRequest } from './fan-out';
 import { checkOpenRequestLimit } from './open-request-limit';

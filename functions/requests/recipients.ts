@@ -6,7 +6,7 @@ import { SHOPS_PATH, type Shop } from '@/domain/shops/shop';
 import type { UserContext } from '../core/context';
 import { findDocument, getReference, runQuery } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
-import { requireZipArea } from '../shops/shop-location';
+import { requireZipArea } from '../geo/zip-table';
 import { listBlockedShopIds } from '../moderation/block-check';
 
 async function listCandidates(

@@ -1,8 +1,6 @@
 import { getMaskedFirstName, maskContacts } from '@/domain/chat/mask-contacts';
 import { DomainError } from '@/domain/common/domain-error';
 import type { Job } from '@/domain/jobs/job';
-import { getMembersPath } from '@/domain/members/member';
-import { getRemovalsPath } from '@/domain/members/removal';
 import {
   addRating,
   getRemovedReviewsPath,
@@ -15,6 +13,7 @@ import type { UserContext } from '../core/context';
 import { findDocument, getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
 import { requireCustomerJob } from '../jobs/job-access';
+import { findMember, findRemoval } from '../members/find-member';
 import { runTransactionWithNotices } from '../notices/pending-notices';
 
 async function requireReviewableJob(context: UserContext, jobId: string): Promise<Job> {
@@ -23,8 +22,8 @@ async function requireReviewableJob(context: UserContext, jobId: string): Promis
   if (!isJobReviewable(job)) throw new DomainError('reviews.errors.notReviewable');
   // The removal counts too, or a member could leave, review and rejoin.
   const [member, removal] = await Promise.all([
-    findDocument(getReference(db, getMembersPath(job.shopId), uid)),
-    findDocument(getReference(db, getRemovalsPath(job.shopId), uid)),
+    findMember(db, job.shopId, uid),
+    findRemoval(db, job.shopId, uid),
   ]);
   if (member || removal || job.fitterId === uid) throw new DomainError('reviews.errors.ownShop');
   return job;

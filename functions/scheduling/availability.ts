@@ -10,7 +10,7 @@ import {
 } from '@/domain/scheduling/slots';
 import type { InstallPlace, ShopListing } from '@/domain/shops/shop';
 import type { ServerContext } from '../core/context';
-import { requireZipArea } from '../shops/shop-location';
+import { requireZipArea } from '../geo/zip-table';
 import { readReservations, readWeeks } from './calendar';
 
 interface SlotNeed {

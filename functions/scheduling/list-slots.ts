@@ -1,7 +1,6 @@
 import { DomainError } from '@/domain/common/domain-error';
 import { DAY_MS } from '@/domain/common/time';
 import { JOBS_PATH } from '@/domain/jobs/job';
-import { getMembersPath } from '@/domain/members/member';
 import { listWeekIds } from '@/domain/scheduling/calendar';
 import {
   addDriveMargin,
@@ -11,8 +10,9 @@ import {
 } from '@/domain/scheduling/slots';
 import { SHOPS_PATH, type Shop } from '@/domain/shops/shop';
 import type { UserContext } from '../core/context';
-import { findDocument, getReference, requireDocument } from '../core/database';
+import { getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { findMember } from '../members/find-member';
 import { resolveVisit } from './availability';
 import { readReservations } from './calendar';
 
@@ -20,7 +20,7 @@ import { readReservations } from './calendar';
 async function getMoveSettings({ db, uid }: UserContext, shop: Shop, jobId: string): Promise<Shop> {
   const [job, member] = await Promise.all([
     requireDocument(getReference(db, JOBS_PATH, jobId)),
-    findDocument(getReference(db, getMembersPath(shop.id), uid)),
+    findMember(db, shop.id, uid),
   ]);
   const isAdmin = member?.role === 'admin';
   if (job.shopId !== shop.id || (!isAdmin && job.customerId !== uid)) {

@@ -7,8 +7,9 @@ import { syncClaims } from '../account/claims';
 import type { UserContext } from '../core/context';
 import { findDocument, getReference, requireDocument } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { requireZipArea } from '../geo/zip-table';
 import { addMember } from '../members/add-member';
-import { locateShop, requireZipArea } from './shop-location';
+import { locateShop } from './shop-location';
 
 export async function createShop(
   context: UserContext,

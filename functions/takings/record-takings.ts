@@ -2,7 +2,6 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import { getLocalDate } from '@/domain/common/local-date';
 import type { Instant } from '@/domain/common/time';
 import type { Job } from '@/domain/jobs/job';
-import { getMembersPath } from '@/domain/members/member';
 import { isOverdue } from '@/domain/payments/balance';
 import type { Ledger, LedgerEntry } from '@/domain/payments/ledger';
 import {
@@ -14,7 +13,8 @@ import {
   type TakingsLine,
 } from '@/domain/takings/takings';
 import { getVehicleTitle } from '@/domain/vehicles/vehicle';
-import { findDocument, getReference } from '../core/database';
+import { getReference } from '../core/database';
+import { findMember } from '../members/find-member';
 
 function createLine(job: Job, at: Instant): TakingsLine {
   return {
@@ -37,7 +37,7 @@ async function findCollector(
   if (!collectorId || collectorId === job.fitterId) {
     return { id: job.fitterId ?? UNASSIGNED_FITTER_ID, name: job.fitterName };
   }
-  const member = await findDocument(getReference(db, getMembersPath(job.shopId), collectorId));
+  const member = await findMember(db, job.shopId, collectorId);
   return member ?? { id: UNASSIGNED_FITTER_ID, name: '' };
 }
 

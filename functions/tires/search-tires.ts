@@ -13,9 +13,9 @@ import { getFittingDurationMin, listTireSets, type OfferedTire } from '@/domain/
 import type { ServerContext, UserContext } from '../core/context';
 import { findDocuments, getReference, requireDocument, runQuery } from '../core/database';
 import type { HandlerInput, HandlerOutput } from '../core/handlers';
+import { requireZipArea } from '../geo/zip-table';
 import { listBlockedShopIds } from '../moderation/block-check';
 import { findEarliestSlots, resolveVisit } from '../scheduling/availability';
-import { requireZipArea } from '../shops/shop-location';
 import { getPriceGroupReference } from './stock';
 
 type TireSearch = HandlerInput<'searchTires'>;
