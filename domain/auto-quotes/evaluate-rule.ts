@@ -1,8 +1,8 @@
 import Decimal from 'decimal.js';
 import { MAX_PRICE_CENTS } from '../common/limits';
 import type { RequestWork } from '../requests/request';
-import { countTires } from '../requests/requested-tires';
 import { ANY_SIZE_PATTERN, matchesSizePattern } from '../tires/size-pattern';
+import { countTires } from '../tires/tire-set';
 import { parseTireSize } from '../tires/tire-size';
 import type { RuleTerms } from './rule';
 

@@ -19,7 +19,7 @@ import {
   tireNeedSchema,
   type OfferedTire,
 } from '../tires/tire-set';
-import type { VehicleDetails } from '../vehicles/vehicle';
+import { createVehicleFromTires, type VehicleDetails } from '../vehicles/vehicle';
 import type { JobBooking, PriceLine } from './job-booking';
 import { addCallout, createWorkLine } from './price-lines';
 
@@ -100,18 +100,9 @@ export function createTireWork(shop: Shop, tires: OfferedTire[]): BookableWork {
       quantity,
     })),
   };
-  const [tireSize = '', rearTireSize = null] = tires.map((tire) => tire.tireSize);
   return {
     ...createListedWork(shop, terms, createTireLines(tires)),
-    vehicle: {
-      plate: '',
-      plateRegion: '',
-      make: '',
-      model: '',
-      year: null,
-      tireSize,
-      rearTireSize,
-    },
+    vehicle: createVehicleFromTires(tires),
   };
 }
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import type { CallDefinitions } from '../common/call-definition';
-import { MAX_MESSAGE_LENGTH } from '../common/limits';
 import {
   emptySchema,
   geoPointSchema,
   idSchema,
   instantSchema,
   messageSchema,
+  optionalMessageSchema,
   streetSchema,
 } from '../common/schemas';
 import { zipSchema } from '../geo/zip';
@@ -16,8 +16,6 @@ import { plateLookupSchema } from '../vehicles/plate';
 import { bookingItemSchema } from './bookable-work';
 import type { BookingPreview } from './booking-preview';
 import { WHEEL_LOCK_ANSWERS } from './job-booking';
-
-export const optionalNoteSchema = z.string().trim().max(MAX_MESSAGE_LENGTH);
 
 const workChoiceSchema = z.object({ shopId: idSchema, item: bookingItemSchema });
 const moveSchema = z.object({ jobId: idSchema, slotStart: instantSchema });
@@ -39,7 +37,7 @@ export const bookingCalls = {
       vehicleId: idSchema.nullable(),
       plate: plateLookupSchema.nullable(),
       wheelLockKey: z.enum(WHEEL_LOCK_ANSWERS),
-      accessNotes: optionalNoteSchema,
+      accessNotes: optionalMessageSchema,
       /** Null to pay on the day. */
       card: cardSchema.nullable(),
       shownTotalCents: z.number().int().min(0),
@@ -50,7 +48,7 @@ export const bookingCalls = {
   moveShopBooking: { access: 'admin', input: moveSchema, output: emptySchema },
   cancelBooking: {
     access: 'user',
-    input: z.object({ jobId: idSchema, reason: optionalNoteSchema }),
+    input: z.object({ jobId: idSchema, reason: optionalMessageSchema }),
     output: emptySchema,
   },
   cancelShopBooking: {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Address, Profile } from '../account/profile';
-import { geoPointSchema, streetSchema } from '../common/schemas';
+import { geoPointSchema, optionalMessageSchema, streetSchema } from '../common/schemas';
 import type { Instant } from '../common/time';
 import { zipSchema } from '../geo/zip';
 import type { Card } from '../payments/card';
@@ -11,7 +11,6 @@ import { readChosenTires, type OfferParams } from '../tires/search-params';
 import type { Vehicle } from '../vehicles/vehicle';
 import type { BookableWork, BookingItem } from './bookable-work';
 import type { BookingPreview } from './booking-preview';
-import { optionalNoteSchema } from './calls';
 import { WHEEL_LOCK_ANSWERS } from './job-booking';
 
 /** A tire offer, a service page or a quoted request, as route parameters. */
@@ -32,7 +31,7 @@ const fieldsSchema = z.object({
   /** Null for the car that the work describes. */
   vehicleId: z.string().nullable(),
   wheelLockKey: z.enum(WHEEL_LOCK_ANSWERS),
-  accessNotes: optionalNoteSchema,
+  accessNotes: optionalMessageSchema,
   paymentMode: z.enum(PAYMENT_MODES),
   card: z.custom<Card>().nullable(),
 });

@@ -2,7 +2,7 @@ import type { QuerySpec } from '../common/collections';
 import { MAX_PAY_ON_DAY_BOOKINGS } from '../common/limits';
 import type { Instant } from '../common/time';
 import { JOBS_PATH, type Job } from '../jobs/job';
-import { ACTIVE_JOB_STATUSES } from '../jobs/job-work';
+import { ACTIVE_JOB_STATUSES, CLOSED_JOB_STATUSES } from '../jobs/job-work';
 import { REQUESTS_PATH, type Request } from '../requests/request';
 
 const HISTORY_PAGE_SIZE = 20;
@@ -26,7 +26,7 @@ export function queryPastBookings(customerId: string): QuerySpec<Job> {
     path: JOBS_PATH,
     where: [
       ['customerId', '==', customerId],
-      ['status', 'in', ['completed', 'cancelled']],
+      ['status', 'in', CLOSED_JOB_STATUSES],
     ],
     orderBy: [['createdAt', 'desc']],
     limit: HISTORY_PAGE_SIZE,

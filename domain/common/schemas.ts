@@ -16,7 +16,8 @@ export const geoPointSchema = z.object({
 
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 export const streetSchema = z.string().trim().min(1).max(MAX_STREET_LENGTH);
-export const messageSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
+export const optionalMessageSchema = z.string().trim().max(MAX_MESSAGE_LENGTH);
+export const messageSchema = optionalMessageSchema.min(1);
 
 /** The input or output of a call that has none. */
 export const emptySchema = z.object({});

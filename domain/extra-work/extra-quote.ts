@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { amountSchema } from '../common/amount';
 import type { CollectionPath } from '../common/collections';
-import { MAX_MESSAGE_LENGTH } from '../common/limits';
-import { nameSchema } from '../common/schemas';
+import { nameSchema, optionalMessageSchema } from '../common/schemas';
 import type { Instant } from '../common/time';
 import { isJobActive, type JobWork } from '../jobs/job-work';
 import { positiveCentsSchema } from '../payments/refund-form';
@@ -13,7 +12,7 @@ export const MAX_EXTRA_QUOTE_PHOTOS = 3;
 
 export const extraWorkTermsSchema = z.object({
   title: nameSchema,
-  description: z.string().trim().max(MAX_MESSAGE_LENGTH),
+  description: optionalMessageSchema,
   priceCents: positiveCentsSchema,
   durationMin: durationMinSchema,
   guaranteeMonths: guaranteeMonthsSchema,

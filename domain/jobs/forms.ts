@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { needsWheelLockKey } from '../bookings/wheel-locks';
+import { listVehicleTireSizes } from '../requests/requested-tires';
+import { countTires } from '../tires/tire-set';
 import { getAnswerSchema, MAX_DOT_NUMBERS, WHEELS } from './answers';
 import type { Job } from './job';
 import type { JobChange } from './job-edit';
@@ -12,7 +14,7 @@ export type FormAnswers = Record<string, string>;
 
 /** A tire job booked from a service page lists no tires, so it is asked for a full set. */
 function countNewTires(job: Job): number {
-  const bookedCount = job.tires.reduce((total, tire) => total + tire.quantity, 0);
+  const bookedCount = countTires(job.tires);
   if (bookedCount > 0) return Math.min(bookedCount, MAX_DOT_NUMBERS);
   return job.category === 'tire_replacement' ? WHEELS.length : 0;
 }
@@ -86,7 +88,7 @@ export function listAnswerChanges(initial: FormAnswers, submitted: FormAnswers):
 
 export function listExpectedSizes({ tires, vehicle }: Job): string[] {
   if (tires.length > 0) return [...new Set(tires.map((tire) => tire.tireSize))];
-  return vehicle.rearTireSize ? [vehicle.tireSize, vehicle.rearTireSize] : [vehicle.tireSize];
+  return listVehicleTireSizes(vehicle);
 }
 
 /** True once the sidewalls read leave a booked size with no axle that it could fit. */

@@ -11,6 +11,7 @@ export const JOB_STATUSES = [
 export type JobStatus = (typeof JOB_STATUSES)[number];
 
 export const ACTIVE_JOB_STATUSES: JobStatus[] = ['booked', 'en_route', 'in_progress', 'paused'];
+export const CLOSED_JOB_STATUSES: JobStatus[] = ['completed', 'cancelled'];
 
 export interface JobTask {
   id: string;

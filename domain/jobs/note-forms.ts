@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { allowBlank, messageSchema } from '../common/schemas';
+import { messageSchema, optionalMessageSchema } from '../common/schemas';
 
 export const noteFormSchema = z.object({ text: messageSchema });
-export const optionalNoteFormSchema = z.object({ text: allowBlank(messageSchema, '') });
+export const optionalNoteFormSchema = z.object({ text: optionalMessageSchema });

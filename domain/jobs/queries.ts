@@ -3,9 +3,7 @@ import type { Instant } from '../common/time';
 import { getConflictNotesPath, type ConflictNote } from './conflict-note';
 import { JOBS_PATH, type Job } from './job';
 import { EDITS_COLLECTION_ID, getEditsPath, type EditBatch } from './job-edit';
-import { ACTIVE_JOB_STATUSES, type JobStatus } from './job-work';
-
-const CLOSED_JOB_STATUSES: JobStatus[] = ['completed', 'cancelled'];
+import { ACTIVE_JOB_STATUSES, CLOSED_JOB_STATUSES } from './job-work';
 
 /** A shop's jobs whose slot starts at or after `from` and before `to`. */
 export function queryShopJobsInRange(shopId: string, from: Instant, to: Instant): QuerySpec<Job> {

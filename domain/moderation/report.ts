@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { threadIdSchema } from '../chat/thread';
 import type { CollectionPath } from '../common/collections';
-import { MAX_MESSAGE_LENGTH } from '../common/limits';
-import { idSchema } from '../common/schemas';
+import { idSchema, optionalMessageSchema } from '../common/schemas';
 import type { Instant } from '../common/time';
 import type { Party } from './party';
 
@@ -10,7 +9,7 @@ export const REPORT_REASONS = ['abuse', 'spam', 'fraud', 'other'] as const;
 
 export const reportFormSchema = z.object({
   reason: z.enum(REPORT_REASONS),
-  comment: z.string().trim().max(MAX_MESSAGE_LENGTH),
+  comment: optionalMessageSchema,
 });
 
 export const contentLocatorSchema = z.discriminatedUnion('type', [

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { assistantSummarySchema, MAX_FOLLOW_UPS, QUESTION_IDS } from '../assistant/summary';
 import { MAX_MESSAGE_LENGTH, MAX_TRANSCRIPT_LENGTH } from '../common/limits';
-import { idSchema } from '../common/schemas';
+import { idSchema, optionalMessageSchema } from '../common/schemas';
 import { zipSchema } from '../geo/zip';
 import { categorySchema } from '../providers/work-terms';
 import { INSTALL_PLACES } from '../shops/shop';
@@ -31,7 +31,7 @@ export const requestInputSchema = z
     ...assistantSummarySchema.shape,
     ...requestRoutingSchema.shape,
     requestId: idSchema,
-    summary: z.string().trim().max(MAX_MESSAGE_LENGTH),
+    summary: optionalMessageSchema,
     transcript: z.string().max(MAX_TRANSCRIPT_LENGTH),
     typedAnswers: z.array(typedAnswerSchema).max(MAX_FOLLOW_UPS).default([]),
     tires: requestedTiresSchema,

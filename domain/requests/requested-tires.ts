@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { tireNeedSchema } from '../tires/tire-set';
+import { countTires, tireNeedSchema } from '../tires/tire-set';
 import { parseTireSize } from '../tires/tire-size';
 import type { VehicleDescription } from '../vehicles/vehicle';
 import type { RequestedTire } from './request';
@@ -46,10 +46,6 @@ export function createRequestedTires(
 /** Lists the car's known sizes, front first. */
 export function listVehicleTireSizes({ tireSize, rearTireSize }: VehicleDescription): string[] {
   return [tireSize, rearTireSize ?? ''].filter((size) => size !== '');
-}
-
-export function countTires(tires: RequestedTire[]): number {
-  return tires.reduce((count, tire) => count + tire.quantity, 0);
 }
 
 /** Returns the tires after a change of car. A size that the customer chose themselves is kept. */

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { CollectionPath } from '../common/collections';
-import { MAX_MESSAGE_LENGTH } from '../common/limits';
-import { messageSchema } from '../common/schemas';
+import { messageSchema, optionalMessageSchema } from '../common/schemas';
 import type { Instant } from '../common/time';
 import type { Job } from '../jobs/job';
 import type { RequestCategory } from '../requests/categories';
@@ -26,7 +25,7 @@ export interface Review {
 
 export const reviewFormSchema = z.object({
   rating: z.number().int().min(1).max(RATINGS.length),
-  text: z.string().trim().max(MAX_MESSAGE_LENGTH),
+  text: optionalMessageSchema,
 });
 
 export const replyFormSchema = z.object({ text: messageSchema });

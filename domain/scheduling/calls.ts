@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import type { CallDefinitions } from '../common/call-definition';
 import { idSchema } from '../common/schemas';
+import { MINUTES_PER_DAY } from '../common/time';
 import { zipSchema } from '../geo/zip';
 import { INSTALL_PLACES } from '../shops/shop';
 import type { SlotDay } from './slots';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 export const schedulingCalls = {
   listSlots: {

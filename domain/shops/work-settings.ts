@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { amountSchema, formatAmountInput } from '../common/amount';
 import { allowBlank, centsSchema } from '../common/schemas';
+import { MINUTES_PER_DAY } from '../common/time';
 import { WORK_KINDS } from '../requests/categories';
 import type { OpeningHours, ShopSettings } from './shop';
 
 export const MAX_BAYS_OR_VANS = 20;
-export const MINUTES_PER_DAY = 24 * 60;
 export const NOTICE_OPTIONS_MIN = [0, 0.5, 1, 2, 4, 24, 48].map((hourCount) => hourCount * 60);
 export const DEFAULT_OPENING_HOURS: OpeningHours = { openMin: 8 * 60, closeMin: 18 * 60 };
 const MAX_CLOSED_DATES = 366;

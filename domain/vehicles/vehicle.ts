@@ -31,3 +31,16 @@ export function getVehiclesPath(uid: string): CollectionPath<Vehicle> {
 export function getVehicleTitle(vehicle: VehicleDescription): string {
   return [vehicle.year, vehicle.make, vehicle.model].filter(Boolean).join(' ') || vehicle.tireSize;
 }
+
+/** Describes a car of which only the `tires` that it needs are known, front first. */
+export function createVehicleFromTires([front, rear]: { tireSize: string }[]): VehicleDetails {
+  return {
+    plate: '',
+    plateRegion: '',
+    make: '',
+    model: '',
+    year: null,
+    tireSize: front?.tireSize ?? '',
+    rearTireSize: rear?.tireSize ?? null,
+  };
+}

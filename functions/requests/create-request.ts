@@ -5,7 +5,11 @@ import { KIND_BY_CATEGORY } from '@/domain/requests/categories';
 import type { Request } from '@/domain/requests/request';
 import type { RequestInput } from '@/domain/requests/request-form';
 import { createOpenState } from '@/domain/requests/request-state';
-import { getVehiclesPath, type VehicleDetails } from '@/domain/vehicles/vehicle';
+import {
+  createVehicleFromTires,
+  getVehiclesPath,
+  type VehicleDetails,
+} from '@/domain/vehicles/vehicle';
 import type { UserContext } from '../core/context';
 import { findDocument, getReference, requireDocument } from '../core/database';
 import type { HandlerOutput } from '../core/handlers';
@@ -30,14 +34,7 @@ async function readVehicle(
     );
     return details;
   }
-  const [frontTire, rearTire] = input.tires;
-  const describedVehicle = {
-    plate: '',
-    plateRegion: '',
-    ...(input.unsavedVehicle ?? { year: null, make: '', model: '' }),
-    tireSize: frontTire?.tireSize ?? '',
-    rearTireSize: rearTire?.tireSize ?? null,
-  };
+  const describedVehicle = { ...createVehicleFromTires(input.tires), ...input.unsavedVehicle };
   return applyPlate(plateTable, describedVehicle, input.plate);
 }
 

@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { countTires, createRequestedTires } from '@/domain/requests/requested-tires';
-import { MAX_TIRE_QUANTITY } from '@/domain/tires/tire-set';
+import { createRequestedTires } from '@/domain/requests/requested-tires';
+import { countTires, MAX_TIRE_QUANTITY } from '@/domain/tires/tire-set';
 import { FormStepper, FormTextField } from '../ui/FormFields';
 import { SwitchRow } from '../ui/ToggleRows';
 import type { RequestForm } from './useRequestForm';

@@ -2,13 +2,10 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { MINUTES_PER_DAY } from '@/domain/common/time';
 import { WEEKDAY_DATES } from '@/domain/shops/month-grid';
 import type { OpeningHours } from '@/domain/shops/shop';
-import {
-  DEFAULT_OPENING_HOURS,
-  MINUTES_PER_DAY,
-  type WorkSettingsFormValues,
-} from '@/domain/shops/work-settings';
+import { DEFAULT_OPENING_HOURS, type WorkSettingsFormValues } from '@/domain/shops/work-settings';
 import { useFormat } from '@/src/i18n/useFormat';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
