@@ -24,7 +24,10 @@ const EXPIRING_COLLECTIONS = [
   'signInCodes',
 ];
 
-/** Large fields that no query uses. Indexed, they would near the 40,000 entries that a document may have. */
+/**
+ * Fields that no query uses. Indexed, a large one would near the 40,000 entries that a document may
+ * have, and a rising time would limit its collection's write rate.
+ */
 const UNINDEXED_FIELDS = {
   autoQuoteRules: ['testedTerms', 'zips'],
   calendars: ['reservations'],
@@ -32,8 +35,9 @@ const UNINDEXED_FIELDS = {
   jobs: ['editCursors', 'formAnswers', 'notes'],
   layouts: ['choices'],
   leads: ['summary', 'transcript'],
-  pendingNotices: ['drafts'],
+  pendingNotices: ['at', 'drafts'],
   photos: ['base64'],
+  queuedDeliveries: ['notice', 'queuedAt'],
   requests: ['sentQuotes', 'shopIds', 'summary', 'transcript'],
   shops: ['closedDates', 'coverageZips'],
   thumbnails: ['base64'],

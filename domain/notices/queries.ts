@@ -1,5 +1,4 @@
 import type { QuerySpec } from '../common/collections';
-import type { Instant } from '../common/time';
 import { QUEUED_DELIVERIES_PATH, type Delivery } from './delivery';
 import { getNoticesPath, type Notice } from './notice';
 import { PENDING_NOTICES_PATH, type PendingNotices } from './pending-notices';
@@ -27,16 +26,13 @@ export function queryThreadNotices(threadIds: string[]): QuerySpec<Notice> {
   };
 }
 
-export function queryPendingNotices(before: Instant): QuerySpec<PendingNotices> {
-  return { path: PENDING_NOTICES_PATH, where: [['at', '<=', before]], limit: SWEEP_PAGE_SIZE };
+// These two queues are nearly always empty, so the sweep reads them whole. An index on their times
+// would limit the entire market to 500 notice writes a second.
+
+export function queryPendingNotices(): QuerySpec<PendingNotices> {
+  return { path: PENDING_NOTICES_PATH, limit: SWEEP_PAGE_SIZE };
 }
 
-/** Oldest first. */
-export function queryQueuedDeliveries(before: Instant, limit: number): QuerySpec<Delivery> {
-  return {
-    path: QUEUED_DELIVERIES_PATH,
-    where: [['queuedAt', '<=', before]],
-    orderBy: [['queuedAt', 'asc']],
-    limit,
-  };
+export function queryQueuedDeliveries(limit: number): QuerySpec<Delivery> {
+  return { path: QUEUED_DELIVERIES_PATH, limit };
 }

@@ -74,8 +74,8 @@ export function sendNewDeliveries(context: ServerContext, deliveries: Delivery[]
 export async function sendQueuedDeliveries(context: ServerContext): Promise<void> {
   const { db, getNow } = context;
   const deadline = getNow() + SWEEP_DELIVERY_TIMEOUT_MS;
-  const query = queryQueuedDeliveries(getNow() - SWEEP_DELAY_MS, MAX_PARALLEL_DELIVERIES);
-  for await (const deliveries of generatePages(db, query)) {
+  for await (const page of generatePages(db, queryQueuedDeliveries(MAX_PARALLEL_DELIVERIES))) {
+    const deliveries = page.filter(({ queuedAt }) => getNow() - queuedAt >= SWEEP_DELAY_MS);
     await sendInParallel(context, deliveries, SWEEP_DELIVERY_TIMEOUT_MS);
     if (getNow() >= deadline) return;
   }

@@ -50,7 +50,11 @@ export async function runTransactionWithNotices<Result>(
   return commit.result;
 }
 
+async function storeIfAbandoned(context: ServerContext, pending: PendingNotices): Promise<void> {
+  if (context.getNow() - pending.at >= SWEEP_DELAY_MS) await storeNotices(context, pending);
+}
+
 export async function sendMissedNotices(context: ServerContext): Promise<void> {
-  await sweepItems(context, queryPendingNotices(context.getNow() - SWEEP_DELAY_MS), storeNotices);
+  await sweepItems(context, queryPendingNotices(), storeIfAbandoned);
   await sendQueuedDeliveries(context);
 }
