@@ -2,6 +2,7 @@ import type { QuerySpec } from '../common/collections';
 import { SHOP_LISTING_FIELDS, SHOPS_PATH, type Shop, type ShopListing } from './shop';
 
 const MAX_SHOPS_PER_ZIP = 1000;
+const PAGE_SIZE = 50;
 
 export function queryListingsCoveringZip(zip: string): QuerySpec<ShopListing> {
   return {
@@ -20,4 +21,8 @@ export function queryShopsCoveringZip(
     path: SHOPS_PATH,
     select: [...SHOP_LISTING_FIELDS, 'coverageZips'],
   };
+}
+
+export function queryAllShopIds(): QuerySpec<Pick<Shop, 'id'>> {
+  return { path: SHOPS_PATH, select: ['id'], limit: PAGE_SIZE };
 }

@@ -3,6 +3,7 @@ import { queryLatestReports } from '@/domain/moderation/queries';
 import type { ServerContext } from '@/functions/core/context';
 import { runQuery } from '@/functions/core/database';
 import { decideVerification } from '@/functions/verification/decide-verification';
+import { migrateData } from './migrate';
 import { loadPlateTable } from './plate-table';
 import { removeReply, removeReview } from './reviews';
 import { describeShop, listPendingShops, setSuspended } from './shops';
@@ -79,6 +80,11 @@ const COMMANDS: Record<string, Command> = {
     description:
       'Replaces the plate table, which takes effect at the next deploy. Columns: plate, plateRegion, make, model, year, tireSize and optionally rearTireSize.',
     run: (_getContext, csvPath) => loadPlateTable(csvPath),
+  },
+  migrate: {
+    parameters: [],
+    description: 'Brings stored data up to this version. It is safe to repeat.',
+    run: (getContext) => migrateData(getContext().db),
   },
 };
 
