@@ -3,8 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { exportPriceListCsv } from '@/domain/price-list/export-csv';
-import { isLowOnStock } from '@/domain/price-list/search-prices';
+import { isLowOnStock, sortPrices } from '@/domain/price-list/search-prices';
 import type { TirePrice } from '@/domain/tires/tire-price';
+import { fetchTirePrices } from '@/src/api/price-list';
+import { useShopId } from '@/src/auth/useSession';
 import { PriceRow } from '@/src/components/price-list/PriceRow';
 import { PriceSheet } from '@/src/components/price-list/PriceSheet';
 import { usePriceList } from '@/src/components/price-list/usePriceList';
@@ -21,25 +23,27 @@ import { saveFile } from '@/src/services/save-file';
 export function PriceListScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const shopId = useShopId();
   const [query, setQuery] = useState('');
   const [isLowStockOnly, setIsLowStockOnly] = useState(false);
   const [editor, setEditor] = useState<{ price: TirePrice | null } | null>(null);
-  const { allPrices, lowStockCount, matches } = usePriceList(query, isLowStockOnly);
-  const hasPrices = allPrices.length > 0;
-  const exportList = useAction(() =>
-    saveFile({
-      name: 'lugline-tire-prices.csv',
-      mimeType: 'text/csv',
-      text: exportPriceListCsv(allPrices),
-    }),
-  );
+  const { priceCount, lowStockCount, matches } = usePriceList(query, isLowStockOnly);
+  const hasPrices = priceCount > 0;
+  const exportList = useAction(async () => {
+    const text = exportPriceListCsv(sortPrices(await fetchTirePrices(shopId)));
+    await saveFile({ name: 'lugline-tire-prices.csv', mimeType: 'text/csv', text });
+  });
+  const lowStockLabel =
+    lowStockCount === null
+      ? t('prices.lowStock')
+      : t('prices.lowStockCount', { number: lowStockCount });
 
   return (
     <>
       <ListScreen
         eyebrow={t('office.hub.title')}
         title={t('office.menu.PriceList.title')}
-        detail={hasPrices ? t('prices.count', { count: allPrices.length }) : undefined}
+        detail={hasPrices ? t('prices.count', { count: priceCount }) : undefined}
         actions={
           hasPrices && (
             <Button
@@ -47,6 +51,7 @@ export function PriceListScreen(): ReactNode {
               icon="download"
               variant="secondary"
               size="small"
+              isPending={exportList.isPending}
               onPress={exportList.run}
             />
           )
@@ -71,7 +76,7 @@ export function PriceListScreen(): ReactNode {
                 isStretched
                 options={[
                   { value: false, label: t('prices.all') },
-                  { value: true, label: t('prices.lowStockCount', { number: lowStockCount }) },
+                  { value: true, label: lowStockLabel },
                 ]}
                 value={isLowStockOnly}
                 onChange={setIsLowStockOnly}

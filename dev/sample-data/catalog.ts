@@ -1,5 +1,6 @@
 import type { RuleTerms } from '@/domain/auto-quotes/rule';
 import { convertMilesToKm } from '@/domain/geo/distance';
+import type { PriceListRow } from '@/domain/price-list/price-list-row';
 import type { ServicePage } from '@/domain/providers/service-page';
 import type { TirePrice } from '@/domain/tires/tire-price';
 import { ANY_SIZE_PATTERN } from '@/domain/tires/size-pattern';
@@ -92,7 +93,7 @@ function getShopPriceCents(baseCents: number, shopIndex: number): number {
 }
 
 /** Each shop stocks about five of the seven models in each size. */
-export function listSampleTirePrices(shopIndex: number): Partial<TirePrice>[] {
+export function listSampleTirePrices(shopIndex: number): PriceListRow[] {
   return COMMON_SIZES.flatMap((tireSize, sizeIndex) => {
     const { width, rim } = splitTireSize(tireSize);
     const stockedModels = TIRE_MODELS.filter(

@@ -8,7 +8,7 @@ import { getReference } from '@/functions/core/database';
 import { findZipArea, listZipAreasWithin } from '@/functions/geo/zip-table';
 import { callAs } from '../call-as';
 import { getSampleRuleTerms, listSampleServices, listSampleTirePrices } from './catalog';
-import { insertShop, insertTirePrices } from './insert-records';
+import { insertShop } from './insert-records';
 
 export interface SampleShop {
   shop: Shop;
@@ -100,8 +100,10 @@ export function seedShops(context: ServerContext, firstOwnerEmail: string): Prom
         },
         { email: index === 0 ? firstOwnerEmail : `owner${index + 1}@example.com` },
       );
-      if (kinds.includes('tire'))
-        await insertTirePrices(context, sample.shop.id, listSampleTirePrices(index));
+      if (kinds.includes('tire')) {
+        const rows = listSampleTirePrices(index);
+        await callAs(context, sample.admin, 'importTirePrices', { rows });
+      }
       await seedServices(context, sample, index);
       return sample;
     }),

@@ -29,6 +29,10 @@ export function indexPrices(prices: TirePrice[]): IndexedPrice[] {
     .sort((a, b) => Number(a.searchText > b.searchText) - Number(a.searchText < b.searchText));
 }
 
+export function sortPrices(prices: TirePrice[]): TirePrice[] {
+  return indexPrices(prices).map(({ price }) => price);
+}
+
 /** A whole size in `query`, in any spelling, must match exactly. Each other word must occur. */
 export function searchPrices(index: IndexedPrice[], query: string): TirePrice[] {
   const match = locateTireSize(query);

@@ -1,5 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
+import {
+  getPriceListTotalsPath,
+  PRICE_LIST_TOTALS_DOCUMENT_ID,
+} from '@/domain/price-list/price-list-totals';
 import { queryTirePriceGroups } from '@/domain/price-list/queries';
 import {
   indexPrices,
@@ -9,31 +13,45 @@ import {
 } from '@/domain/price-list/search-prices';
 import type { TirePrice } from '@/domain/tires/tire-price';
 import { useShopId } from '@/src/auth/useSession';
-import type { Loadable } from '@/src/hooks/loadable';
-import { useLiveQuery } from '@/src/hooks/useLive';
+import { combineLoadStatus } from '@/src/hooks/loadable';
+import { useLiveDocument, useLiveQuery, type LiveList } from '@/src/hooks/useLive';
+
+const SIZES_PER_PAGE = 20;
 
 interface PriceList {
-  allPrices: TirePrice[];
-  lowStockCount: number;
-  matches: Loadable<TirePrice[]>;
+  /** Counts the prices that are not loaded too. */
+  priceCount: number;
+  /** Null while only a part of the list is loaded. */
+  lowStockCount: number | null;
+  matches: LiveList<TirePrice>;
 }
 
+/** Pages through the list by size. Filters run on the device, so the first one loads all of it. */
 export function usePriceList(query: string, isLowStockOnly: boolean): PriceList {
   const shopId = useShopId();
-  // Not while another screen is on top: each batch of an import would index the whole list again.
-  const {
-    data: groups,
-    error,
-    retry,
-  } = useLiveQuery(useIsFocused() ? queryTirePriceGroups(shopId) : null);
+  const [needsWholeList, setNeedsWholeList] = useState(false);
+  const totals = useLiveDocument(getPriceListTotalsPath(shopId), PRICE_LIST_TOTALS_DOCUMENT_ID);
+  const spec = queryTirePriceGroups(shopId, needsWholeList ? undefined : SIZES_PER_PAGE);
+  // Not while another screen is on top: each batch of an import would index the list again.
+  const groups = useLiveQuery(useIsFocused() ? spec : null);
+
   const deferredQuery = useDeferredValue(query);
-  const index = useMemo(() => indexPrices(listPrices(groups ?? [])), [groups]);
-  const allPrices = useMemo(() => index.map(({ price }) => price), [index]);
+  const index = useMemo(() => indexPrices(listPrices(groups.data ?? [])), [groups.data]);
   const foundPrices = useMemo(() => searchPrices(index, deferredQuery), [index, deferredQuery]);
   const lowStockPrices = useMemo(() => foundPrices.filter(isLowOnStock), [foundPrices]);
+
+  const priceCount = totals.data?.rowCount ?? index.length;
+  const isPartial = index.length < priceCount;
+  const isFiltered = query !== '' || isLowStockOnly;
+  if (isPartial && isFiltered && !needsWholeList) setNeedsWholeList(true);
+
   return {
-    allPrices,
-    lowStockCount: lowStockPrices.length,
-    matches: { data: groups && (isLowStockOnly ? lowStockPrices : foundPrices), error, retry },
+    priceCount,
+    lowStockCount: isPartial ? null : lowStockPrices.length,
+    matches: {
+      data: groups.data && (isLowStockOnly ? lowStockPrices : foundPrices),
+      loadMore: needsWholeList ? undefined : groups.loadMore,
+      ...combineLoadStatus([groups, totals]),
+    },
   };
 }
