@@ -30,8 +30,9 @@ describe('diffPriceList', () => {
   it.each([{ unitPrice: 9500 }, { fittingFee: 0 }, { stock: 5 }, { season: 'summer' as const }])(
     'changes %j and keeps the other fields',
     (change) => {
-      expect(diffPriceList([CURRENT], [{ ...ROW, ...change }]).changed).toEqual([
-        { before: CURRENT, after: { ...CURRENT, ...change } },
+      const imported = { ...ROW, ...change };
+      expect(diffPriceList([CURRENT], [imported]).changed).toEqual([
+        { before: CURRENT, after: { ...CURRENT, ...change }, imported },
       ]);
     },
   );

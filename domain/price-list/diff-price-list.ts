@@ -3,7 +3,7 @@ import { getTireKey } from './tire-key';
 
 export interface PriceListDiff<Current extends PriceListRow = PriceListRow> {
   added: PriceListRow[];
-  changed: { before: Current; after: Current }[];
+  changed: { before: Current; after: Current; imported: PriceListRow }[];
   unchanged: Current[];
 }
 
@@ -41,7 +41,7 @@ export function diffPriceList<Current extends PriceListRow>(
     if (UPDATABLE_FIELDS.every((field) => before[field] === after[field])) {
       diff.unchanged.push(before);
     } else {
-      diff.changed.push({ before, after });
+      diff.changed.push({ before, after, imported });
     }
   }
   return diff;

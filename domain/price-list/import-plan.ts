@@ -4,7 +4,6 @@ import { splitIntoBatches } from './import-batches';
 import type { PriceListRow, SkippedRow } from './price-list-row';
 import { checkPriceListLimits } from './price-list-totals';
 import type { PriceListRows } from './read-rows';
-import { getTireKey } from './tire-key';
 
 export interface ImportPlan extends PriceListDiff<TirePrice> {
   skipped: SkippedRow[];
@@ -21,7 +20,6 @@ export function planImport(
   const diff = diffPriceList(currentPrices, rows);
   checkPriceListLimits([...currentPrices, ...diff.added]);
 
-  const unchangedKeys = new Set(diff.unchanged.map(getTireKey));
-  const sentRows = rows.filter((row) => !unchangedKeys.has(getTireKey(row)));
+  const sentRows = [...diff.added, ...diff.changed.map(({ imported }) => imported)];
   return { ...diff, skipped, batches: splitIntoBatches(sentRows, currentPrices) };
 }

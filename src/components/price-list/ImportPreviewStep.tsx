@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportChoices } from '@/domain/price-list/import-choices';
 import type { ImportPlan } from '@/domain/price-list/import-plan';
@@ -11,6 +11,9 @@ import { ListScreen } from '../ui/ListScreen';
 import { Progress } from '../ui/Progress';
 import { showToast } from '../ui/Toast';
 import { PREVIEW_GROUPS, PreviewRow, type PreviewEntry, type PreviewGroup } from './PreviewRow';
+
+// Each batch's progress would otherwise render every visible row again.
+const MemoizedPreviewRow = memo(PreviewRow);
 
 interface ImportPreviewStepProps {
   plan: ImportPlan;
@@ -73,7 +76,7 @@ export function ImportPreviewStep({
       }
       source={{ data: items, error: null, retry: importRows.clearError }}
       getKey={({ key }) => key}
-      renderItem={({ entry }) => <PreviewRow entry={entry} />}
+      renderItem={({ entry }) => <MemoizedPreviewRow entry={entry} />}
       emptyState={<EmptyState icon="check" title={t('prices.import.noRows')} />}
       footer={
         <>
