@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getLocalDate, type LocalDate } from '@/domain/common/local-date';
 import { MINUTE_MS } from '@/domain/common/time';
+import { getDayRange } from '@/domain/dispatch/day-board';
+import { queryBlockedTimes } from '@/domain/dispatch/queries';
 import type { Shop } from '@/domain/shops/shop';
 import { BlockedTimeList } from '@/src/components/dispatch/BlockedTimeList';
 import { DaySwitcher } from '@/src/components/dispatch/DaySwitcher';
@@ -16,6 +18,7 @@ import { Loaded } from '@/src/components/ui/Loaded';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { SplitView } from '@/src/components/ui/SplitView';
 import { useIsWide } from '@/src/hooks/useIsWide';
+import { useLiveQuery } from '@/src/hooks/useLive';
 import { useNow } from '@/src/hooks/useNow';
 import { useShop } from '@/src/hooks/useShop';
 
@@ -23,13 +26,16 @@ function DispatchView({ shop }: { shop: Shop }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWide();
-  const today = getLocalDate(useNow(MINUTE_MS), shop.location.timeZone);
+  const { timeZone } = shop.location;
+  const today = getLocalDate(useNow(MINUTE_MS), timeZone);
   // Null follows today, so that a screen left open overnight moves on with it.
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const date = chosenDate ?? today;
   const openDate = (nextDate: LocalDate): void =>
     setChosenDate(nextDate === today ? null : nextDate);
-  const roster = useDayRoster(date, shop.location.timeZone);
+  const roster = useDayRoster(date, timeZone);
+  const { start, end } = getDayRange(date, timeZone);
+  const blockedTimes = useLiveQuery(queryBlockedTimes(shop.id, start, end));
 
   return (
     <SplitView
@@ -63,7 +69,7 @@ function DispatchView({ shop }: { shop: Shop }): ReactNode {
         <Loaded source={roster}>
           {(dayRoster) => (
             <>
-              <BlockedTimeList shop={shop} date={date} />
+              <BlockedTimeList source={blockedTimes} timeZone={timeZone} />
               <DispatchBoard shop={shop} date={date} {...dayRoster} />
             </>
           )}

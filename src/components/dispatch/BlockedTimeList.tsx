@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { LocalDate } from '@/domain/common/local-date';
-import { getDayRange } from '@/domain/dispatch/day-board';
-import { queryBlockedTimes } from '@/domain/dispatch/queries';
-import type { Shop } from '@/domain/shops/shop';
+import type { BlockedTime } from '@/domain/dispatch/blocked-time';
 import { callServer } from '@/src/api/call-server';
-import { useLiveQuery } from '@/src/hooks/useLive';
+import type { Loadable } from '@/src/hooks/loadable';
 import { ErrorAlert } from '../ui/Alert';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -14,12 +11,15 @@ import { ConfirmButton } from '../ui/Confirm';
 import { Section } from '../ui/Section';
 import { useDispatchLabels } from './useDispatchLabels';
 
-export function BlockedTimeList({ shop, date }: { shop: Shop; date: LocalDate }): ReactNode {
+interface BlockedTimeListProps {
+  source: Loadable<BlockedTime[]>;
+  timeZone: string;
+}
+
+export function BlockedTimeList({ source, timeZone }: BlockedTimeListProps): ReactNode {
   const { t } = useTranslation();
   const { describeTimeRange } = useDispatchLabels();
-  const { timeZone } = shop.location;
-  const { start, end } = getDayRange(date, timeZone);
-  const { data: blocks = [], error, retry } = useLiveQuery(queryBlockedTimes(shop.id, start, end));
+  const { data: blocks = [], error, retry } = source;
   if (blocks.length === 0) return <ErrorAlert error={error} onRetry={retry} />;
   return (
     <Section title={t('dispatch.block.section')}>
