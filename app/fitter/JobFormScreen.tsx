@@ -17,8 +17,7 @@ import { SignOffFields } from '@/src/components/jobs/forms/SignOffFields';
 import { WheelLockFields } from '@/src/components/jobs/forms/WheelLockFields';
 import { useJobLabels } from '@/src/components/jobs/useJobLabels';
 import { SyncBanner } from '@/src/components/offline/SyncBanner';
-import { ErrorAlert } from '@/src/components/ui/Alert';
-import { Button } from '@/src/components/ui/Button';
+import { ActionButton } from '@/src/components/ui/ActionButton';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
@@ -56,12 +55,7 @@ function JobFormEditor({ job, formId }: { job: Job; formId: JobFormId }): ReactN
       detail={t(`fitter.forms.${formId}.detail`)}
       banner={<SyncBanner />}
       hasUnsavedChanges={form.formState.isDirty && !save.isPending}
-      footer={
-        <>
-          <ErrorAlert error={save.error} />
-          <Button label={t('common.save')} icon="check" size="large" onPress={save.run} />
-        </>
-      }
+      footer={<ActionButton label={t('common.save')} icon="check" size="large" action={save} />}
     >
       <Fields job={job} control={form.control} />
     </Screen>

@@ -7,10 +7,8 @@ import { useJobLabels } from '@/src/components/jobs/useJobLabels';
 import { OtherVisitBalances } from '@/src/components/payments/OtherVisitBalances';
 import { PaidCard } from '@/src/components/payments/PaidCard';
 import { PaymentMethods } from '@/src/components/payments/PaymentMethods';
-import {
-  PaymentProblemAlert,
-  PaymentStateAlert,
-} from '@/src/components/payments/PaymentStateAlert';
+import { PaymentProblemAlert } from '@/src/components/payments/PaymentProblemAlert';
+import { PaymentStateAlert } from '@/src/components/payments/PaymentStateAlert';
 import { ReceiptButton } from '@/src/components/receipts/ReceiptButton';
 import { Button } from '@/src/components/ui/Button';
 import { LoadedScreen, Screen } from '@/src/components/ui/Screen';

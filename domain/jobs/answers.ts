@@ -55,7 +55,8 @@ const VALUE_SCHEMAS = {
 
 type AnswerField = keyof typeof VALUE_SCHEMAS;
 
-const PERSONAL_FIELDS: AnswerField[] = ['signerName', 'signature', 'wheelLockSignature'];
+const SIGNATURE_FIELDS: AnswerField[] = ['wheelLockSignature', 'signature'];
+const PERSONAL_FIELDS: AnswerField[] = ['signerName', ...SIGNATURE_FIELDS];
 
 /** A field that is asked once for each wheel or tire has keys such as `tread_frontLeft`. */
 const QUALIFIERS: Partial<Record<AnswerField, readonly string[]>> = {
@@ -83,6 +84,14 @@ export function getAnswerSchema(key: string): z.ZodType<string, string> {
 export function isStoredAnswer(key: string, value: string): boolean {
   if (!ANSWER_KEYS.includes(key)) return false;
   return value === '' || VALUE_SCHEMAS[splitAnswerKey(key).field].safeParse(value).data === value;
+}
+
+export function isWheelAnswer(key: string): boolean {
+  return WHEEL_FIELDS.some((field) => field === splitAnswerKey(key).field);
+}
+
+export function isSignatureAnswer(key: string): boolean {
+  return SIGNATURE_FIELDS.includes(splitAnswerKey(key).field);
 }
 
 /** True for the answers that identify the customer. */

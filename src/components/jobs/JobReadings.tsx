@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ANSWER_KEYS, splitAnswerKey, WHEEL_FIELDS } from '@/domain/jobs/answers';
+import { ANSWER_KEYS, isSignatureAnswer, isWheelAnswer, WHEEL_FIELDS } from '@/domain/jobs/answers';
 import type { Job } from '@/domain/jobs/job';
 import { AppText } from '../ui/AppText';
 import { DetailList } from '../ui/DetailList';
@@ -11,12 +11,6 @@ import { SignatureImage } from './forms/SignatureImage';
 import { WheelGrid } from './forms/WheelGrid';
 import { useJobLabels } from './useJobLabels';
 
-const SIGNATURE_KEYS = ['wheelLockSignature', 'signature'];
-
-function isWheelKey(key: string): boolean {
-  return WHEEL_FIELDS.some((field) => field === splitAnswerKey(key).field);
-}
-
 /** Every answer on a job's forms, read-only. */
 export function JobReadings({ job: { formAnswers } }: { job: Job }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +18,7 @@ export function JobReadings({ job: { formAnswers } }: { job: Job }): ReactNode {
   const answeredKeys = ANSWER_KEYS.filter((key) => formAnswers[key]);
   if (answeredKeys.length === 0) return null;
   const rows = answeredKeys
-    .filter((key) => !isWheelKey(key) && !SIGNATURE_KEYS.includes(key))
+    .filter((key) => !isWheelAnswer(key) && !isSignatureAnswer(key))
     .map((key) => ({
       label: getAnswerLabel(key),
       value: formatAnswer(key, formAnswers[key] ?? ''),
@@ -32,7 +26,7 @@ export function JobReadings({ job: { formAnswers } }: { job: Job }): ReactNode {
 
   return (
     <Section title={t('fitter.forms.readings.title')}>
-      {answeredKeys.some(isWheelKey) && (
+      {answeredKeys.some(isWheelAnswer) && (
         <WheelGrid>
           {(wheel) =>
             WHEEL_FIELDS.map((field) => (
@@ -47,7 +41,7 @@ export function JobReadings({ job: { formAnswers } }: { job: Job }): ReactNode {
         </WheelGrid>
       )}
       {rows.length > 0 && <DetailList rows={rows} />}
-      {SIGNATURE_KEYS.filter((key) => formAnswers[key]).map((key) => (
+      {answeredKeys.filter(isSignatureAnswer).map((key) => (
         <Field key={key} label={getAnswerLabel(key)}>
           <SignatureImage value={formAnswers[key] ?? ''} label={getAnswerLabel(key)} />
         </Field>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Job } from '@/domain/jobs/job';
 import { useFormat } from '@/src/i18n/useFormat';
+import { WaitingPill } from '../offline/WaitingPill';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Pill } from '../ui/Pill';
 
 interface NoteListProps {
   job: Job;
@@ -14,7 +13,6 @@ interface NoteListProps {
 }
 
 export function NoteList({ job, waitingIds = [] }: NoteListProps): ReactNode {
-  const { t } = useTranslation();
   const { formatInstant } = useFormat();
   return job.notes.map((note) => (
     <Card key={note.id}>
@@ -24,9 +22,7 @@ export function NoteList({ job, waitingIds = [] }: NoteListProps): ReactNode {
           {`${note.authorName} · ${formatInstant(note.at, 'dayTime', job.timeZone)}`}
         </AppText>
       </View>
-      {waitingIds.includes(note.id) && (
-        <Pill icon="upload-cloud" tone="warning" label={t('fitter.sync.waiting')} />
-      )}
+      {waitingIds.includes(note.id) && <WaitingPill />}
     </Card>
   ));
 }

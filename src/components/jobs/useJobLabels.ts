@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { splitAnswerKey, type Wheel } from '@/domain/jobs/answers';
+import {
+  isSignatureAnswer,
+  isWheelAnswer,
+  splitAnswerKey,
+  type Wheel,
+} from '@/domain/jobs/answers';
 import type { ConflictNote } from '@/domain/jobs/conflict-note';
 import type { Job } from '@/domain/jobs/job';
 import type { JobChange } from '@/domain/jobs/job-edit';
@@ -33,14 +38,14 @@ export function useJobLabels(): JobLabels {
   function getAnswerLabel(key: string): string {
     const { field, qualifier } = splitAnswerKey(key);
     const label = t(`fitter.answers.${field}`, { number: qualifier });
-    if (field !== 'tread' && field !== 'pressure') return label;
+    if (!isWheelAnswer(key)) return label;
     const wheel = t(`fitter.wheels.${qualifier as Wheel}`);
     return t('fitter.answers.forWheel', { wheel, field: label });
   }
 
   function formatAnswer(key: string, value: string): string {
     if (value === '') return t('fitter.values.blank');
-    if (key === 'signature' || key === 'wheelLockSignature') return t('fitter.values.signed');
+    if (isSignatureAnswer(key)) return t('fitter.values.signed');
     if (key !== 'wheelLockConsent') return key === 'signerName' ? value : formatCode(value);
     return t(value === 'agreed' ? 'fitter.values.agreed' : 'fitter.values.declined');
   }

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { inviteCodeSchema } from '@/domain/members/invite';
 import { useAction } from '@/src/hooks/useAction';
 import { OpenSettingsButton } from '../OpenSettingsButton';
-import { Alert, ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
+import { Alert } from '../ui/Alert';
 import { Sheet } from '../ui/Sheet';
 
 type ScannerState = 'closed' | 'scanning' | 'wrongCode' | 'unavailable';
@@ -27,8 +27,7 @@ export function InviteScanner({ onScan }: { onScan: (code: string) => void }): R
 
   return (
     <>
-      <Button label={t('office.join.scan')} icon="camera" variant="secondary" onPress={open.run} />
-      <ErrorAlert error={open.error} />
+      <ActionButton label={t('office.join.scan')} icon="camera" variant="secondary" action={open} />
       {state === 'unavailable' && (
         <Alert icon="camera-off" message={t('office.join.cameraUnavailable')}>
           <OpenSettingsButton />

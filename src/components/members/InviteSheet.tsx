@@ -1,5 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share } from 'react-native';
 import type { CallOutput } from '@/domain/calls';
@@ -7,10 +6,10 @@ import { formatInviteCode, getInviteLink } from '@/domain/members/invite';
 import { useAction } from '@/src/hooks/useAction';
 import { useFormat } from '@/src/i18n/useFormat';
 import { getAppEntry } from '@/src/services/app-entry';
+import { CopyButton } from '../CopyButton';
 import { QrCode } from '../QrCode';
-import { ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 
 interface InviteSheetProps {
@@ -22,11 +21,9 @@ interface InviteSheetProps {
 export function InviteSheet({ invite, shopName, onClose }: InviteSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatCode, formatInstant } = useFormat();
-  const [isCopied, setIsCopied] = useState(false);
   const code = formatInviteCode(invite.code);
   const link = getInviteLink(getAppEntry().config.appUrl, invite.code);
   const message = t('office.invites.message', { shopName, code, link });
-  const copy = useAction(async () => setIsCopied(await setStringAsync(message)));
   const share = useAction(() => Share.share({ message }));
 
   return (
@@ -38,15 +35,13 @@ export function InviteSheet({ invite, shopName, onClose }: InviteSheetProps): Re
       <AppText tone="muted">
         {t('office.invites.terms', { date: formatInstant(invite.expiresAt, 'dayTime') })}
       </AppText>
-      <ErrorAlert error={copy.error ?? share.error} />
       {Platform.OS !== 'web' && (
-        <Button label={t('office.invites.share')} icon="share" onPress={share.run} />
+        <ActionButton label={t('office.invites.share')} icon="share" action={share} />
       )}
-      <Button
-        label={t(isCopied ? 'office.invites.copied' : 'office.invites.copy')}
-        icon={isCopied ? 'check' : 'copy'}
-        variant="secondary"
-        onPress={copy.run}
+      <CopyButton
+        text={message}
+        label={t('office.invites.copy')}
+        copiedLabel={t('office.invites.copied')}
       />
     </Sheet>
   );

@@ -15,6 +15,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmButton } from '../ui/Confirm';
 import { Pill, PillRow } from '../ui/Pill';
+import { WaitingPill } from './WaitingPill';
 
 function RefusalDetail({ entry, refusal }: { entry: OutboxEntry; refusal: Refusal }): ReactNode {
   const { t } = useTranslation();
@@ -67,7 +68,7 @@ export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
         {entry.refusal ? (
           <Pill icon="alert-circle" tone="danger" label={t('fitter.sync.refused')} />
         ) : (
-          <Pill icon="upload-cloud" tone="warning" label={t('fitter.sync.waiting')} />
+          <WaitingPill />
         )}
         {entry.kind !== 'message' && <Pill label={formatReference(entry.jobReference)} />}
         <Pill icon="clock" label={formatInstant(entry.at, 'dayTime')} />

@@ -4,8 +4,7 @@ import { DomainError } from '@/domain/common/domain-error';
 import { UNREACHABLE_CODE } from '@/src/api/errors';
 import { useAction } from '@/src/hooks/useAction';
 import { useOutbox } from '@/src/offline/useOutbox';
-import { ErrorAlert } from '../ui/Alert';
-import { Button } from '../ui/Button';
+import { ActionButton } from '../ui/ActionButton';
 
 export function SendNowButton(): ReactNode {
   const { t } = useTranslation();
@@ -15,15 +14,11 @@ export function SendNowButton(): ReactNode {
     if (outbox.state.getState().hasSendFailed) throw new DomainError(UNREACHABLE_CODE);
   });
   return (
-    <>
-      <Button
-        label={t('fitter.sync.sendNow')}
-        icon="upload-cloud"
-        variant="secondary"
-        isPending={send.isPending}
-        onPress={send.run}
-      />
-      <ErrorAlert error={send.error} />
-    </>
+    <ActionButton
+      label={t('fitter.sync.sendNow')}
+      icon="upload-cloud"
+      variant="secondary"
+      action={send}
+    />
   );
 }

@@ -9,7 +9,8 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
 import { PayByCardSheet } from './PayByCardSheet';
-import { PaymentProblemAlert, PaymentStateAlert } from './PaymentStateAlert';
+import { PaymentProblemAlert } from './PaymentProblemAlert';
+import { PaymentStateAlert } from './PaymentStateAlert';
 import { usePaymentOptions } from './usePaymentOptions';
 
 export function CustomerPaymentPanel({ job }: { job: Job }): ReactNode {

@@ -1,19 +1,17 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@/domain/jobs/job';
 import type { PayLink } from '@/domain/payments/pay-link';
-import { useAction } from '@/src/hooks/useAction';
 import { useCallQuery } from '@/src/hooks/useCallQuery';
 import { useFormat } from '@/src/i18n/useFormat';
 import { createId } from '@/src/services/create-id';
+import { CopyButton } from '../CopyButton';
 import { QrCode } from '../QrCode';
-import { Alert, ErrorAlert } from '../ui/Alert';
+import { Alert } from '../ui/Alert';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Sheet } from '../ui/Sheet';
-import { PaymentProblemAlert } from './PaymentStateAlert';
+import { PaymentProblemAlert } from './PaymentProblemAlert';
 
 interface PayLinkSheetProps {
   job: Job;
@@ -27,9 +25,6 @@ export function PayLinkSheet({ job, method, onClose }: PayLinkSheetProps): React
   // With one key for the sheet's lifetime, a refetch returns the same link and sends nothing more.
   const [key] = useState(createId);
   const link = useCallQuery('createPayLink', { jobId: job.id, key, method });
-  // On a phone a toast would appear behind the sheet, so the button itself confirms.
-  const [isCopied, setIsCopied] = useState(false);
-  const copy = useAction(async (url: string) => setIsCopied(await setStringAsync(url)));
   const title = t(`payments.method.${method}`);
 
   return (
@@ -56,12 +51,10 @@ export function PayLinkSheet({ job, method, onClose }: PayLinkSheetProps): React
                 time: formatInstant(expiresAt, 'dayTime', job.timeZone),
               })}
             </AppText>
-            <ErrorAlert error={copy.error} />
-            <Button
-              label={t(isCopied ? 'payments.take.linkCopied' : 'payments.take.copyLink')}
-              icon={isCopied ? 'check' : 'copy'}
-              variant="secondary"
-              onPress={() => copy.run(url)}
+            <CopyButton
+              text={url}
+              label={t('payments.take.copyLink')}
+              copiedLabel={t('payments.take.linkCopied')}
             />
           </>
         )}

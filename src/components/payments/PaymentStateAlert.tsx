@@ -24,12 +24,6 @@ interface PaymentStateAlertProps {
   audience: 'customer' | 'shop';
 }
 
-export function PaymentProblemAlert({ job }: { job: Job }): ReactNode {
-  const { t } = useTranslation();
-  if (!job.paymentProblem || job.cashReport) return null;
-  return <Alert tone="danger" message={t(`payments.errors.${job.paymentProblem}`)} />;
-}
-
 /** Describes a job's payment state in one sentence. */
 export function PaymentStateAlert({ job, audience }: PaymentStateAlertProps): ReactNode {
   const { t } = useTranslation();

@@ -9,7 +9,8 @@ import { ExtraWorkSection } from '../extra-work/ExtraWorkSection';
 import { ReceiptButton } from '../receipts/ReceiptButton';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
-import { PaymentProblemAlert, PaymentStateAlert } from './PaymentStateAlert';
+import { PaymentProblemAlert } from './PaymentProblemAlert';
+import { PaymentStateAlert } from './PaymentStateAlert';
 import { RefundSheet } from './RefundSheet';
 
 export function ShopPaymentPanel({ job }: { job: Job }): ReactNode {

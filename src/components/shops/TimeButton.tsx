@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { MINUTE_MS } from '@/domain/common/time';
 import { useFormat } from '@/src/i18n/useFormat';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chips';
+import { RadioChips } from '../ui/Chips';
 import { Sheet } from '../ui/Sheet';
 
 export const TIME_STEP_MIN = 30;
@@ -22,7 +21,7 @@ export function TimeButton({ label, value, min, max, onChange }: TimeButtonProps
   const [isOpen, setIsOpen] = useState(false);
   const formatTime = (minuteOfDay: number): string =>
     formatInstant(minuteOfDay * MINUTE_MS, 'time', 'UTC');
-  const options = Array.from(
+  const times = Array.from(
     { length: (max - min) / TIME_STEP_MIN + 1 },
     (_, index) => min + index * TIME_STEP_MIN,
   );
@@ -44,18 +43,14 @@ export function TimeButton({ label, value, min, max, onChange }: TimeButtonProps
       />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
-            {options.map((option) => (
-              <Chip
-                key={option}
-                role="radio"
-                label={formatTime(option)}
-                isSelected={option === value}
-                className="min-w-[30%] grow"
-                onPress={() => selectTime(option)}
-              />
-            ))}
-          </View>
+          <RadioChips
+            label={label}
+            isLabelHidden
+            options={times.map((time) => ({ value: time, label: formatTime(time) }))}
+            value={value}
+            onChange={selectTime}
+            chipClassName="grow basis-[30%]"
+          />
         </Sheet>
       )}
     </>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '@/src/hooks/useAction';
 import { requestBackgroundTracking } from '@/src/tracking/shift';
 import { OpenSettingsButton } from '../OpenSettingsButton';
-import { Alert, ErrorAlert } from '../ui/Alert';
+import { ActionButton } from '../ui/ActionButton';
+import { Alert } from '../ui/Alert';
 import { Button } from '../ui/Button';
 
 /** Explains background location before the system asks for it, as both app stores require. */
@@ -13,16 +14,10 @@ export function BackgroundLocationOffer({ onDismiss }: { onDismiss: () => void }
   const request = useAction(async () => setIsDenied(!(await requestBackgroundTracking())));
   return (
     <Alert icon="map-pin" message={t('dispatch.shift.backgroundOffer')}>
-      <ErrorAlert error={request.error} />
       {isDenied ? (
         <OpenSettingsButton />
       ) : (
-        <Button
-          label={t('common.continue')}
-          size="small"
-          isPending={request.isPending}
-          onPress={request.run}
-        />
+        <ActionButton label={t('common.continue')} size="small" action={request} />
       )}
       <Button label={t('dispatch.shift.notNow')} variant="text" size="small" onPress={onDismiss} />
     </Alert>

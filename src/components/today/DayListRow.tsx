@@ -6,10 +6,10 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { listWaitingJobIds } from '@/src/offline/outbox-entry';
 import { useOutboxEntries } from '@/src/offline/useOutbox';
 import { JobCard } from '../jobs/JobCard';
+import { WaitingPill } from '../offline/WaitingPill';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
-import { Pill } from '../ui/Pill';
 import { Section } from '../ui/Section';
 import type { DayRow } from './day-rows';
 import { TodayHeading } from './TodayHeading';
@@ -30,10 +30,8 @@ function DriveLine({ drive }: { drive: Drive }): ReactNode {
   );
 }
 
-function WaitingPill({ jobId }: { jobId: string }): ReactNode {
-  const { t } = useTranslation();
-  if (!listWaitingJobIds(useOutboxEntries()).includes(jobId)) return null;
-  return <Pill icon="upload-cloud" tone="warning" label={t('fitter.sync.waiting')} />;
+function JobSyncPill({ jobId }: { jobId: string }): ReactNode {
+  return listWaitingJobIds(useOutboxEntries()).includes(jobId) && <WaitingPill />;
 }
 
 interface DayListRowProps {
@@ -70,7 +68,7 @@ export function DayListRow({ row, selectedJobId, onOpenJob }: DayListRowProps): 
             isSelected={row.job.id === selectedJobId}
             onPress={() => onOpenJob(row.job.id)}
           >
-            <WaitingPill jobId={row.job.id} />
+            <JobSyncPill jobId={row.job.id} />
           </JobCard>
         </View>
       );

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { EXAMPLE_COMMANDS } from '@/domain/voice/example-commands';
 import { useLanguage } from '@/src/i18n/language';
+import { PhraseChips } from '../PhraseChips';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chips';
 import type { VoiceDialog } from './useVoiceDialog';
 
 /** Offers the answers to the open question, or else every command, to tap instead of saying it. */
@@ -33,15 +32,9 @@ export function VoiceChoices({ dialog }: { dialog: VoiceDialog }): ReactNode {
     );
   }
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {EXAMPLE_COMMANDS[language].map((text) => (
-        <Chip
-          key={text}
-          label={text}
-          className="grow"
-          onPress={() => dialog.submitInput({ text, isSpoken: false })}
-        />
-      ))}
-    </View>
+    <PhraseChips
+      phrases={EXAMPLE_COMMANDS[language]}
+      onSelect={(text) => dialog.submitInput({ text, isSpoken: false })}
+    />
   );
 }

@@ -6,9 +6,9 @@ import { noteFormSchema, optionalNoteFormSchema } from '@/domain/jobs/note-forms
 import { createStatusChanges, meetsCompletionRule } from '@/domain/jobs/transitions';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 import { useQueueJobChanges } from '@/src/offline/useOutbox';
-import { Alert, ErrorAlert } from '../../ui/Alert';
+import { ActionButton } from '../../ui/ActionButton';
+import { Alert } from '../../ui/Alert';
 import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormFields';
 import { FormSheet } from '../../ui/FormSheet';
 import { useJobLabels } from '../useJobLabels';
@@ -49,12 +49,11 @@ export function CompleteSheet({ job, onClose }: { job: Job; onClose: () => void 
           />
         </>
       )}
-      <ErrorAlert error={complete.error} />
-      <Button
+      <ActionButton
         label={t('fitter.complete.confirm')}
         icon="check"
         size="large"
-        onPress={complete.run}
+        action={complete}
       />
     </FormSheet>
   );

@@ -1,14 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Job } from '@/domain/jobs/job';
 import { noteFormSchema } from '@/domain/jobs/note-forms';
 import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
 import { useQueueJobChanges } from '@/src/offline/useOutbox';
-import { ErrorAlert } from '../../ui/Alert';
+import { PhraseChips } from '../../PhraseChips';
+import { ActionButton } from '../../ui/ActionButton';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chips';
 import { FormTextField } from '../../ui/FormFields';
 import { FormSheet } from '../../ui/FormSheet';
 
@@ -31,26 +30,19 @@ function ReasonSheet({ job, onClose }: { job: Job; onClose: () => void }): React
       onClose={onClose}
     >
       <AppText tone="muted">{t('fitter.couldNotComplete.message')}</AppText>
-      <View className="flex-row flex-wrap gap-2">
-        {reasons.map((reason) => (
-          <Chip
-            key={reason}
-            label={reason}
-            className="grow"
-            onPress={() =>
-              form.setValue('text', reason, { shouldDirty: true, shouldValidate: true })
-            }
-          />
-        ))}
-      </View>
+      <PhraseChips
+        phrases={reasons}
+        onSelect={(reason) =>
+          form.setValue('text', reason, { shouldDirty: true, shouldValidate: true })
+        }
+      />
       <FormTextField
         control={form.control}
         name="text"
         label={t('fitter.couldNotComplete.reasonLabel')}
         multiline
       />
-      <ErrorAlert error={cancel.error} />
-      <Button label={t('fitter.couldNotComplete.confirm')} variant="danger" onPress={cancel.run} />
+      <ActionButton label={t('fitter.couldNotComplete.confirm')} variant="danger" action={cancel} />
     </FormSheet>
   );
 }

@@ -7,8 +7,7 @@ import { useAction } from '@/src/hooks/useAction';
 import { useStoredDraft } from '@/src/hooks/useStoredDraft';
 import { listWaitingEdits } from '@/src/offline/outbox-entry';
 import { useOutboxEntries, useQueueJobChanges } from '@/src/offline/useOutbox';
-import { ErrorAlert } from '../../ui/Alert';
-import { Button } from '../../ui/Button';
+import { ActionButton } from '../../ui/ActionButton';
 import { Section } from '../../ui/Section';
 import { TextField } from '../../ui/TextField';
 import { NoteList } from '../NoteList';
@@ -36,13 +35,12 @@ export function NotesSection({ job }: { job: Job }): ReactNode {
         onChangeText={saveDraft}
         multiline
       />
-      <ErrorAlert error={addNote.error} />
-      <Button
+      <ActionButton
         label={t('fitter.job.addNote')}
         icon="plus"
         variant="secondary"
         isDisabled={!messageSchema.safeParse(draft).success}
-        onPress={addNote.run}
+        action={addNote}
       />
     </Section>
   );

@@ -5,9 +5,9 @@ import type { Job } from '@/domain/jobs/job';
 import { listPhotoPaths, type PhotoStage } from '@/domain/jobs/job-work';
 import { isWaiting } from '@/src/offline/outbox-entry';
 import { useOutbox, useOutboxEntries } from '@/src/offline/useOutbox';
+import { WaitingPill } from '../../offline/WaitingPill';
 import { PhotoGrid } from '../../photos/PhotoGrid';
 import { PhotoPicker } from '../../photos/PhotoPicker';
-import { Pill } from '../../ui/Pill';
 import { Section } from '../../ui/Section';
 
 export function PhotosSection({ job, stage }: { job: Job; stage: PhotoStage }): ReactNode {
@@ -21,14 +21,7 @@ export function PhotosSection({ job, stage }: { job: Job; stage: PhotoStage }): 
     .map((entry) => entry.photo);
   const title = t(`fitter.photos.${stage}`);
   return (
-    <Section
-      title={title}
-      action={
-        localPhotos.length > 0 && (
-          <Pill icon="upload-cloud" tone="warning" label={t('fitter.sync.waiting')} />
-        )
-      }
-    >
+    <Section title={title} action={localPhotos.length > 0 && <WaitingPill />}>
       <PhotoGrid paths={listPhotoPaths(job, stage)} localPhotos={localPhotos} />
       <PhotoPicker
         label={title}

@@ -5,9 +5,8 @@ import type { Job } from '@/domain/jobs/job';
 import { useAction } from '@/src/hooks/useAction';
 import { openDirections } from '@/src/services/directions';
 import { JobMap } from '../../maps/JobMap';
-import { ErrorAlert } from '../../ui/Alert';
+import { ActionButton } from '../../ui/ActionButton';
 import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 
@@ -30,14 +29,13 @@ export function PlaceSection({ job }: { job: Job }): ReactNode {
           <AppText selectable>{t('fitter.job.accessNotes', { notes: job.accessNotes })}</AppText>
         ) : null}
         {isMobile && (
-          <Button
+          <ActionButton
             label={t('fitter.job.navigate')}
             icon="navigation"
             variant="secondary"
-            onPress={navigate.run}
+            action={navigate}
           />
         )}
-        <ErrorAlert error={navigate.error} />
       </Card>
       {isMobile && <JobMap job={job} />}
     </Section>

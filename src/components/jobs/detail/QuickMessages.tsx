@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Job } from '@/domain/jobs/job';
 import { listQuickMessageIds } from '@/domain/jobs/quick-messages';
 import { useQueueMessage, useWaitingMessages } from '@/src/offline/useOutbox';
+import { PhraseChips } from '../../PhraseChips';
 import { ErrorAlert } from '../../ui/Alert';
 import { AppText } from '../../ui/AppText';
-import { Chip } from '../../ui/Chips';
 import { Field } from '../../ui/Field';
 import { useOneTapAction } from './useOneTapAction';
 
@@ -28,11 +27,7 @@ export function QuickMessages({ job }: { job: Job }): ReactNode {
   const delivery = unsentMessage ? unsentState : 'sent';
   return (
     <Field label={t('fitter.quickMessages.title')}>
-      <View className="flex-row flex-wrap gap-2">
-        {texts.map((text) => (
-          <Chip key={text} label={text} className="grow" onPress={() => send.run(text)} />
-        ))}
-      </View>
+      <PhraseChips phrases={texts} onSelect={send.run} />
       {lastText !== null && (
         <AppText variant="detail" tone={DELIVERY_TONES[delivery]} role="status" aria-live="polite">
           {t(`fitter.quickMessages.${delivery}`, { text: lastText })}

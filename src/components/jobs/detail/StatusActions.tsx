@@ -21,7 +21,7 @@ const ACTION_ICONS: Record<JobAction, IconName> = {
   complete: 'check',
 };
 
-interface ActionButtonProps {
+interface StatusButtonProps {
   label: string;
   icon: IconName;
   isDisabled: boolean;
@@ -29,7 +29,7 @@ interface ActionButtonProps {
 }
 
 /** Stacks its label under its icon, which leaves the main action room on a small phone. */
-function SquareButton({ label, icon, isDisabled, onPress }: ActionButtonProps): ReactNode {
+function SquareButton({ label, icon, isDisabled, onPress }: StatusButtonProps): ReactNode {
   return (
     <Touchable
       disabled={isDisabled}
@@ -52,7 +52,7 @@ export function StatusActions({ job, children }: PropsWithChildren<{ job: Job }>
   const changeStatus = useOneTapAction((action: JobAction) =>
     queueChanges(job, createStatusChanges(job, STATUS_BY_ACTION[action])),
   );
-  const [mainAction, otherAction] = listJobActions(job).map((action): ActionButtonProps => ({
+  const [mainAction, otherAction] = listJobActions(job).map((action): StatusButtonProps => ({
     label: t(`fitter.actions.${action}`),
     icon: ACTION_ICONS[action],
     isDisabled: changeStatus.isPending,
