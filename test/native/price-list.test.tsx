@@ -60,3 +60,13 @@ describe('a price list of 21 sizes, one more than a page', () => {
     expect(saveFile.mock.lastCall[0].text).toContain(lastPrice.model);
   });
 });
+
+test('an import asks before it discards its options, also after a preview', async () => {
+  await openApp({ user: admin, path: '/shop/prices/import' });
+  await pressControl(t('prices.import.chooseFile'));
+  await typeText(t('prices.import.markup'), '25');
+  await pressControl(t('prices.import.preview'));
+  await pressControl(t('common.back'));
+  await pressControl(t('common.back'));
+  expectText(t('common.discard.title'));
+});

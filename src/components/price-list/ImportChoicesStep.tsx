@@ -1,38 +1,40 @@
-import { useMemo, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DomainError } from '@/domain/common/domain-error';
 import type { ImportChoices, OpenChoice } from '@/domain/price-list/import-choices';
-import { getImportFormValues, importFormSchema } from '@/domain/price-list/import-form';
+import type { ImportFormValues } from '@/domain/price-list/import-form';
 import { planImport, type ImportPlan } from '@/domain/price-list/import-plan';
 import { findChosenSheet, readPriceList } from '@/domain/price-list/read-price-list';
 import { resolveColumns } from '@/domain/price-list/resolve-columns';
 import { fetchTirePrices, type PriceListFile } from '@/src/api/price-list';
 import { useShopId } from '@/src/auth/useSession';
-import { useFormAction, useZodForm } from '@/src/hooks/useZodForm';
+import { useFormAction } from '@/src/hooks/useZodForm';
 import { ActionButton } from '../ui/ActionButton';
 import { Alert } from '../ui/Alert';
 import { RadioChips } from '../ui/Chips';
+import { DiscardSheet } from '../ui/DiscardSheet';
 import { Screen } from '../ui/Screen';
 import { ColumnMapping } from './ColumnMapping';
 import { ImportOptionFields } from './ImportOptionFields';
 
 interface ImportChoicesStepProps {
   file: PriceListFile;
-  initialChoices: ImportChoices;
+  form: UseFormReturn<ImportFormValues, unknown, ImportChoices>;
   onPlanned: (choices: ImportChoices, plan: ImportPlan) => void;
   onBack: () => void;
 }
 
 export function ImportChoicesStep({
   file,
-  initialChoices,
+  form,
   onPlanned,
   onBack,
 }: ImportChoicesStepProps): ReactNode {
   const { t } = useTranslation();
   const shopId = useShopId();
-  const form = useZodForm(importFormSchema, getImportFormValues(initialChoices));
+  const { isDirty } = form.formState;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const sheetIndex = useWatch({ control: form.control, name: 'sheetIndex' });
   const columns = useWatch({ control: form.control, name: 'columns' });
   const sheet = findChosenSheet(file.sheets, sheetIndex);
@@ -65,7 +67,7 @@ export function ImportChoicesStep({
   });
 
   function setColumns(newColumns: typeof columns): void {
-    form.setValue('columns', newColumns);
+    form.setValue('columns', newColumns, { shouldDirty: true });
     preview.clearError();
   }
 
@@ -74,7 +76,8 @@ export function ImportChoicesStep({
       eyebrow={t('prices.import.title')}
       title={t('prices.import.checkTitle')}
       detail={file.name}
-      onBack={onBack}
+      hasUnsavedChanges={isDirty}
+      onBack={isDirty ? () => setIsConfirmingDiscard(true) : onBack}
       footer={<ActionButton label={t('prices.import.preview')} icon="eye" action={preview} />}
     >
       {file.rememberedChoices && <Alert message={t('prices.import.remembered')} />}
@@ -100,6 +103,9 @@ export function ImportChoicesStep({
           />
           <ImportOptionFields control={form.control} openChoices={resolved.openChoices} />
         </>
+      )}
+      {isConfirmingDiscard && (
+        <DiscardSheet onDiscard={onBack} onClose={() => setIsConfirmingDiscard(false)} />
       )}
     </Screen>
   );

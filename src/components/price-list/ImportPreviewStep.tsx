@@ -10,6 +10,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListScreen } from '../ui/ListScreen';
 import { Progress } from '../ui/Progress';
 import { showToast } from '../ui/Toast';
+import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
 import { PREVIEW_GROUPS, PreviewRow, type PreviewEntry, type PreviewGroup } from './PreviewRow';
 
 // Each batch's progress would otherwise render every visible row again.
@@ -19,6 +20,7 @@ interface ImportPreviewStepProps {
   plan: ImportPlan;
   layoutKey: string;
   choices: ImportChoices;
+  hasUnsavedChoices: boolean;
   onBack: () => void;
   onImported: () => void;
 }
@@ -27,6 +29,7 @@ export function ImportPreviewStep({
   plan,
   layoutKey,
   choices,
+  hasUnsavedChoices,
   onBack,
   onImported,
 }: ImportPreviewStepProps): ReactNode {
@@ -95,6 +98,7 @@ export function ImportPreviewStep({
             icon="check"
             action={importRows}
           />
+          {hasUnsavedChoices && !importRows.isPending && <UnsavedChangesGuard />}
         </>
       }
     />
