@@ -53,12 +53,15 @@ export function useQuoteEditor(lead: Lead, onSent: () => void): QuoteEditor {
       }
       throw error;
     }
+    // The lead may have been left, and its values kept, while the call was pending.
+    unsentValuesByLead.delete(leadKey);
     form.reset(form.getValues());
     setIsRevising(false);
     onSent();
   });
 
   function setRevising(isOn: boolean): void {
+    unsentValuesByLead.delete(leadKey);
     form.reset(getQuoteFormValues(lead.quote, Date.now()));
     send.clearError();
     setIsRevising(isOn);

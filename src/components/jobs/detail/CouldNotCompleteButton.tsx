@@ -23,6 +23,13 @@ function ReasonSheet({ job, onClose }: { job: Job; onClose: () => void }): React
   });
   const reasons = COMMON_REASON_IDS.map((id) => t(`fitter.couldNotComplete.reasons.${id}`));
 
+  /** Replaces another common reason, but adds to typed text. */
+  function selectReason(reason: string): void {
+    const text = form.getValues('text');
+    const newText = reasons.includes(text) ? reason : `${text}\n${reason}`.trim();
+    form.setValue('text', newText, { shouldDirty: true, shouldValidate: true });
+  }
+
   return (
     <FormSheet
       title={t('fitter.couldNotComplete.title')}
@@ -30,12 +37,7 @@ function ReasonSheet({ job, onClose }: { job: Job; onClose: () => void }): React
       onClose={onClose}
     >
       <AppText tone="muted">{t('fitter.couldNotComplete.message')}</AppText>
-      <PhraseChips
-        phrases={reasons}
-        onSelect={(reason) =>
-          form.setValue('text', reason, { shouldDirty: true, shouldValidate: true })
-        }
-      />
+      <PhraseChips phrases={reasons} onSelect={selectReason} />
       <FormTextField
         control={form.control}
         name="text"
