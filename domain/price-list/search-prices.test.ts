@@ -13,6 +13,8 @@ test.each([
   ['2457516', ['suv']],
   ['lt245/75/16', ['truck']],
   ['245/7', ['suv', 'truck']],
+  ['22545', ['sport']],
+  ['lt2457', ['truck']],
   ['KUM road', ['truck']],
   ['michelin 225 45 17', ['sport']],
   ['michelin 245/75R16', []],

@@ -15,17 +15,19 @@ export function isLowOnStock(price: TirePrice): boolean {
 
 interface IndexedPrice {
   price: TirePrice;
-  /** Size, brand and model in lower case. */
   searchText: string;
+}
+
+/** Ends with the size as it is typed quickly (`2254517`), so that a part of that matches too. */
+function getSearchText({ tireSize, brand, model }: TirePrice): string {
+  const compactSize = tireSize.replace(/[/R]/g, '');
+  return `${normalizeDigits(`${tireSize} ${brand} ${model}`)}\n${compactSize}`.toLowerCase();
 }
 
 /** Sorts by size, brand and model, and prepares the text once so that each keystroke only scans it. */
 export function indexPrices(prices: TirePrice[]): IndexedPrice[] {
   return prices
-    .map((price) => ({
-      price,
-      searchText: normalizeDigits(`${price.tireSize} ${price.brand} ${price.model}`).toLowerCase(),
-    }))
+    .map((price) => ({ price, searchText: getSearchText(price) }))
     .sort((a, b) => Number(a.searchText > b.searchText) - Number(a.searchText < b.searchText));
 }
 
