@@ -1,8 +1,8 @@
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import * as api from './support/api/call-server';
-import { openApp, pressControl, t, typeText } from './support/open-app';
-import { fitter } from './support/records/accounts';
+import { expectText, openApp, pressControl, t, typeText } from './support/open-app';
+import { admin, fitter } from './support/records/accounts';
 
 test('a quote that is sent after its lead was left does not come back as unsent', async () => {
   let resolveSend;
@@ -18,6 +18,15 @@ test('a quote that is sent after its lead was left does not come back as unsent'
 
   await openApp({ user: fitter, path: '/leads/lead' });
   expect(screen.getByLabelText(t('leads.form.price'))).toHaveDisplayValue('');
+});
+
+test('a quote reports a missing slot only once its price is valid', async () => {
+  await openApp({ user: admin, path: '/leads/lead' });
+  await pressControl(t('leads.form.send'));
+  expect(screen.queryByText(t('leads.form.slotRequired'))).toBeNull();
+
+  await typeText(t('leads.form.price'), '320');
+  expectText(t('leads.form.slotRequired'));
 });
 
 const NO_SHOW = t('fitter.couldNotComplete.reasons.noShow');

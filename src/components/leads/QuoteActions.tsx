@@ -18,15 +18,17 @@ interface QuoteActionsProps {
 function EditingActions({ lead, editor }: QuoteActionsProps): ReactNode {
   const { t } = useTranslation();
   const { control, send, stopEditing } = editor;
-  const { errors } = useFormState({ control, name: 'slotStart' });
+  const { errors } = useFormState({ control });
+  const { slotStart: slotError, ...otherErrors } = errors;
+  // The slot picker cannot take focus, so its error is shown here, once it would cover no other.
+  const isSlotErrorShown = slotError && Object.keys(otherErrors).length === 0;
   const pass = useAction(async () => {
     await callServer('passLead', { requestId: lead.id });
     stopEditing();
   });
   return (
     <>
-      {/* The slot picker cannot take focus, so its error is shown here, where it is in view. */}
-      {errors.slotStart && <Alert tone="danger" message={t('leads.form.slotRequired')} />}
+      {isSlotErrorShown && <Alert tone="danger" message={t('leads.form.slotRequired')} />}
       <ErrorAlert error={send.error ?? pass.error} />
       <View className="flex-row flex-wrap gap-2.5">
         {lead.status === 'open' ? (
