@@ -11,7 +11,7 @@ import { SWEEP_DELAY_MS, sweepItems } from '../core/sweep-task';
 import { sendNewDeliveries, sendQueuedDeliveries } from '../messaging/delivery-queue';
 import { storeNotices } from './store-notices';
 
-export type AddNotice = (event: NoticeEvent) => void;
+type AddNotice = (event: NoticeEvent) => void;
 
 export function createPendingNotices(
   { db, getNow, uid }: Pick<ServerContext, 'db' | 'getNow'> & { uid?: string },
