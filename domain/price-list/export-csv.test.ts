@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { assert, describe, expect, it } from 'vitest';
 
 import { MAX_PRICE_CENTS } from '@/domain/common/limits';
+import { TIRE_SEASONS } from '@/domain/tires/tire-season';
 
 import { exportPriceListCsv } from './export-csv';
-import { MAX_TIRE_STOCK, TIRE_SEASONS, type PriceListRow } from './price-list-row';
+import { MAX_TIRE_STOCK, type PriceListRow } from './price-list-row';
 import { readPriceList } from './read-price-list';
 import { readSheets } from './read-sheets';
 import { getTireKey } from './tire-key';

@@ -2,18 +2,10 @@ import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from '@/domain/common/limits';
 import { centsSchema, nameSchema } from '@/domain/common/schemas';
+import { TIRE_SEASONS } from '@/domain/tires/tire-season';
 import { tireSizeSchema } from '@/domain/tires/tire-size';
 
 export const MAX_TIRE_STOCK = 1_000_000;
-export const TIRE_SEASONS = [
-  'summer',
-  'all_season',
-  'all_weather',
-  'winter',
-  'all_terrain',
-] as const;
-
-export type TireSeason = (typeof TIRE_SEASONS)[number];
 
 /** One tire as a price list states it. Amounts are cents for one tire; null means not stated. */
 export const priceListRowSchema = z.object({

@@ -1,4 +1,4 @@
-import { TIRE_SEASONS, type TireSeason } from './price-list-row';
+import { TIRE_SEASONS, type TireSeason } from '@/domain/tires/tire-season';
 
 /** The load index and speed rating that follow a size on a sidewall: `94W`, `121/118S`. */
 interface ServiceDescription {

@@ -1,14 +1,13 @@
 import type { TireOffer } from './tire-offer';
+import type { TireSeason } from './tire-season';
 import type { OfferedTire } from './tire-set';
-
-type Season = NonNullable<OfferedTire['season']>;
 
 // From slowest to fastest. H (130 mph) is out of alphabetical order, and Z only means "above V".
 const SPEED_RATINGS = [...'JKLMNPQRSTUHVZWY'];
 
 export interface OfferFilters {
   brands: string[];
-  seasons: Season[];
+  seasons: TireSeason[];
   /** A higher load index or speed rating than the car needs is safe, so these are minimums. */
   minLoadIndex: number | null;
   minSpeedRating: string | null;
@@ -17,7 +16,7 @@ export interface OfferFilters {
 
 interface FilterChoices {
   brands: string[];
-  seasons: Season[];
+  seasons: TireSeason[];
   loadIndexes: number[];
   speedRatings: string[];
 }

@@ -1,4 +1,5 @@
 import type { CollectionPath } from '../common/collections';
+import type { TireSeason } from './tire-season';
 
 export interface TirePrice {
   id: string;
@@ -14,7 +15,7 @@ export interface TirePrice {
   stock: number;
   /** Tires held for active bookings. Only bookings change it. */
   reserved: number;
-  season: 'summer' | 'all_season' | 'all_weather' | 'winter' | 'all_terrain' | null;
+  season: TireSeason | null;
   loadIndex: string | null;
   speedRating: string | null;
   runFlat: boolean;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PriceFormValues } from '@/domain/price-list/price-form';
-import { TIRE_SEASONS } from '@/domain/price-list/price-list-row';
+import { TIRE_SEASONS } from '@/domain/tires/tire-season';
 import { FieldRow } from '../ui/FieldRow';
 import { FormRadioChips, FormSwitch, FormTextField } from '../ui/FormFields';
 
