@@ -1,5 +1,5 @@
 import type { Concept } from './concepts';
-import { QUESTION_IDS, type AnswerId, type AssistantAnswers, type QuestionId } from './summary';
+import { QUESTION_IDS, type AnswerId, type AssistantAnswers, type QuestionId } from './questions';
 
 type ConceptsByAnswer<Question extends QuestionId> = Partial<
   Record<AnswerId<Question>, readonly Concept[]>

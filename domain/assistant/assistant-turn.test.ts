@@ -4,14 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { LANGUAGES } from '@/domain/common/languages';
 
 import { runAssistantTurn, type AssistantTurnInput } from './assistant-turn';
-import {
-  assistantSummarySchema,
-  MAX_FOLLOW_UPS,
-  type AssistantAnswers,
-  type AssistantSummary,
-  type AssistantTurn,
-  type QuestionId,
-} from './summary';
+import { MAX_FOLLOW_UPS, type AssistantAnswers, type QuestionId } from './questions';
+import { assistantSummarySchema, type AssistantSummary, type AssistantTurn } from './summary';
 import examples from './triage-examples.json';
 
 function runEnglishTurn(text: string, answers: AssistantAnswers = {}): AssistantTurn {

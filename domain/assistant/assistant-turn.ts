@@ -3,14 +3,8 @@ import type { RequestCategory } from '@/domain/requests/categories';
 
 import { collectEvidence } from './evidence';
 import { selectFollowUp } from './follow-ups';
-import {
-  QUESTION_ANSWERS,
-  type AssistantAnswers,
-  type AssistantStep,
-  type AssistantSummary,
-  type AssistantTurn,
-  type QuestionId,
-} from './summary';
+import { QUESTION_ANSWERS, type AssistantAnswers, type QuestionId } from './questions';
+import type { AssistantStep, AssistantSummary, AssistantTurn } from './summary';
 import { triageEvidence } from './triage-text';
 
 export interface AssistantTurnInput {

@@ -3,7 +3,8 @@ import type { CallDefinitions } from '../common/call-definition';
 import { MAX_TRANSCRIPT_LENGTH } from '../common/limits';
 import { languageSchema } from '../common/schemas';
 import { REQUEST_CATEGORIES } from '../requests/categories';
-import { assistantAnswersSchema, QUESTION_IDS, type AssistantTurn } from './summary';
+import { assistantAnswersSchema, QUESTION_IDS } from './questions';
+import type { AssistantTurn } from './summary';
 
 export const assistantCalls = {
   getAssistantTurn: {

@@ -5,7 +5,7 @@ import { listAnswerConcepts } from './answer-concepts';
 import type { Concept } from './concepts';
 import { extractFaultCodes } from './fault-codes';
 import { extractMentions, measureGap, type Mention } from './mentions';
-import type { AssistantAnswers } from './summary';
+import type { AssistantAnswers } from './questions';
 
 export interface Evidence {
   mentionsByConcept: Map<Concept, Mention[]>;

@@ -2,7 +2,8 @@ import type { RequestCategory } from '@/domain/requests/categories';
 
 import { NOISES, SPECIFIC_NOISES, type Concept } from './concepts';
 import { isAffirmed, isMentioned, type Evidence } from './evidence';
-import { MAX_FOLLOW_UPS, POSITION_IDS, type AssistantSummary, type QuestionId } from './summary';
+import { MAX_FOLLOW_UPS, type QuestionId } from './questions';
+import { POSITION_IDS, type AssistantSummary } from './summary';
 import { findTireQuantity } from './tire-quantity';
 
 interface FollowUp {

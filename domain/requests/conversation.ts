@@ -1,4 +1,4 @@
-import type { AnswerId, AssistantAnswers, QuestionId } from '../assistant/summary';
+import type { AnswerId, AssistantAnswers, QuestionId } from '../assistant/questions';
 import { MAX_MESSAGE_LENGTH, MAX_TRANSCRIPT_LENGTH } from '../common/limits';
 import type { RequestCategory } from './categories';
 import type { TypedAnswer } from './request';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { assistantSummarySchema, MAX_FOLLOW_UPS, QUESTION_IDS } from '../assistant/summary';
+import { MAX_FOLLOW_UPS, QUESTION_IDS } from '../assistant/questions';
+import { assistantSummarySchema } from '../assistant/summary';
 import { MAX_MESSAGE_LENGTH, MAX_TRANSCRIPT_LENGTH } from '../common/limits';
 import { idSchema, optionalMessageSchema } from '../common/schemas';
 import { zipSchema } from '../geo/zip';

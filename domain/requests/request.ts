@@ -1,4 +1,5 @@
-import type { AssistantSummary, QuestionId } from '../assistant/summary';
+import type { QuestionId } from '../assistant/questions';
+import type { AssistantSummary } from '../assistant/summary';
 import type { CollectionPath } from '../common/collections';
 import type { Instant } from '../common/time';
 import type { ZipArea } from '../geo/distance';

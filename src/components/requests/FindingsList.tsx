@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QUESTION_IDS, type AssistantSummary } from '@/domain/assistant/summary';
+import { QUESTION_IDS } from '@/domain/assistant/questions';
+import type { AssistantSummary } from '@/domain/assistant/summary';
 import type { TypedAnswer } from '@/domain/requests/request';
 import { useFormat } from '@/src/i18n/useFormat';
 import { DetailList, type DetailRow } from '../ui/DetailList';

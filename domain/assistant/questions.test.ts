@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { assistantAnswersSchema } from './summary';
+import { assistantAnswersSchema } from './questions';
 
 describe('assistantAnswersSchema', () => {
   it('accepts a subset of the questions', () => {
