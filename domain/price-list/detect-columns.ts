@@ -17,14 +17,17 @@ export interface Column {
 export type ColumnMap = Partial<Record<ColumnField, number | null>>;
 
 const SAMPLE_CELL_COUNT = 300;
+/** Bounds the pattern matching on a sheet of hundreds of columns. */
+const MAX_SAMPLED_CELLS = 30_000;
 const PROSE_OR_URL = /[a-z]{2}\. [A-Z]|\w: |:\/\//;
 
 export function describeColumns({ headers, rows }: Sheet): Column[] {
+  const sampleSize = Math.min(SAMPLE_CELL_COUNT, Math.ceil(MAX_SAMPLED_CELLS / headers.length));
   return headers.map((header, index) => {
     const sample: string[] = [];
     for (const { cells } of rows) {
       if (cells[index]) sample.push(cells[index]);
-      if (sample.length === SAMPLE_CELL_COUNT) break;
+      if (sample.length === sampleSize) break;
     }
     return { index, header, kind: classifyHeader(header), sample };
   });

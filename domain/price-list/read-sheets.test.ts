@@ -1,5 +1,7 @@
-import { strToU8, zipSync } from 'fflate';
+import { strToU8 } from 'fflate';
 import { describe, expect, it } from 'vitest';
+
+import { buildRowsXml, buildWorkbook } from '@/test/support/readers/workbook';
 
 import { readSheets } from './read-sheets';
 import { MAX_PRICE_LIST_BYTES, MAX_PRICE_LIST_ROWS } from './sheet';
@@ -7,45 +9,6 @@ import { MAX_PRICE_LIST_BYTES, MAX_PRICE_LIST_ROWS } from './sheet';
 const HEADERS = ['Size', 'Brand', 'Model', 'Price'];
 const CELLS = ['205/55R16', 'Acme', 'Été', '89.50'];
 const CSV = `${HEADERS.join()}\n${CELLS.join()}\n`;
-const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-
-function buildRowsXml(rows: (string | number)[][]): string {
-  return rows
-    .map((values, rowIndex) => {
-      const cells = values.map((value, columnIndex) => {
-        const address = `${'ABCDEFGH'[columnIndex]}${rowIndex + 1}`;
-        return typeof value === 'number'
-          ? `<c r="${address}"><v>${value}</v></c>`
-          : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
-      });
-      return `<row r="${rowIndex + 1}">${cells.join('')}</row>`;
-    })
-    .join('');
-}
-
-function buildWorkbook(rowsXmlBySheet: Record<string, string>): Uint8Array {
-  const names = Object.keys(rowsXmlBySheet);
-  const sheets = names.map(
-    (name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="${name}"/>`,
-  );
-  const relationships = names.map(
-    (name) =>
-      `<Relationship Id="${name}" Type="${RELATIONSHIPS}/worksheet" Target="worksheets/${name}.xml"/>`,
-  );
-  const worksheets = names.map((name) => [
-    `xl/worksheets/${name}.xml`,
-    strToU8(`<worksheet><sheetData>${rowsXmlBySheet[name]}</sheetData></worksheet>`),
-  ]);
-  return zipSync({
-    'xl/workbook.xml': strToU8(
-      `<workbook xmlns:r="${RELATIONSHIPS}"><sheets>${sheets.join('')}</sheets></workbook>`,
-    ),
-    'xl/_rels/workbook.xml.rels': strToU8(
-      `<Relationships>${relationships.join('')}</Relationships>`,
-    ),
-    ...Object.fromEntries(worksheets),
-  });
-}
 
 function buildCsv(rowCount: number): Uint8Array {
   return strToU8(`${HEADERS.join()}\n${`${CELLS.join()}\n`.repeat(rowCount)}`);
@@ -170,9 +133,32 @@ describe('readSheets with a workbook', () => {
     expect(await readSheets(workbook)).toEqual({ problem: 'workbook-too-large' });
   });
 
-  it('rejects a stray value that makes the grid huge', async () => {
-    const outOfRangeRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
-    expect(await readSheets(buildWorkbook({ Prices: rowsXml + outOfRangeRow }))).toEqual({
+  it.each([
+    ['a stray value', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'],
+    ['a stray value in prefixed tags', '<x:row><x:c r="XFD1048576"><x:v>1</x:v></x:c></x:row>'],
+    ['a corrupt number on an empty row', '<row r="999999999"/>'],
+  ])('rejects %s that makes the grid huge', async (_cause, strayXml) => {
+    expect(await readSheets(buildWorkbook({ Prices: rowsXml + strayXml }))).toEqual({
+      problem: 'workbook-too-large',
+    });
+  });
+
+  it('reads a sheet whose formatting reaches its last cell', async () => {
+    const formattedRow = '<row r="1048576"><c r="XFC1048576"></c><c r="XFD1048576"/></row>';
+    expect(await readSheets(buildWorkbook({ Prices: rowsXml + formattedRow }))).toMatchObject({
+      sheets: [{ rows: [{ cells: CELLS }] }],
+    });
+  });
+
+  it('rejects a long shared string that repeats past the text limit', async () => {
+    const sharedRowsXml = buildRowsXml(Array(2000).fill([{ sharedStringIndex: 0 }]));
+    const workbook = buildWorkbook({ Prices: sharedRowsXml }, ['x'.repeat(32_767)]);
+    expect(await readSheets(workbook)).toEqual({ problem: 'workbook-too-large' });
+  });
+
+  it('rejects more than 1,000 sheets', async () => {
+    const sheets = Array.from({ length: 1001 }, (_, index) => [`Sheet${index}`, rowsXml]);
+    expect(await readSheets(buildWorkbook(Object.fromEntries(sheets)))).toEqual({
       problem: 'workbook-too-large',
     });
   });

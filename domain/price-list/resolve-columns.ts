@@ -135,10 +135,13 @@ function listStockChoices(
 
 /** Reports repeat a column under two names, which leaves nothing to choose between. */
 function removeRepeatedColumns(columns: Column[], { rows }: Sheet): Column[] {
-  const isSame = (a: Column, b: Column): boolean =>
-    a.kind === b.kind && rows.every(({ cells }) => cells[a.index] === cells[b.index]);
-  const named = columns.filter(({ kind }) => kind !== null);
-  return named.filter((column) => named.find((other) => isSame(column, other)) === column);
+  const columnsByContent = new Map<string, Column>();
+  for (const column of columns.filter(({ kind }) => kind !== null)) {
+    // A cell holds no line break.
+    const content = `${column.kind}\n${rows.map(({ cells }) => cells[column.index]).join('\n')}`;
+    if (!columnsByContent.has(content)) columnsByContent.set(content, column);
+  }
+  return [...columnsByContent.values()];
 }
 
 /** Maps fields to columns, a person's choices over detection, and lists what is still undecided. */

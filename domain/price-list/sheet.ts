@@ -7,8 +7,8 @@ export const HEADER_SEARCH_ROW_COUNT = 50;
 export const MAX_SHEET_ROWS = MAX_PRICE_LIST_ROWS + HEADER_SEARCH_ROW_COUNT;
 
 /** Both are far above any real list, and bound the pattern matching done for one row. */
-const MAX_COLUMN_COUNT = 1000;
-const MAX_CELL_LENGTH = 1000;
+export const MAX_COLUMN_COUNT = 1000;
+export const MAX_CELL_LENGTH = 1000;
 
 export interface SheetRow {
   /** As a spreadsheet numbers it, from 1. */
@@ -45,16 +45,19 @@ export interface FileRejection {
   rowNumber?: number;
 }
 
-/** Returns null for an empty row. A leading apostrophe is a spreadsheet's mark for text. */
+/** A leading apostrophe is a spreadsheet's mark for text. */
+function normalizeCell(value: string): string {
+  return value
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
+    .replace(/[\u200b\u200e\u200f]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^'/, '');
+}
+
+/** Returns null for an empty row. */
 export function createSheetRow(rowNumber: number, values: string[]): SheetRow | null {
-  if (values.every((value) => value.trim() === '')) return null;
-  const cells = values.slice(0, MAX_COLUMN_COUNT).map((value) =>
-    value
-      .replace(/[\u200b\u200e\u200f]/g, '')
-      .replace(/\s+/g, ' ')
-      .trim()
-      .replace(/^'/, '')
-      .slice(0, MAX_CELL_LENGTH),
-  );
+  const cells = values.slice(0, MAX_COLUMN_COUNT).map((value) => value && normalizeCell(value));
   return cells.some(Boolean) ? { rowNumber, cells } : null;
 }

@@ -16,7 +16,10 @@ const GENERIC_WORD = /(?<=^| )(?:t[iy]res?|llantas?|(?:авто)?шина|б[/\\
 const LEADING_LOAD_RANGE = /^[/-](?:\d{1,2}|[b-h])\b/i;
 /** Russian for "studded" and "studless", which alone name no model. */
 const STUD_WORD = /^(?:шип|лип)\S*$/i;
-const EDGE_PUNCTUATION = /^[ ,/|_–—-]+|[ ,/|_–—-]+$/g;
+// The lookbehind keeps a long run in the middle from being rescanned at each of its characters.
+const EDGE_PUNCTUATION = /^[ ,/|_–—-]+|(?<![ ,/|_–—-])[ ,/|_–—-]+$/g;
+/** Each removal searches the rest of the description again. */
+const MAX_SIZE_SPELLINGS = 4;
 
 function buildBrandPattern(brands: string[]): RegExp {
   const alternatives = brands.map((brand) => brand.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
@@ -28,11 +31,11 @@ function trimName(text: string): string {
 }
 
 /** Removes the size, any repeat of it in another spelling, and the ratings that follow. */
-function removeSize(description: string): string {
-  const match = locateTireSize(description);
+function removeSize(description: string, maxCount = MAX_SIZE_SPELLINGS): string {
+  const match = maxCount > 0 && locateTireSize(description);
   if (!match || 'problem' in match.result) return description;
   const { remainingText } = extractServiceDescription(match.textAfter);
-  return `${match.textBefore}${removeSize(remainingText.replace(LEADING_LOAD_RANGE, ''))}`;
+  return match.textBefore + removeSize(remainingText.replace(LEADING_LOAD_RANGE, ''), maxCount - 1);
 }
 
 /** Only listed names count: a description's first word is as often a model or a misspelling. */

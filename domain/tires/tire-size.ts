@@ -144,18 +144,22 @@ export function splitTireSize(size: string): TireSizeParts {
   return toParts({ prefix, width, aspect, rim, suffix });
 }
 
+function selectBestMatch(matches: TireSizeMatch[]): TireSizeMatch | null {
+  return matches.find(({ result }) => 'size' in result) ?? matches[0] ?? null;
+}
+
+function listDistinctSizes(matches: TireSizeMatch[]): string[] {
+  return [...new Set(matches.flatMap(({ result }) => ('size' in result ? result.size : [])))];
+}
+
 /** Locates the first searchable size in a text, or else the first size that has a problem. */
 export function locateTireSize(text: string): TireSizeMatch | null {
-  const matches = listSizeMatches(text);
-  return matches.find(({ result }) => 'size' in result) ?? matches[0] ?? null;
+  return selectBestMatch(listSizeMatches(text));
 }
 
 /** Returns the distinct searchable sizes in a text, in canonical form and in order. */
 export function findTireSizes(text: string): string[] {
-  const sizes = listSizeMatches(text).flatMap(({ result }) =>
-    'size' in result ? result.size : [],
-  );
-  return [...new Set(sizes)];
+  return listDistinctSizes(listSizeMatches(text));
 }
 
 /** Returns the first searchable size in a description or a message, in canonical form. */
@@ -165,10 +169,11 @@ export function findTireSize(text: string): string | null {
 
 /** Reads a field that should hold one size. Two different sizes are invalid: neither is guessed. */
 export function parseTireSize(input: string): TireSizeResult {
-  const [firstSize = '', ...otherSizes] = findTireSizes(input);
+  const matches = listSizeMatches(input);
+  const [firstSize = '', ...otherSizes] = listDistinctSizes(matches);
   // Suppliers repeat a size as bare digits, without its prefix: ST175/80R13 1758013.
   if (otherSizes.some((size) => !firstSize.includes(size))) return { problem: 'invalid' };
-  return locateTireSize(input)?.result ?? { problem: 'invalid' };
+  return selectBestMatch(matches)?.result ?? { problem: 'invalid' };
 }
 
 const PROBLEM_MESSAGE_KEYS: Record<TireSizeProblem, string> = {

@@ -98,7 +98,7 @@ export function findNamedTasks(
   const namedIndexes = note
     .split(CLAUSE_SEPARATOR)
     .flatMap((clause) => splitAtContrasts(createUtterance(clause, language)))
-    .filter((clause) => !hasPhrase(clause, 'negation'))
+    .filter((clause) => clause.words.length > 0 && !hasPhrase(clause, 'negation'))
     .flatMap((clause) => {
       const matches = labels.map((labelWords, index) => matchTask(clause, labelWords, index));
       return matches.filter(

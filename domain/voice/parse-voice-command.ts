@@ -29,7 +29,8 @@ const PLAIN_COMMAND_TYPES = {
 const MAX_EXTRA_WORDS = { call: 1, next: 3, start: 0, pause: 0, complete: 0 } as const;
 
 const UNKNOWN_COMMAND: VoiceCommand = { type: 'unknown' };
-const EDGE_SEPARATORS = /^[\s.,:;\-–—，。：；、،]+|[\s,:，：]+$/g;
+// The lookbehind keeps a long run in the middle from being rescanned at each of its characters.
+const EDGE_SEPARATORS = /^[\s.,:;\-–—，。：；、،]+|(?<![\s,:，：])[\s,:，：]+$/g;
 
 /** Lists the keywords by position, the longest first where several start at one word. */
 function findKeywords(utterance: Utterance): Keyword[] {

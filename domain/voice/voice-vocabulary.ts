@@ -1,3 +1,4 @@
+// The app bundles these, so they stay apart from the server's far larger triage vocabularies.
 import type { Language } from '@/domain/common/languages';
 
 import { splitWords } from './split-words';
