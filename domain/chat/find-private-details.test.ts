@@ -27,3 +27,8 @@ test.each([
 test('a very short plate does not mask a word', () => {
   expect(maskContacts('The AC is weak', { plate: 'AC', streets: [] })).toBe('The AC is weak');
 });
+
+test('hides the words of a street that end in an accented letter', () => {
+  const details = { plate: '', streets: ['12 Calle José Martí'] };
+  expect(maskContacts('Estoy en 12 Calle José Martí hoy', details)).toBe('Estoy en ••• hoy');
+});

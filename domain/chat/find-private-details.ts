@@ -11,6 +11,8 @@ export interface PrivateDetails {
 // A shorter plate, such as "AC" or "150", would match ordinary words and prices.
 const MIN_PLATE_LENGTH = 4;
 const SEPARATOR = String.raw`[^\p{L}\d]{1,3}`;
+// `\b` does not match after an accented letter.
+const WORD_END = String.raw`(?![a-z\d])`;
 const COMPASS_POINT = '(?:[ns][ew]?|[ew]|(?:north|south)(?:east|west)?|east|west)';
 const COMPASS_WORD = new RegExp(`^${COMPASS_POINT}$`);
 
@@ -26,7 +28,7 @@ function createStreetPattern(street: string): string | null {
       .match(/[\p{L}\d]+/gu) ?? [];
   const [houseNumber, name, ...laterWords] = words.filter((word) => !COMPASS_WORD.test(word));
   if (!name) return null;
-  const optionalWords = laterWords.map((word) => `(?:${SEPARATOR}${word}\\b)?`).join('');
+  const optionalWords = laterWords.map((word) => `(?:${SEPARATOR}${word}${WORD_END})?`).join('');
   return `${houseNumber}${SEPARATOR}(?:${COMPASS_POINT}${SEPARATOR})?${name}${optionalWords}`;
 }
 
@@ -34,6 +36,6 @@ function createStreetPattern(street: string): string | null {
 export function findPrivateDetails(text: string, { plate, streets }: PrivateDetails): TextSpan[] {
   return [createPlatePattern(plate), ...streets.map(createStreetPattern)]
     .filter((pattern) => pattern !== null)
-    .flatMap((pattern) => [...text.matchAll(new RegExp(`\\b${pattern}(?![a-z\\d])`, 'gu'))])
+    .flatMap((pattern) => [...text.matchAll(new RegExp(`\\b${pattern}${WORD_END}`, 'gu'))])
     .map((match) => ({ start: match.index, end: match.index + match[0].length }));
 }
