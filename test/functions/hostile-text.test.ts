@@ -1,33 +1,56 @@
 import escapeHtml from 'escape-html';
 import Papa from 'papaparse';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { maskContacts } from '@/domain/chat/mask-contacts';
 import { exportPriceListCsv } from '@/domain/price-list/export-csv';
 import { openPayLink } from '@/functions/payments/web/open-pay-link';
 import { renderPayLinkPage } from '@/functions/payments/web/render-pay-link-page';
 import {
+  bookHostileService,
+  buildHostileText,
+  cancelHostileService,
   completeHostileBooking,
   HOSTILE_LINE,
-  HOSTILE_TEXT,
+  HOSTILE_NAME,
   insertHostileBooking,
+  requestHostileRuleQuote,
 } from '../support/hostile-text';
 import { createTestServer } from '../support/server';
 
 const server = createTestServer();
-let booking, payPage, messages;
+const JOB_KINDS = ['tire', 'service'];
+const jobs = {};
+const payPages = {};
+let booking, messages;
 
 beforeAll(async () => {
   booking = await insertHostileBooking(server);
-  const linkInput = { jobId: booking.job.id, key: 'key', method: 'link' };
-  const { url } = await server.call(booking.admin, 'createPayLink', linkInput);
-  payPage = renderPayLinkPage(await openPayLink(server.context, url.split('/').at(-1), 'view'));
-  await completeHostileBooking(server, booking);
+  const { admin, customer } = booking;
+  Object.assign(jobs, { tire: booking.job, service: await bookHostileService(server, booking) });
+  for (const [kind, job] of Object.entries(jobs)) {
+    const linkInput = { jobId: job.id, key: 'key', method: 'link' };
+    const { url } = await server.call(admin, 'createPayLink', linkInput);
+    const token = url.split('/').at(-1);
+    payPages[kind] = renderPayLinkPage(await openPayLink(server.context, token, 'view'));
+    await completeHostileBooking(server, { ...booking, job });
+  }
+  await requestHostileRuleQuote(server, booking);
+  await cancelHostileService(server, booking);
+  const { id: jobId } = await bookHostileService(server, booking);
+  await server.call(customer, 'cancelBooking', { jobId, reason: buildHostileText('driver') });
+  await server.call(customer, 'reportContent', {
+    reportId: 'report',
+    content: { type: 'thread', threadId: booking.job.threadId },
+    reason: 'spam',
+    comment: buildHostileText('report'),
+  });
   messages = await server.readInbox();
 });
 
 function expectInertText(text, expectedLine = HOSTILE_LINE) {
   expect(text).toContain(expectedLine);
   expect(text).not.toMatch(/^Forged/m);
-  expect(text).not.toMatch(/[\u202e\u2069]/);
+  expect(text).not.toMatch(/[\u202a-\u202e\u2066-\u2069]/);
 }
 
 function expectInertHtml(html) {
@@ -64,17 +87,19 @@ describe('hostile text in every name and note stays text', () => {
     );
   });
 
-  test('on the pay page', () => {
-    expectInertHtml(payPage);
+  test.each(JOB_KINDS)('on the pay page of a %s job', (kind) => {
+    expectInertHtml(payPages[kind]);
   });
 
-  test('in the mailed receipt', () => {
-    expectInertHtml(messages.find(({ html }) => html).html);
+  test('in the mailed receipts', () => {
+    const receipts = messages.flatMap(({ html }) => html ?? []).join('\n');
+    expect(receipts).toContain('#service');
+    expectInertHtml(receipts);
   });
 
-  test('in the printed receipt', async () => {
+  test.each(JOB_KINDS)('in the printed receipt of a %s job', async (kind) => {
     const { html } = await server.call(booking.customer, 'getReceipt', {
-      jobId: booking.job.id,
+      jobId: jobs[kind].id,
       language: 'en',
     });
     expectInertHtml(html);
@@ -83,7 +108,7 @@ describe('hostile text in every name and note stays text', () => {
   test('in the calendar file', async () => {
     const { text } = await server.call(booking.customer, 'getCalendarFile', {
       jobId: booking.job.id,
-      title: HOSTILE_TEXT,
+      title: buildHostileText('service'),
     });
     const unfoldedText = text.replace(/\r\n[ \t]/g, '');
     expectInertText(unfoldedText, `SUMMARY:${HOSTILE_LINE.replace(',', '\\,')}`);
@@ -98,24 +123,33 @@ describe('hostile text in every name and note stays text', () => {
       parseCsvRows(csv).find((row) => row.Type === type),
     );
     expect(payment).toMatchObject({
-      Fitter: `'${HOSTILE_TEXT}`,
-      Car: `'${HOSTILE_TEXT} ${HOSTILE_TEXT}`,
+      Fitter: `'${HOSTILE_NAME}`,
+      Car: `'${HOSTILE_NAME} ${HOSTILE_NAME}`,
     });
-    expect(refund).toMatchObject({ Note: `'${HOSTILE_TEXT}` });
+    expect(refund).toMatchObject({ Note: `'${buildHostileText('refund')}` });
   });
 
   test('in the price list export', () => {
     expect(parseCsvRows(exportPriceListCsv([booking.price]))).toMatchObject([
-      { Brand: `'${HOSTILE_TEXT}`, Model: `'${HOSTILE_TEXT}` },
+      { Brand: `'${HOSTILE_NAME}`, Model: `'${HOSTILE_NAME}` },
     ]);
   });
 
   test('in the account export', async () => {
     const { json } = await server.call(booking.customer, 'exportAccount');
-    expect(JSON.parse(json)).toMatchObject({
-      profile: { name: HOSTILE_TEXT },
-      bookings: [{ accessNotes: HOSTILE_TEXT }],
-    });
+    const { profile, bookings, requests, reports } = JSON.parse(json);
+    const texts = [
+      profile.name,
+      ...bookings.flatMap((job) => [job.title, job.accessNotes, job.cancellation?.reason]),
+      ...requests.map(({ quotes }) => quotes[0].note),
+      reports[0].comment,
+    ];
+    const expectedTexts = [
+      ...['name', 'service', 'access', 'cancel', 'driver', 'report'].map(buildHostileText),
+      // A quote's note is masked before it is stored.
+      ...['quote', 'rule'].map((tag) => maskContacts(buildHostileText(tag))),
+    ];
+    expect(new Set(texts.filter(Boolean))).toEqual(new Set(expectedTexts));
   });
 });
 

@@ -5,30 +5,42 @@ import {
   insertUser,
   insertVehicle,
 } from '@/dev/sample-data/insert-records';
+import { DAY_MS } from '@/domain/common/time';
+import { getServicePagesPath } from '@/domain/providers/service-page';
 import { bookJob } from './book-job';
 import { sendMessage } from './chat';
 import { foldChanges } from './edit-batches';
 import { buildAnswerChange, buildNoteChange, buildStatusChange } from './job-edits';
-import { sendQuote, sendRequest } from './requests';
+import { insertRule, sendQuote, sendRequest } from './requests';
 
 /** A formula, markup, and i18next's placeholder and nesting syntax. */
 export const HOSTILE_LINE = '=1+1,"<img src=x>{{url}}$t(common.save)';
-/** Adds a forged line after each kind of line break, and direction controls that are never closed. */
-export const HOSTILE_TEXT = `${HOSTILE_LINE}\r\nForged:1\rForged:2\u2028Forged:3\u2069\u202eend`;
 
-/** Inserts a quoted request and a booking, with `HOSTILE_TEXT` in every name and note. */
+/**
+ * Adds a forged line after each kind of line break, and direction controls that are never closed.
+ * `tag`, of at most 8 characters, tells one field's text from another's.
+ */
+export function buildHostileText(tag) {
+  return `${HOSTILE_LINE}\r\nForged:1\rForged:2\u2028Forged:3\u2069\u2067\u202b\u202e#${tag}`;
+}
+
+export const HOSTILE_NAME = buildHostileText('name');
+
+/** Inserts a quoted request and a booking, with hostile text in every name and note. */
 export async function insertHostileBooking(server) {
   const { context } = server;
-  const name = HOSTILE_TEXT;
+  const name = HOSTILE_NAME;
   const { shop, admin } = await insertShop(context, {}, { name, phone: '+15125550100' });
   await server.call(admin, 'updateShopDetails', {
     name,
     businessId: HOSTILE_LINE,
-    street: HOSTILE_TEXT,
+    street: buildHostileText('street'),
     zip: '78704',
   });
   const [price] = await insertTirePrices(context, shop.id, [{ brand: name, model: name }]);
-  const addresses = { home: { street: HOSTILE_TEXT, zip: '78745' }, work: null };
+  // Masking hides any text of the customer's that starts as their street does.
+  const street = `4500 Manchaca ${buildHostileText('street')}`;
+  const addresses = { home: { street, zip: '78745' }, work: null };
   const customer = await insertUser(context, {
     name,
     addresses,
@@ -44,18 +56,22 @@ export async function insertHostileBooking(server) {
   });
 
   const requestId = await sendRequest(server, customer, {
-    summary: HOSTILE_TEXT,
-    transcript: HOSTILE_TEXT,
+    summary: buildHostileText('summary'),
+    transcript: buildHostileText('spoken'),
   });
-  await sendQuote(server, admin, requestId, { note: HOSTILE_TEXT });
-  const job = await bookJob(server, { shop, customer, price }, { accessNotes: HOSTILE_TEXT });
+  await sendQuote(server, admin, requestId, { note: buildHostileText('quote') });
+  const job = await bookJob(
+    server,
+    { shop, customer, price },
+    { accessNotes: buildHostileText('access'), notBefore: context.getNow() + DAY_MS },
+  );
   for (const sender of [customer, admin])
-    await sendMessage(server, sender, job.threadId, HOSTILE_TEXT);
+    await sendMessage(server, sender, job.threadId, buildHostileText('message'));
   await server.call(admin, 'offerExtraWork', {
     jobId: job.id,
     quoteId: randomUUID(),
-    title: HOSTILE_TEXT,
-    description: HOSTILE_TEXT,
+    title: buildHostileText('extra'),
+    description: buildHostileText('detail'),
     priceCents: 1000,
     durationMin: 15,
     guaranteeMonths: 0,
@@ -67,8 +83,8 @@ export async function insertHostileBooking(server) {
 /** Completes that booking for cash, refunds a part of it, and reviews it. */
 export async function completeHostileBooking(server, { admin, customer, job: { id: jobId } }) {
   await foldChanges(server, admin, jobId, [
-    buildNoteChange(HOSTILE_TEXT),
-    buildAnswerChange('signerName', HOSTILE_TEXT),
+    buildNoteChange(buildHostileText('note')),
+    buildAnswerChange('signerName', buildHostileText('signer')),
     ...['en_route', 'in_progress', 'completed'].map(buildStatusChange),
     { kind: 'cash' },
   ]);
@@ -76,8 +92,50 @@ export async function completeHostileBooking(server, { admin, customer, job: { i
     jobId,
     key: 'key',
     amountCents: 100,
-    reason: HOSTILE_TEXT,
+    reason: buildHostileText('refund'),
   });
-  await server.call(customer, 'submitReview', { jobId, rating: 5, text: HOSTILE_TEXT });
-  await server.call(admin, 'replyToReview', { jobId, text: HOSTILE_TEXT });
+  await server.call(customer, 'submitReview', {
+    jobId,
+    rating: 5,
+    text: buildHostileText('review'),
+  });
+  await server.call(admin, 'replyToReview', { jobId, text: buildHostileText('reply') });
+}
+
+/** Books a service page of that booking's shop, far enough ahead for either side to cancel. */
+export async function bookHostileService(server, { shop, customer }) {
+  const { db, getNow } = server.context;
+  await db.doc(`${getServicePagesPath(shop.id)}/page`).set({
+    id: 'page',
+    shopId: shop.id,
+    title: buildHostileText('service'),
+    category: 'oil_maintenance',
+    included: [buildHostileText('included')],
+    durationMin: 30,
+    guaranteeMonths: 0,
+    priceCents: 8900,
+  });
+  const item = { kind: 'service', servicePageId: 'page' };
+  return bookJob(server, { shop, customer }, { item, notBefore: getNow() + DAY_MS });
+}
+
+/** Has the shop cancel a new booking of that service. Returns the job. */
+export async function cancelHostileService(server, booking) {
+  const job = await bookHostileService(server, booking);
+  const { admin } = booking;
+  await server.call(admin, 'cancelShopBooking', {
+    jobId: job.id,
+    reason: buildHostileText('cancel'),
+  });
+  // The job is closed, so this reason becomes a conflict note.
+  await foldChanges(server, admin, job.id, [
+    { kind: 'couldNotComplete', reason: buildHostileText('failure') },
+  ]);
+  return job;
+}
+
+/** Sends a request that a rule of that booking's shop quotes for. Returns its ID. */
+export async function requestHostileRuleQuote(server, { shop, customer }) {
+  await insertRule(server.context, shop.id, { note: buildHostileText('rule') });
+  return sendRequest(server, customer);
 }
