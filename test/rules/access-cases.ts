@@ -1,6 +1,13 @@
+import { posix } from 'node:path';
 import { buildJob, buildProfile, buildShop, buildVehicle } from '@/dev/sample-data/build-records';
 import { createCoverageFields } from '@/domain/shops/coverage-fields';
-import { AUTO_QUOTE_RULE, IDENTITIES, POSITION, SERVICE_PAGE } from './support/documents';
+import {
+  AUTO_QUOTE_RULE,
+  IDENTITIES,
+  OFFICE_DOCUMENT_PATHS,
+  POSITION,
+  SERVICE_PAGE,
+} from './support/documents';
 import {
   deleteDocument,
   getDocument,
@@ -31,7 +38,11 @@ const SERVER_ONLY_COLLECTIONS = [
   'reports',
   'pendingNotices',
   'queuedDeliveries',
+  'devInbox',
+  'devProcessorPayments',
   'shops/shop/calendars',
+  'shops/shop/removals',
+  'shops/shop/removedReviews',
 ];
 
 const SERVER_WRITTEN_DOCUMENTS = [
@@ -41,8 +52,7 @@ const SERVER_WRITTEN_DOCUMENTS = [
   'shops/shop/tirePrices/225-45R17',
   'shops/shop/reviews/job',
   'shops/shop/leads/request',
-  'shops/shop/office/business',
-  'shops/shop/office/conflicts/notes/note',
+  ...OFFICE_DOCUMENT_PATHS,
   'requests/request',
   'requests/request/quotes/shop',
   'threads/thread',
@@ -53,6 +63,19 @@ const SERVER_WRITTEN_DOCUMENTS = [
 
 const LARGEST_COVERAGE = Array.from({ length: 2000 }, (_, index) => String(10_000 + index));
 
+const OFFICE_COLLECTION_PATHS = [...new Set(OFFICE_DOCUMENT_PATHS.map(posix.dirname))];
+
+/** Photo 0 exists already, and `lastId` is the highest ID that `parentPath` can have. */
+function listPhotoCases(parentPath, { lastId, readers, writers }) {
+  return [`${parentPath}/photos`, `${parentPath}/thumbnails`].flatMap((path) => [
+    [getDocument(`${path}/0`), readers],
+    [listDocuments(path), readers],
+    [uploadPhoto(`${path}/${lastId}`), writers],
+    [uploadPhoto(`${path}/0`), NO_USERS],
+    [deleteDocument(`${path}/0`), NO_USERS],
+  ]);
+}
+
 /** Each operation, and exactly the identities that may perform it. */
 export const ACCESS_CASES = [
   [getDocument('profiles/customer'), CUSTOMER],
@@ -62,6 +85,7 @@ export const ACCESS_CASES = [
       name: 'Pat',
       locale: 'es',
       defaultVehicleId: 'car',
+      noticeChannels: { email: false, sms: false },
       addresses: { home: { street: '1 Elm St', zip: '02134' }, work: null },
     }),
     CUSTOMER,
@@ -75,6 +99,7 @@ export const ACCESS_CASES = [
     updateDocument('profiles/customer/vehicles/bookedCar', {
       tireSize: 'LT245/70R19.5',
       rearTireSize: '235/65R16C',
+      year: null,
     }),
     CUSTOMER,
   ],
@@ -89,6 +114,7 @@ export const ACCESS_CASES = [
     }),
     CUSTOMER,
   ],
+  [updateDocument('profiles/customer/shortlist/shop', { shopId: 'shop' }), CUSTOMER],
   [deleteDocument('profiles/customer/shortlist/shop'), CUSTOMER],
   [listDocuments('profiles/customer/blocks'), CUSTOMER],
   [listDocuments('profiles/customer/notices'), CUSTOMER],
@@ -109,6 +135,7 @@ export const ACCESS_CASES = [
   [deleteDocument('shops/shop'), NO_USERS],
   [listDocuments('shops/shop/servicePages'), SIGNED_IN],
   [setDocument('shops/shop/servicePages/new', { ...SERVICE_PAGE, id: 'new' }), ADMIN],
+  [updateDocument('shops/shop/servicePages/page', { priceCents: 100 }), ADMIN],
   [deleteDocument('shops/shop/servicePages/page'), ADMIN],
   [listDocuments('shops/shop/autoQuoteRules'), MEMBERS],
   [setDocument('shops/shop/autoQuoteRules/new', { ...AUTO_QUOTE_RULE, id: 'new' }), ADMIN],
@@ -122,29 +149,34 @@ export const ACCESS_CASES = [
   [listDocuments('shops/shop/members'), MEMBERS],
   [listDocuments('shops/shop/leads'), MEMBERS],
   [listDocuments('shops/shop/blocks'), MEMBERS],
-  [getDocument('shops/shop/office/business'), ADMIN],
-  [listDocuments('shops/shop/office/conflicts/notes'), ADMIN],
-  [getDocument('shops/shop/office/verification/photos/0'), ADMIN],
-  [uploadPhoto('shops/shop/office/verification/photos/5'), ADMIN],
-  [uploadPhoto('shops/shop/office/verification/photos/0'), NO_USERS],
+  ...OFFICE_DOCUMENT_PATHS.map((path) => [getDocument(path), ADMIN]),
+  ...OFFICE_COLLECTION_PATHS.map((path) => [listDocuments(path), ADMIN]),
+  ...listPhotoCases('shops/shop/office/verification', {
+    lastId: 5,
+    readers: ADMIN,
+    writers: ADMIN,
+  }),
   [listDocuments('shops/shop/positions'), ADMIN],
   [setDocument('shops/shop/positions/fitter', POSITION), FITTER],
+  [setDocument('shops/shop/positions/admin', { ...POSITION, fitterId: 'admin' }), ADMIN],
   [
     setDocument('shops/shop/positions/removedMember', { ...POSITION, fitterId: 'removedMember' }),
     NO_USERS,
   ],
   [deleteDocument('shops/shop/positions/fitter'), FITTER],
+  [deleteDocument('shops/shop/positions/removedMember'), NO_USERS],
 
   [getDocument('requests/request'), CUSTOMER],
   [listDocuments('requests', { customerId: 'customer' }), CUSTOMER],
   [listDocuments('requests'), NO_USERS],
   [listDocuments('requests/request/quotes'), CUSTOMER],
   [getDocument('requests/request/quotes/shop'), CUSTOMER_AND_MEMBERS],
-  [getDocument('requests/request/photos/0'), CUSTOMER_AND_MEMBERS],
-  [listDocuments('requests/request/thumbnails'), CUSTOMER_AND_MEMBERS],
+  ...listPhotoCases('requests/request', {
+    lastId: 5,
+    readers: CUSTOMER_AND_MEMBERS,
+    writers: CUSTOMER,
+  }),
   [getDocument('requests/closedRequest/photos/0'), CUSTOMER],
-  [uploadPhoto('requests/request/photos/5'), CUSTOMER],
-  [uploadPhoto('requests/request/photos/0'), NO_USERS],
 
   [getDocument('threads/thread'), CUSTOMER_AND_MEMBERS],
   [getDocument('threads/missing'), SIGNED_IN],
@@ -166,12 +198,18 @@ export const ACCESS_CASES = [
   [getDocument('jobs/job/positions/fitter'), CUSTOMER],
   [getDocument('jobs/startedJob/positions/fitter'), NO_USERS],
   [setDocument('jobs/job/positions/fitter', POSITION), FITTER],
+  [setDocument('jobs/untrackedJob/positions/fitter', POSITION), FITTER],
+  [
+    setDocument('jobs/abandonedJob/positions/removedMember', {
+      ...POSITION,
+      fitterId: 'removedMember',
+    }),
+    NO_USERS,
+  ],
   [setDocument('jobs/startedJob/positions/fitter', POSITION), NO_USERS],
   [setDocument('jobs/job/positions/admin', { ...POSITION, fitterId: 'admin' }), NO_USERS],
-  [listDocuments('jobs/job/thumbnails'), CUSTOMER_AND_MEMBERS],
-  [uploadPhoto('jobs/job/photos/39'), MEMBERS],
-  [uploadPhoto('jobs/job/photos/0'), NO_USERS],
-  [deleteDocument('jobs/job/photos/0'), NO_USERS],
+  [deleteDocument('jobs/job/positions/fitter'), NO_USERS],
+  ...listPhotoCases('jobs/job', { lastId: 39, readers: CUSTOMER_AND_MEMBERS, writers: MEMBERS }),
 
   [updateDocument('profiles/customer', { role: 'admin' }), NO_USERS],
   [updateDocument('profiles/customer', { shopId: 'shop' }), NO_USERS],
@@ -189,6 +227,7 @@ export const ACCESS_CASES = [
   ]),
   ...SERVER_ONLY_COLLECTIONS.flatMap((path) => [
     [getDocument(`${path}/job`), NO_USERS],
+    [listDocuments(path), NO_USERS],
     [setDocument(`${path}/job`, { customerId: 'customer', shopId: 'shop' }), NO_USERS],
   ]),
   ...['vehicles', 'leads', 'quotes', 'messages', 'photos', 'positions'].map((collectionId) => [

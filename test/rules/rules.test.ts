@@ -2,7 +2,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { ACCESS_CASES } from './access-cases';
 import { createRulesEnvironment } from './support/environment';
 import { VALIDATION_CASES } from './validation-cases';
-import { fetchRuleOutcomes } from './support/coverage';
+import { fetchRuleCoverage } from './support/coverage';
 
 let rules;
 
@@ -27,8 +27,27 @@ describe('validation', () => {
   }
 });
 
-test('the cases above make every rule both allow and refuse', async () => {
-  const outcomes = await fetchRuleOutcomes();
-  expect(outcomes).not.toHaveLength(0);
-  expect(outcomes.filter(({ hasAllowed, hasRefused }) => !hasAllowed || !hasRefused)).toEqual([]);
+describe('coverage by the cases above', () => {
+  let sourceLines, expressions;
+  beforeAll(async () => {
+    ({ sourceLines, expressions } = await fetchRuleCoverage());
+  });
+
+  test('every rule has both allowed and refused', () => {
+    // The first expression on a rule's line is its whole condition.
+    const conditions = sourceLines.flatMap((text, index) =>
+      text.trim().startsWith('allow ')
+        ? (expressions.find(({ line }) => line === index + 1) ?? { text })
+        : [],
+    );
+    expect(conditions).not.toHaveLength(0);
+    expect(conditions.filter(({ wasTrue, wasFalse }) => !wasTrue || !wasFalse)).toEqual([]);
+  });
+
+  // Otherwise one check could do all of a rule's refusing, and the others could be wrong.
+  test('every check inside a rule or function has been both true and false', () => {
+    // The rule above this check decides every read of a missing thread.
+    const checks = expressions.filter(({ text }) => text !== 'resource != null');
+    expect(checks.filter(({ wasTrue, wasFalse }) => wasTrue !== wasFalse)).toEqual([]);
+  });
 });

@@ -4,6 +4,8 @@ import { createCoverageFields } from '@/domain/shops/coverage-fields';
 import { AUTO_QUOTE_RULE } from './support/documents';
 import { sendEditBatch, setDocument, updateDocument, uploadPhoto } from './support/operations';
 
+const CLOSED_WEEK = Array(7).fill(null);
+
 function listInvalidUpdates(uid, path, invalidChanges) {
   return invalidChanges.map((changes) => [
     JSON.stringify(changes).slice(0, 60),
@@ -22,6 +24,12 @@ export const VALIDATION_CASES = [
     { addresses: { home: { street: '1 Elm St', zip: '2134' }, work: null } },
     { defaultVehicleId: 1 },
     { noticeChannels: { email: 'yes', sms: true } },
+    { 'noticeChannels.sms': 'yes' },
+    { 'noticeChannels.push': true },
+    { noticeChannels: { email: true } },
+    { 'addresses.cabin': null },
+    { 'addresses.work': { street: 'x'.repeat(161), zip: '02134' } },
+    { 'addresses.work': { street: '1 Elm St', zip: '02134', floor: 2 } },
   ]),
   ...listInvalidUpdates('customer', 'profiles/customer/vehicles/bookedCar', [
     { activeJobIds: [] },
@@ -30,11 +38,16 @@ export const VALIDATION_CASES = [
     { plate: 'abc 123' },
     { year: 19 },
     { make: 'x'.repeat(41) },
+    { model: 'x'.repeat(41) },
+    { id: 'car' },
+    { plateRegion: 'Texas' },
+    { rearTireSize: 'large' },
     { unknownField: 1 },
   ]),
   ...listInvalidUpdates('customer', 'profiles/customer/shortlist/shop', [{ shopId: 'otherShop' }]),
   ...listInvalidUpdates('customer', 'profiles/customer/notices/notice', [
     { isRead: true, kind: 'refund' },
+    { isRead: false },
   ]),
   ...listInvalidUpdates('admin', 'shops/shop', [
     { name: 'Renamed' },
@@ -56,9 +69,18 @@ export const VALIDATION_CASES = [
     { coverageZips: ['78704'] },
     { 'coverageIndex.10001': true },
     { 'coverageIndex.78704': 'text' },
+    { vanCount: 21 },
+    { vanCount: 0 },
+    { payOnDayAllowed: 'yes' },
+    { kinds: 'tire' },
     { kinds: ['towing'] },
     { hours: [] },
-    { hours: Array.from({ length: 7 }, () => ({ openMin: 600, closeMin: 600 })) },
+    { hours: 'all day' },
+    ...CLOSED_WEEK.map((_, index) => ({
+      hours: CLOSED_WEEK.with(index, { openMin: 600, closeMin: 600 }),
+    })),
+    { hours: CLOSED_WEEK.with(0, { openMin: -1, closeMin: 600 }) },
+    { hours: CLOSED_WEEK.with(0, { openMin: 0, closeMin: 600, note: '' }) },
     { closedDates: ['July 4'] },
     { noticeMin: -1 },
   ]),
@@ -67,6 +89,10 @@ export const VALIDATION_CASES = [
     { priceCents: '199' },
     { category: 'towing' },
     { durationMin: 0 },
+    { guaranteeMonths: 121 },
+    { id: 'otherPage' },
+    { title: 'x'.repeat(81) },
+    { unknownField: 1 },
     { included: ['x'.repeat(121)] },
     { included: [{}] },
   ]),
@@ -74,11 +100,24 @@ export const VALIDATION_CASES = [
     { basePriceCents: 100 },
     { enabled: false, lastTestResult: 'passed' },
     { enabled: false, maxKm: -1 },
+    { enabled: false, id: 'otherRule' },
+    { enabled: false, shopId: 'otherShop' },
+    { enabled: false, sizePattern: '*'.repeat(41) },
+    { enabled: false, note: 'x'.repeat(301) },
+    { enabled: false, zips: ['7870'] },
+    { enabled: false, basePriceCents: -1 },
+    { enabled: false, perKmCents: '62' },
+    { enabled: false, category: 'towing' },
   ]),
   ...listInvalidUpdates('fitter', 'shops/shop/positions/fitter', [
     { lat: 91, at: serverTimestamp() },
     { fitterId: 'admin', at: serverTimestamp() },
     { at: new Date(0) },
+    { lon: 181, at: serverTimestamp() },
+    { speed: 1, at: serverTimestamp() },
+  ]),
+  ...listInvalidUpdates('fitter', 'jobs/job/positions/fitter', [
+    { lat: 91, at: serverTimestamp() },
   ]),
 
   [
@@ -94,7 +133,21 @@ export const VALIDATION_CASES = [
     'admin',
     setDocument('shops/shop/autoQuoteRules/new', { ...AUTO_QUOTE_RULE, id: 'new', enabled: true }),
   ],
+  [
+    'a new rule that is marked as tested',
+    'admin',
+    setDocument('shops/shop/autoQuoteRules/new', {
+      ...AUTO_QUOTE_RULE,
+      id: 'new',
+      testedTerms: '',
+    }),
+  ],
   ['a seventh request photo', 'customer', uploadPhoto('requests/request/photos/6')],
+  ['a seventh paper', 'admin', uploadPhoto('shops/shop/office/verification/photos/6')],
+  ['a paper in another collection', 'admin', uploadPhoto('shops/shop/office/verification/scans/1')],
+  ['a photo with an unknown field', 'fitter', uploadPhoto('jobs/job/photos/1', { caption: '' })],
+  ["a photo with another's ID", 'fitter', uploadPhoto('jobs/job/photos/1', { id: '0' })],
+  ['a long upload ID', 'fitter', uploadPhoto('jobs/job/photos/1', { uploadId: 'x'.repeat(65) })],
   ['a forty-first job photo', 'fitter', uploadPhoto('jobs/job/photos/40')],
   [
     'an oversized photo',
@@ -120,4 +173,9 @@ export const VALIDATION_CASES = [
   ],
   ['edits marked as folded', 'fitter', sendEditBatch('new', { isFolded: true })],
   ['an empty batch', 'fitter', sendEditBatch('new', { edits: [] })],
+  ['edits that are not a list', 'fitter', sendEditBatch('new', { edits: 'start' })],
+  ['a batch with an unknown field', 'fitter', sendEditBatch('new', { status: 'completed' })],
+  ["a batch with another's ID", 'fitter', sendEditBatch('new', { id: 'batch' })],
+  ['a batch for another job', 'fitter', sendEditBatch('new', { jobId: 'startedJob' })],
+  ['a sending time that is text', 'fitter', sendEditBatch('new', { sentAt: 'now' })],
 ];

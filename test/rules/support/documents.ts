@@ -37,8 +37,23 @@ export const POSITION = { fitterId: 'fitter', lat: 30.2, lon: -97.7, at: serverT
 export const PHOTO = { id: '0', uploaderId: 'customer', uploadId: 'upload', base64: 'AAAA' };
 const PARTIES = { customerId: 'customer', shopId: 'shop' };
 
+/** One document of each kind that the server keeps for a shop's admins. */
+export const OFFICE_DOCUMENT_PATHS = [
+  'business',
+  'receiptCounter',
+  'priceList',
+  'priceList/layouts/layout',
+  'verification',
+  'conflicts/conflictNotes/note',
+  'dispatch/blockedTimes/block',
+  'takings/takingsDays/2027-02-01',
+  'takings/takingsEntries/entry',
+  'takings/unpaidJobs/job',
+].map((path) => `shops/shop/office/${path}`);
+
 /** The database before each operation. */
 export const DOCUMENTS = {
+  ...Object.fromEntries(OFFICE_DOCUMENT_PATHS.map((path) => [path, PARTIES])),
   'profiles/customer': buildProfile({ id: 'customer' }),
   'profiles/customer/vehicles/car': buildVehicle({ id: 'car' }),
   'profiles/customer/vehicles/bookedCar': buildVehicle({ id: 'bookedCar', activeJobIds: ['job'] }),
@@ -58,8 +73,8 @@ export const DOCUMENTS = {
   'shops/shop/leads/request': { status: 'open' },
   'shops/shop/leads/closedRequest': { status: 'lost' },
   'shops/shop/office/business': { businessId: '00-1234567', street: buildShop().location.street },
-  'shops/shop/office/conflicts/notes/note': { jobId: 'job' },
   'shops/shop/office/verification/photos/0': PHOTO,
+  'shops/shop/office/verification/thumbnails/0': PHOTO,
   'shops/shop/positions/fitter': POSITION,
   'requests/request': { customerId: 'customer' },
   'requests/request/quotes/shop': { priceCents: 100 },
@@ -77,4 +92,6 @@ export const DOCUMENTS = {
   'jobs/job/thumbnails/0': PHOTO,
   'jobs/startedJob': buildJob({ id: 'startedJob', fitterId: 'fitter', status: 'in_progress' }),
   'jobs/startedJob/positions/fitter': POSITION,
+  'jobs/untrackedJob': { ...PARTIES, fitterId: 'fitter', status: 'en_route' },
+  'jobs/abandonedJob': { ...PARTIES, fitterId: 'removedMember', status: 'en_route' },
 };
