@@ -65,6 +65,7 @@ test('sold-out tires lead back to the offers that are left', async ({ openApp, s
   const { customer, shop, price } = await insertMarket(server);
   const page = await openApp(customer);
   await openTireCheckout(page, /Pilot Sport/);
+  await chooseLaterDay(page);
   await chooseOption(page, /^Pay on the day/);
   await insertTirePrices(server.context, shop.id, [{ ...price, stock: 0 }, { model: 'Primacy' }]);
   await pressButton(page, 'Book for $735.00');

@@ -1,6 +1,7 @@
 import { buildProfile } from '@/dev/sample-data/build-records';
 import { insertFitter, insertJob, insertShop } from '@/dev/sample-data/insert-records';
 import { addLocalDays, getInstant, getLocalDate } from '@/domain/common/local-date';
+import { HOUR_MS } from '@/domain/common/time';
 import { getConflictNotesPath } from '@/domain/jobs/conflict-note';
 import { bookJob, insertMarket } from '../support/book-job';
 import { fillField, findText, pressButton } from './support/actions';
@@ -45,7 +46,7 @@ test('the office assigns a job past an overlap warning, then blocks and unblocks
 
 test('the office moves a booking to another day at the same price', async ({ server, openApp }) => {
   const market = await insertMarket(server);
-  const job = await bookJob(server, market);
+  const job = await bookJob(server, market, { notBefore: Date.now() + 2 * HOUR_MS });
   const page = await openApp(market.admin, { path: `/jobs/${job.id}` });
 
   await pressButton(page, 'Reschedule');

@@ -1,6 +1,7 @@
 import { insertCustomer, insertShop } from '@/dev/sample-data/insert-records';
 import { getServicePagesPath } from '@/domain/providers/service-page';
 import { fillField, findText, openTab, pressButton } from './support/actions';
+import { chooseLaterDay } from './support/booking-actions';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 async function insertOilChange(server, shopId) {
@@ -74,6 +75,7 @@ test('a service page books at the price that it showed for home', async ({ openA
 
   await pressButton(page, 'Book this service');
   await page.getByRole('radio', { name: /^(At )?home/i }).click();
+  await chooseLaterDay(page);
   await page.getByRole('radio', { name: /^Pay on the day/ }).click();
   await pressButton(page, 'Book for $124.00');
   await expect(page).toHaveURL(/bookings\//);

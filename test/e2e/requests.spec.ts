@@ -7,6 +7,7 @@ import {
 import { DAY_MS } from '@/domain/common/time';
 import { sendQuote, sendRequest } from '../support/requests';
 import { chooseFiles, fillField, findText, openTab, pressButton } from './support/actions';
+import { chooseLaterDay } from './support/booking-actions';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 import { readAllowedDocuments } from './support/readable-documents';
 import { scriptSpeech, speakText } from './support/speech';
@@ -130,6 +131,7 @@ test('acceptance 6: accepting one of two quotes declines the other and books its
 
   await sendQuote(server, otherShop.admin, requestId);
   await fillField(acceptedShopPage, 'Total price ($)', '260');
+  await chooseLaterDay(acceptedShopPage);
   await chooseRadio(acceptedShopPage, /\d:\d\d\s[AP]M/);
   await expectNoAxeViolations(acceptedShopPage);
   await pressButton(acceptedShopPage, 'Send quote');

@@ -8,6 +8,7 @@ import {
 } from '@/dev/sample-data/insert-records';
 import { runOperatorCommand } from '@/scripts/operator/commands';
 import { chooseFiles, fillField, findText, openTab, pressButton } from './support/actions';
+import { chooseLaterDay } from './support/booking-actions';
 import { expect, expectNoAxeViolations, test } from './support/fixtures';
 
 const SUPPLIER_LIST = [
@@ -75,6 +76,7 @@ test('a new shop imports a list, sets coverage by radius, and a driver books one
   await pressButton(driver, 'See prices');
   await pressButton(driver, /Ecsta PS31/);
   await pressButton(driver, 'Book these tires');
+  await chooseLaterDay(driver);
   await driver.getByRole('radio', { name: /^Pay on the day/ }).click();
   await pressButton(driver, /^Book for/);
   await expect(driver).toHaveURL(/bookings/);

@@ -35,6 +35,8 @@ export async function addJobPhoto(page, groupName, file = 'assets/icon.png') {
 }
 
 export async function completeJob(page) {
+  // `all` does not wait for a match.
+  await page.getByRole('checkbox').first().waitFor();
   for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
   await pressButton(page, 'Complete');
   await pressButton(page, 'Complete job');
