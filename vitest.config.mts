@@ -1,7 +1,39 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
 
-const EMULATOR_TEST_TIMEOUT_MS = 90_000;
+function listTestFiles(directory: string): string[] {
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter((fileName) => fileName.endsWith('.test.ts'))
+    .map((fileName) => `${directory}/${fileName}`);
+}
+
+function hasModuleMock(filePath: string): boolean {
+  return readFileSync(filePath, 'utf8').includes('vi.mock(');
+}
+
+/**
+ * Importing takes longer than most files' tests, so the files in a worker share their modules. A
+ * file that mocks a module gets a worker of its own.
+ */
+function createProjects(
+  name: string,
+  directories: string[],
+  timeoutMs: number,
+): TestProjectConfiguration[] {
+  const filePaths = directories.flatMap(listTestFiles);
+  return [false, true].map((isolate) => ({
+    extends: true,
+    test: {
+      name: isolate ? `${name}-isolated` : name,
+      include: filePaths.filter((filePath) => hasModuleMock(filePath) === isolate),
+      isolate,
+      setupFiles: ['test/support/seed-property-tests.ts'],
+      testTimeout: timeoutMs,
+      hookTimeout: timeoutMs,
+    },
+  }));
+}
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
@@ -9,25 +41,12 @@ export default defineConfig({
     // The default leaves one of two cores idle.
     maxWorkers: 2,
     projects: [
-      {
-        extends: true,
-        test: {
-          name: 'unit',
-          include: ['{domain,src,functions,dev,scripts}/**/*.test.ts', 'test/unit/**/*.test.ts'],
-          setupFiles: ['test/support/seed-property-tests.ts'],
-          testTimeout: 60_000,
-        },
-      },
-      {
-        extends: true,
-        test: {
-          name: 'emulator',
-          include: ['test/{rules,functions}/**/*.test.ts'],
-          setupFiles: ['test/support/seed-property-tests.ts'],
-          testTimeout: EMULATOR_TEST_TIMEOUT_MS,
-          hookTimeout: EMULATOR_TEST_TIMEOUT_MS,
-        },
-      },
+      ...createProjects(
+        'unit',
+        ['domain', 'src', 'functions', 'dev', 'scripts', 'test/unit'],
+        60_000,
+      ),
+      ...createProjects('emulator', ['test/rules', 'test/functions'], 90_000),
     ],
   },
 });
