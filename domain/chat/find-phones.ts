@@ -90,16 +90,29 @@ function getTextBefore(text: string, offset: number): string {
   return text.slice(Math.max(0, offset - CONTEXT_LENGTH), offset);
 }
 
-function isUsNumber({ digits, grouping, spelledGroupCount, textBefore }: Candidate): boolean {
+/** Validation is slow, and a long run of digits offers the same invalid numbers at every index. */
+function createUsNumberValidator(): (digits: string) => boolean {
+  const validityByDigits = new Map<string, boolean>();
+  return (digits) => {
+    const isValid = validityByDigits.get(digits) ?? isValidPhoneNumber(digits, 'US');
+    validityByDigits.set(digits, isValid);
+    return isValid;
+  };
+}
+
+function isUsNumber(
+  { digits, grouping, spelledGroupCount, textBefore }: Candidate,
+  isValidUsNumber: (digits: string) => boolean,
+): boolean {
   if (!US_DIGITS.test(digits)) return false;
   const isReference = REFERENCE_LABEL.test(textBefore);
-  if (STANDARD_US_GROUPING.test(grouping)) return !isReference || isValidPhoneNumber(digits, 'US');
+  if (STANDARD_US_GROUPING.test(grouping)) return !isReference || isValidUsNumber(digits);
 
   const isWrittenAsPhone =
     (US_GROUPING.test(grouping) && !isReference) ||
     spelledGroupCount >= MIN_DICTATED_GROUP_COUNT ||
     PHONE_LABEL.test(textBefore);
-  return isWrittenAsPhone && isValidPhoneNumber(digits, 'US');
+  return isWrittenAsPhone && isValidUsNumber(digits);
 }
 
 function isInternationalNumber({ digits, isWholeRun, textBefore }: Candidate): boolean {
@@ -174,6 +187,7 @@ export function findPhones(text: string): TextSpan[] {
     .replace(NUMBER_LIST, (match, offset: number) =>
       resolveNumberList(match, getTextBefore(text, offset)),
     );
+  const isValidUsNumber = createUsNumberValidator();
   const spans: TextSpan[] = [];
 
   for (const run of findDigitRuns(searchText)) {
@@ -182,7 +196,7 @@ export function findPhones(text: string): TextSpan[] {
       const candidates = listCandidates(searchText, run, index);
       const phone =
         candidates.find(isInternationalNumber) ??
-        candidates.find(isUsNumber) ??
+        candidates.find((candidate) => isUsNumber(candidate, isValidUsNumber)) ??
         candidates.find(isNumberByContext);
       if (phone) spans.push(toPhoneSpan(phone));
       index += phone?.groupCount ?? 1;
