@@ -61,8 +61,6 @@ const SERVER_WRITTEN_DOCUMENTS = [
   'jobs/job/extraQuotes/quote',
 ];
 
-const LARGEST_COVERAGE = Array.from({ length: 2000 }, (_, index) => String(10_000 + index));
-
 const OFFICE_COLLECTION_PATHS = [...new Set(OFFICE_DOCUMENT_PATHS.map(posix.dirname))];
 
 /** Photo 0 exists already, and `lastId` is the highest ID that `parentPath` can have. */
@@ -124,7 +122,7 @@ export const ACCESS_CASES = [
   [listDocuments('shops'), SIGNED_IN],
   [
     updateDocument('shops/shop', {
-      ...createCoverageFields(LARGEST_COVERAGE),
+      ...createCoverageFields(['10001', '10002']),
       closedDates: ['2027-07-04'],
       payOnDayAllowed: false,
     }),

@@ -1,8 +1,10 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { createCoverageFields } from '@/domain/shops/coverage-fields';
 import { ACCESS_CASES } from './access-cases';
-import { createRulesEnvironment } from './support/environment';
-import { VALIDATION_CASES } from './validation-cases';
 import { fetchRuleCoverage } from './support/coverage';
+import { createRulesEnvironment } from './support/environment';
+import { updateDocument } from './support/operations';
+import { VALIDATION_CASES } from './validation-cases';
 
 let rules;
 
@@ -50,4 +52,14 @@ describe('coverage by the cases above', () => {
     const checks = expressions.filter(({ text }) => text !== 'resource != null');
     expect(checks.filter(({ wasTrue, wasFalse }) => wasTrue !== wasFalse)).toEqual([]);
   });
+});
+
+// These run last: the emulator keeps each value for its report, and large ones slow later cases.
+test.each([
+  [2000, ['admin']],
+  [2001, []],
+])('a coverage of %i ZIPs may be saved by %j', async (zipCount, expectedUids) => {
+  const zips = Array.from({ length: zipCount }, (_, index) => String(10_000 + index));
+  const operation = updateDocument('shops/shop', createCoverageFields(zips));
+  expect(await rules.listAllowedIdentities(operation)).toEqual(expectedUids);
 });
