@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import {
   getPriceListTotalsPath,
   PRICE_LIST_TOTALS_DOCUMENT_ID,
@@ -35,9 +35,9 @@ export function usePriceList(query: string, isLowStockOnly: boolean): PriceList 
   // Not while another screen is on top: each batch of an import would index the list again.
   const groups = useLiveQuery(useIsFocused() ? spec : null);
 
-  const deferredQuery = useDeferredValue(query);
   const index = useMemo(() => indexPrices(listPrices(groups.data ?? [])), [groups.data]);
-  const foundPrices = useMemo(() => searchPrices(index, deferredQuery), [index, deferredQuery]);
+  // Not deferred: FlashList resizes its layouts as it renders, and throws if that is interrupted.
+  const foundPrices = useMemo(() => searchPrices(index, query), [index, query]);
   const lowStockPrices = useMemo(() => foundPrices.filter(isLowOnStock), [foundPrices]);
 
   const priceCount = totals.data?.rowCount ?? index.length;
