@@ -14,7 +14,7 @@ export const accountCalls = {
   sendCode: {
     access: 'public',
     input: z.object({ contact: contactSchema, language: languageSchema }),
-    output: emptySchema,
+    output: z.object({ formattedAddress: z.string() }),
   },
   signIn: {
     access: 'public',

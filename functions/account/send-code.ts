@@ -1,3 +1,4 @@
+import { formatPhone } from '@/domain/account/contact';
 import { DomainError } from '@/domain/common/domain-error';
 import { CODE_LIFETIME_MIN } from '@/domain/common/limits';
 import type { PublicContext } from '../core/context';
@@ -36,5 +37,6 @@ export async function sendCode(
     logFailure(`Code delivery by ${contact.channel}`, error);
     throw new DomainError('account.errors.codeNotSent');
   }
-  return {};
+  const { channel, address } = contact;
+  return { formattedAddress: channel === 'phone' ? formatPhone(address) : address };
 }

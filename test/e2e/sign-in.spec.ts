@@ -11,7 +11,7 @@ test('a wrong code shows an error, and a resent code signs in', async ({ openApp
   await pressButton(page, /^Customer/);
   await fillField(page, 'Email or mobile number', '512.555.0142');
   await pressButton(page, 'Send code');
-  await expect(findText(page, /We sent a code to 512\.555\.0142/)).toBeVisible();
+  await expect(findText(page, /We sent a code to \(512\) 555-0142/)).toBeVisible();
   const firstCode = await server.readLatestCode('+15125550142');
   await fillField(page, '6-digit code', firstCode === '000000' ? '000001' : '000000');
   await pressButton(page, 'Sign in');

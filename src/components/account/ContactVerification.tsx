@@ -27,8 +27,8 @@ export function ContactVerification({
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   async function sendCode(contact: string): Promise<void> {
-    await callServer('sendCode', { contact, language });
-    setAddress(contact);
+    const { formattedAddress } = await callServer('sendCode', { contact, language });
+    setAddress(formattedAddress);
     setIsCodeSent(true);
   }
 

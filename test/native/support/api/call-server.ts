@@ -68,7 +68,7 @@ const handlers = {
     freeQuotedSlot: null,
   }),
   searchTires: () => ({ offers, totalCount: offers.length }),
-  sendCode: () => ({}),
+  sendCode: ({ contact }) => ({ formattedAddress: contact }),
   startTapPayment: () => ({ readerToken: 'reader-token' }),
 };
 
