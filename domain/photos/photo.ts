@@ -35,9 +35,3 @@ export function parsePhotoPath(path: string): { parentPath: string; id: string }
   const segments = path.split('/');
   return { parentPath: segments.slice(0, -2).join('/'), id: segments.at(-1) ?? '' };
 }
-
-/** Returns the lowest unused photo ID, or null if the parent already has `maxCount` photos. */
-export function findFreePhotoId(usedIds: string[], maxCount: number): string | null {
-  const ids = Array.from({ length: maxCount }, (_, index) => String(index));
-  return ids.find((id) => !usedIds.includes(id)) ?? null;
-}

@@ -2,6 +2,7 @@ import {
   collection,
   deleteDoc,
   doc,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -97,6 +98,12 @@ export async function fetchQuery<T>(spec: QuerySpec<T>): Promise<T[]> {
   await waitForConnectionRestart();
   const snapshot = await sendRequest(() => getDocsFromServer(buildQuery(spec)));
   return snapshot.docs.map((document) => document.data() as T);
+}
+
+/** One plain request, which does not wait for the listeners' connection. */
+export async function fetchCount<T>(spec: QuerySpec<T>): Promise<number> {
+  const snapshot = await sendRequest(() => getCountFromServer(buildQuery(spec)));
+  return snapshot.data().count;
 }
 
 export function setDocument<T>(

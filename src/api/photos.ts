@@ -1,6 +1,5 @@
 import { DomainError, hasErrorCode } from '@/domain/common/domain-error';
 import {
-  findFreePhotoId,
   getPhotosPath,
   getThumbnailsPath,
   parsePhotoPath,
@@ -8,9 +7,9 @@ import {
   type Photo,
   type PhotoSize,
 } from '@/domain/photos/photo';
-import { queryThumbnails } from '@/domain/photos/queries';
+import { queryThumbnails, queryUploadedThumbnail } from '@/domain/photos/queries';
 import { readPhoto } from '../services/photos/memory-photos';
-import { commitUnqueued, fetchDocument, fetchQuery } from './documents';
+import { commitUnqueued, fetchCount, fetchDocument, fetchQuery } from './documents';
 
 function getCollectionPath(parentPath: string, size: PhotoSize): ReturnType<typeof getPhotosPath> {
   return size === 'full' ? getPhotosPath(parentPath) : getThumbnailsPath(parentPath);
@@ -29,6 +28,12 @@ async function writePhoto(
   await commitUnqueued(await Promise.all(writes));
 }
 
+async function findUploadedId(parentPath: string, photo: LocalPhoto): Promise<string | undefined> {
+  const spec = queryUploadedThumbnail(parentPath, photo.id);
+  if ((await fetchCount(spec)) === 0) return undefined;
+  return (await fetchQuery(spec))[0]?.id;
+}
+
 /**
  * Stores `photo` and its thumbnail under the next free number and returns the document's path.
  * A retry returns the path of the earlier upload. The caller deletes the local copy.
@@ -40,13 +45,15 @@ export async function uploadPhoto(
 ): Promise<string> {
   const refusedIds = new Set<string>();
   for (;;) {
-    const thumbnails = await fetchQuery(queryThumbnails(parentPath, maxCount));
-    const earlierUpload = thumbnails.find(({ uploadId }) => uploadId === photo.id);
-    if (earlierUpload) return `${getPhotosPath(parentPath)}/${earlierUpload.id}`;
+    // Counted first, so that a late write of an earlier attempt collides with this one.
+    const photoCount = await fetchCount(queryThumbnails(parentPath, maxCount));
+    const uploadedId = await findUploadedId(parentPath, photo);
+    if (uploadedId) return `${getPhotosPath(parentPath)}/${uploadedId}`;
+    if (photoCount === maxCount)
+      throw new DomainError('photos.errors.limitReached', { limit: maxCount });
 
-    const usedIds = thumbnails.map((thumbnail) => thumbnail.id);
-    const id = findFreePhotoId(usedIds, maxCount);
-    if (id === null) throw new DomainError('photos.errors.limitReached', { limit: maxCount });
+    // A parent's photos are only ever deleted together, so their numbers have no gaps.
+    const id = String(photoCount);
     try {
       await writePhoto(parentPath, photo, { id, uploaderId: uid, uploadId: photo.id });
       return `${getPhotosPath(parentPath)}/${id}`;
