@@ -26,10 +26,7 @@ export function useZipList(text: string): CheckedZipList {
   const lookup = useCallQuery(
     'findZips',
     { zips: zips.slice(0, MAX_COVERAGE_ZIPS) },
-    { cacheMs: MINUTE_MS },
+    { cacheMs: MINUTE_MS, keepsPreviousResult: true },
   );
-  // The previous result stays while the next loads, so that the map and the towns do not jump.
-  const [data, setData] = useState(lookup.data);
-  if (lookup.data && lookup.data !== data) setData(lookup.data);
-  return { rejected, lookup: lookup.error ? lookup : { ...lookup, data } };
+  return { rejected, lookup };
 }

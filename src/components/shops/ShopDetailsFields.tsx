@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ShopDetails } from '@/domain/shops/business';
-import { FormTextField } from '../ui/FormFields';
+import { FormTextField, FormZipField } from '../ui/FormFields';
 
 /** The `details` part of the surrounding form. */
 export function ShopDetailsFields(): ReactNode {
@@ -32,13 +32,7 @@ export function ShopDetailsFields(): ReactNode {
         autoCapitalize="words"
         autoComplete="street-address"
       />
-      <FormTextField
-        control={control}
-        name="details.zip"
-        label={t('common.zip')}
-        keyboardType="number-pad"
-        autoComplete="postal-code"
-      />
+      <FormZipField control={control} name="details.zip" />
     </>
   );
 }
