@@ -347,7 +347,7 @@ service cloud.firestore {
     match /threads/{threadId} {
       // A chat screen listens to its thread before the first message creates it.
       allow get: if isSignedIn() && resource == null;
-      allow read: if resource != null && isCustomerOrShop(resource.data);
+      allow read: if isCustomerOrShop(resource.data);
 
       match /messages/{messageId} {
         allow read: if isSignedIn()

@@ -48,9 +48,7 @@ describe('coverage by the cases above', () => {
 
   // Otherwise one check could do all of a rule's refusing, and the others could be wrong.
   test('every check inside a rule or function has been both true and false', () => {
-    // The rule above this check decides every read of a missing thread.
-    const checks = expressions.filter(({ text }) => text !== 'resource != null');
-    expect(checks.filter(({ wasTrue, wasFalse }) => wasTrue !== wasFalse)).toEqual([]);
+    expect(expressions.filter(({ wasTrue, wasFalse }) => wasTrue !== wasFalse)).toEqual([]);
   });
 });
 
