@@ -56,10 +56,17 @@ class JobSync {
     return listWaitingJobIds(this.outbox.state.getState().entries);
   }
 
+  /** Null until both queries have answered. */
+  private getOwnJobIds(): string[] | null {
+    if (this.resultsByQuery.size < this.queries.length) return null;
+    return [...this.resultsByQuery.values()].flat().map((job) => job.id);
+  }
+
   private watchOwnJobs(): void {
     for (const query of this.queries.filter((spec) => !this.listeners.has(spec))) {
       const onData = (jobs: Job[]): void => {
         this.resultsByQuery.set(query, jobs);
+        this.watchEditedJobs();
         this.receiveJobs(jobs).catch(reportError);
       };
       const onError = (error: unknown): void => {
@@ -72,7 +79,9 @@ class JobSync {
 
   /** An edited job may be outside the fitter's queries: reassigned since, or edited by an admin. */
   private watchEditedJobs(): void {
-    const jobIds = this.getWaitingJobIds();
+    const ownJobIds = this.getOwnJobIds();
+    if (!ownJobIds) return;
+    const jobIds = this.getWaitingJobIds().filter((id) => !ownJobIds.includes(id));
     for (const [key, stopListener] of this.listeners) {
       if (typeof key !== 'string' || jobIds.includes(key)) continue;
       stopListener();
@@ -89,11 +98,10 @@ class JobSync {
 
   private async receiveJobs(receivedJobs: Job[]): Promise<void> {
     const waitingJobIds = this.getWaitingJobIds();
-    const ownJobIds = [...this.resultsByQuery.values()].flat().map((job) => job.id);
-    const keptIds = new Set([...ownJobIds, ...waitingJobIds]);
-    const hasAllResults = this.resultsByQuery.size === this.queries.length;
+    const ownJobIds = this.getOwnJobIds();
+    const keptIds = ownJobIds && new Set([...ownJobIds, ...waitingJobIds]);
     const knownJobs = keepNewestCopies([...(useSavedJobs.getState().jobs ?? []), ...receivedJobs]);
-    const jobs = hasAllResults ? knownJobs.filter((job) => keptIds.has(job.id)) : knownJobs;
+    const jobs = keptIds ? knownJobs.filter((job) => keptIds.has(job.id)) : knownJobs;
     // Saved first: a restart must not find an edit in neither the outbox nor the saved job.
     await saveJobs(this.owner, jobs, waitingJobIds);
     for (const job of receivedJobs.filter(({ id }) => waitingJobIds.includes(id))) {
