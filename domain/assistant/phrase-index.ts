@@ -63,7 +63,9 @@ function addPhrase(index: PhraseIndex, keys: string[], concept: Concept, languag
     node = child;
   }
   node.language ??= language;
-  if (node.language === language && !node.concepts.includes(concept)) node.concepts.push(concept);
+  if (node.language !== language || node.concepts.includes(concept)) return;
+  // `push` would reserve room for 16 more items in every node.
+  node.concepts = node.concepts.concat(concept);
 }
 
 function buildIndex(language: Language, isUnaccented: boolean): PhraseIndex {
