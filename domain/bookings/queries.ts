@@ -6,6 +6,8 @@ import { ACTIVE_JOB_STATUSES, CLOSED_JOB_STATUSES } from '../jobs/job-work';
 import { REQUESTS_PATH, type Request } from '../requests/request';
 
 const HISTORY_PAGE_SIZE = 20;
+/** The sweep sends the reminders of one page in parallel. */
+const REMINDER_PAGE_SIZE = 30;
 
 /** Soonest first. */
 export function queryUpcomingBookings(customerId: string): QuerySpec<Job> {
@@ -52,7 +54,7 @@ export function queryLinkedJobs(parentJobId: string): QuerySpec<Job> {
 }
 
 export function queryDueReminders(now: Instant): QuerySpec<Job> {
-  return { path: JOBS_PATH, where: [['remindAt', '<=', now]], limit: 30 };
+  return { path: JOBS_PATH, where: [['remindAt', '<=', now]], limit: REMINDER_PAGE_SIZE };
 }
 
 export function queryAbandonedExtraWork(now: Instant): QuerySpec<Job> {
